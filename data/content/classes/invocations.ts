@@ -1,0 +1,3 @@
+import type { Invocation } from '@/types/character-option';
+
+export const invocations: Invocation[] = [];

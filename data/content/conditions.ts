@@ -1,0 +1,3 @@
+import type { ConditionDef } from '@/types/character-option';
+
+export const conditions: ConditionDef[] = [];

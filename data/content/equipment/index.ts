@@ -1,0 +1,3 @@
+import type { Item } from '@/types/item';
+
+export const items: Item[] = [];

@@ -1,0 +1,3 @@
+import type { GlossaryEntry } from '@/types/glossary';
+
+export const glossaryEntries: GlossaryEntry[] = [];

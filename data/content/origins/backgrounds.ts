@@ -1,0 +1,3 @@
+import type { Background } from '@/types/character-option';
+
+export const backgrounds: Background[] = [];

@@ -1,0 +1,3 @@
+import type { Feat } from '@/types/character-option';
+
+export const feats: Feat[] = [];

@@ -1,0 +1,3 @@
+import type { Language } from '@/types/character-option';
+
+export const languages: Language[] = [];

@@ -1,0 +1,3 @@
+import type { Species } from '@/types/character-option';
+
+export const species: Species[] = [];

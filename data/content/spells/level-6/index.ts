@@ -1,0 +1,3 @@
+import type { SpellEntry } from '@/types/spell';
+
+export const level6Spells: SpellEntry[] = [];
