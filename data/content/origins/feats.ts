@@ -1,3 +1,0 @@
-import type { Feat } from '@/types/character-option';
-
-export const feats: Feat[] = [];

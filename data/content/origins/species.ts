@@ -1,3 +1,0 @@
-import type { Species } from '@/types/character-option';
-
-export const species: Species[] = [];
