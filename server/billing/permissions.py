@@ -1,0 +1,18 @@
+from rest_framework.permissions import IsAuthenticated
+from rest_framework.request import Request
+from rest_framework.views import APIView
+
+from accounts.authentication import get_account
+from billing.entitlements import has_active_subscription
+from common.errors import ApiError, ErrorCode
+
+
+class IsSubscriber(IsAuthenticated):
+    def has_permission(self, request: Request, view: APIView) -> bool:
+        if not super().has_permission(request, view):
+            return False
+        if not has_active_subscription(get_account(request).pk):
+            raise ApiError(
+                ErrorCode.SUBSCRIPTION_INACTIVE, "The account has no active subscription."
+            )
+        return True

@@ -1,0 +1,72 @@
+"""Stores what a store reported about a subscription."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from django.db import transaction
+
+from accounts.locking import lock_account
+from billing.models import Subscription
+from billing.stores.base import SubscriptionStatus
+
+REGULAR_CHECK_INTERVAL = timedelta(days=1)
+RECENT_LAPSE_CHECK_INTERVAL = timedelta(hours=1)
+# Both stores retry a failed payment for up to 60 days.
+RECOVERY_PERIOD = timedelta(days=60)
+
+
+def compute_next_check(subscription: Subscription, now: datetime) -> datetime | None:
+    """Check daily for a refund, at expiry for the renewal, and after a lapse for a recovery."""
+    if subscription.is_retired:
+        return None
+    expires_at = subscription.expires_at or subscription.created_at
+    if expires_at > now:
+        return min(expires_at, now + REGULAR_CHECK_INTERVAL)
+    if now - expires_at < REGULAR_CHECK_INTERVAL:
+        return now + RECENT_LAPSE_CHECK_INTERVAL
+    if now - expires_at < RECOVERY_PERIOD:
+        return now + REGULAR_CHECK_INTERVAL
+    return None
+
+
+def lock_subscription(platform: str, store_id: str, is_sandbox: bool) -> Subscription:
+    subscription, _ = Subscription.objects.select_for_update().get_or_create(
+        platform=platform, store_id=store_id, is_sandbox=is_sandbox
+    )
+    return subscription
+
+
+def retire_subscription(successor: Subscription, store_id: str) -> None:
+    """Retire `store_id`, even if it is unknown so far, and hand its account to `successor`."""
+    replaced = lock_subscription(successor.platform, store_id, successor.is_sandbox)
+    successor.account_id = successor.account_id or replaced.account_id
+    replaced.account = None
+    replaced.is_retired = True
+    replaced.needs_acknowledgement = False
+    replaced.next_check_at = None
+    replaced.save()
+
+
+@transaction.atomic
+def save_status(
+    platform: str, status: SubscriptionStatus, fetched_at: datetime, account_id: UUID | None = None
+) -> Subscription:
+    """Store `status`. With `account_id`, also move the subscription to that account.
+
+    `fetched_at` is when the store call began, so that a slow reply cannot overwrite a newer one.
+    """
+    account = lock_account(account_id) if account_id else None
+    subscription = lock_subscription(platform, status.store_id, status.is_sandbox)
+    if account:
+        subscription.account = account
+    if subscription.last_verified_at is None or fetched_at >= subscription.last_verified_at:
+        subscription.plan = status.plan
+        subscription.is_granted = status.is_granted
+        subscription.expires_at = status.expires_at
+        subscription.needs_acknowledgement = status.needs_acknowledgement
+        subscription.last_verified_at = fetched_at
+        subscription.next_check_at = compute_next_check(subscription, fetched_at)
+    if status.replaced_store_id:
+        retire_subscription(subscription, status.replaced_store_id)
+    subscription.save()
+    return subscription
