@@ -12,51 +12,51 @@ export const areasOfEffectEntries: GlossaryEntrySource[] = [
   {
     id: 'cone',
     title: 'Cone',
-    text: `A Cone's [area of effect](rule:area-of-effect) fans out in straight lines from its point of origin, in the direction its creator picks.
+    text: `A Cone fans out in straight lines from its point of origin, in the direction its creator picks.
 
 - **Length:** given by the effect.
 - **Width:** always equal to the distance from the origin, so 15 feet wide at 15 feet out.
-- **Origin:** outside the area, unless the creator includes it.`,
+- **Origin:** outside the [area of effect](rule:area-of-effect), unless the creator includes it.`,
   },
   {
     id: 'cube',
     title: 'Cube',
-    text: `A Cube's [area of effect](rule:area-of-effect) spreads in straight lines from a point of origin anywhere on one of its faces.
+    text: `A Cube spreads in straight lines from a point of origin anywhere on one of its faces.
 
 - **Size:** the effect gives the length of a side.
-- **Origin:** outside the area, unless the creator includes it.`,
+- **Origin:** outside the [area of effect](rule:area-of-effect), unless the creator includes it.`,
   },
   {
     id: 'cylinder',
     title: 'Cylinder',
-    text: `A Cylinder's [area of effect](rule:area-of-effect) spreads in straight lines from a point of origin in the middle of its top or bottom circle.
+    text: `A Cylinder spreads in straight lines from a point of origin in the middle of its top or bottom circle.
 
 - **Size:** the effect gives the radius and the height.
-- **Origin:** inside the area.`,
+- **Origin:** inside the [area of effect](rule:area-of-effect).`,
   },
   {
     id: 'emanation',
     title: 'Emanation',
-    text: `An Emanation's [area of effect](rule:area-of-effect) spreads in straight lines, in every direction, from a creature or object.
+    text: `An Emanation spreads in straight lines, in every direction, from a creature or object.
 
 - **Size:** the effect gives how far it reaches.
 - **Movement:** it travels with its origin, unless the effect is instantaneous or stationary.
-- **Origin:** that creature or object is outside the area, unless the creator includes it.`,
+- **Origin:** that creature or object is outside the [area of effect](rule:area-of-effect), unless the creator includes it.`,
   },
   {
     id: 'line',
     title: 'Line',
-    text: `A Line's [area of effect](rule:area-of-effect) runs straight out from its point of origin.
+    text: `A Line runs straight out from its point of origin.
 
 - **Size:** the effect gives the length and the width.
-- **Origin:** outside the area, unless the creator includes it.`,
+- **Origin:** outside the [area of effect](rule:area-of-effect), unless the creator includes it.`,
   },
   {
     id: 'sphere',
     title: 'Sphere',
-    text: `A Sphere's [area of effect](rule:area-of-effect) spreads in straight lines, in every direction, from its point of origin.
+    text: `A Sphere spreads in straight lines, in every direction, from its point of origin.
 
 - **Size:** the effect gives the radius.
-- **Origin:** inside the area.`,
+- **Origin:** inside the [area of effect](rule:area-of-effect).`,
   },
 ];
