@@ -44,11 +44,13 @@ function createRageAction(endingCondition: 'incapacitated' | 'unconscious'): Act
     name: 'Rage',
     actionType: 'bonus',
     summary: 'Resist weapon damage and hit harder with Strength. No spells.',
+    requires: ['noHeavyArmor'],
     costs: [createCost(RAGE)],
     activeEffect: {
       effects: RAGE_EFFECTS.map((effect) => ({ ...effect, requires: ['noHeavyArmor'], sourceLabel: 'Rage' })),
       endsOn: 'short',
       endsWhenIncapacitated: endingCondition === 'incapacitated',
+      endsWhenUnconscious: true,
     },
   };
 }
@@ -204,6 +206,7 @@ export const barbarian: ClassDef = {
       actions: [
         {
           id: 'instinctive-pounce',
+          requires: ['active:rage'],
           name: 'Instinctive Pounce',
           actionType: 'free',
           summary: 'Move half your Speed as you start a Rage.',
@@ -225,6 +228,7 @@ A hit deals +1d10 damage of the weapon's or [Unarmed Strike](rule:unarmed-strike
           name: 'Brutal Strike',
           actionType: 'free',
           isRider: true,
+          requires: ['active:reckless-attack'],
           summary: 'Trade the Advantage on one reckless attack for damage and an effect.',
           rolls: [{ kind: 'damage', dice: createDice(getLevelTable('barbarian', { 9: 1, 17: 2 }), 10) }],
         },

@@ -72,7 +72,14 @@ export const bard: ClassDef = {
   },
   multiclassTraining: { effects: createProficiencies('armor.light'), choices: createTrainingChoices(1) },
   startingEquipment: [
-    { id: 'a', items: listItems({ 'leather-armor': 1, dagger: 2, lute: 1, 'entertainers-pack': 1 }), gp: 19 },
+    {
+      id: 'a',
+      items: [
+        ...listItems({ 'leather-armor': 1, dagger: 2, 'entertainers-pack': 1 }),
+        { itemId: 'lute', quantity: 1, choiceId: 'bard/instruments' },
+      ],
+      gp: 19,
+    },
     { id: 'b', items: [], gp: 90 },
   ],
   casterType: 'full',

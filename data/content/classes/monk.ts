@@ -105,7 +105,14 @@ export const monk: ClassDef = {
   },
   multiclassTraining: { effects: [], choices: [] },
   startingEquipment: [
-    { id: 'a', items: listItems({ spear: 1, dagger: 5, flute: 1, 'explorers-pack': 1 }), gp: 11 },
+    {
+      id: 'a',
+      items: [
+        ...listItems({ spear: 1, dagger: 5, 'explorers-pack': 1 }),
+        { itemId: 'flute', quantity: 1, choiceId: 'monk/tool' },
+      ],
+      gp: 11,
+    },
     { id: 'b', items: [], gp: 50 },
   ],
   ...NO_SPELLCASTING,
@@ -139,6 +146,7 @@ export const monk: ClassDef = {
           name: 'Bonus Unarmed Strike',
           actionType: 'bonus',
           summary: 'Make one Unarmed Strike.',
+          requires: NO_ARMOR_OR_SHIELD,
         },
       ],
     },

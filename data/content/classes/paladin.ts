@@ -145,6 +145,7 @@ As a [Bonus Action](rule:bonus-action), touch yourself or another creature and s
           actionType: 'bonus',
           summary: 'Touch a creature to heal 1 Hit Point per point spent.',
           costs: [createCost(LAY_ON_HANDS, 'chosen')],
+          rolls: [{ kind: 'healing', bonus: { from: 'spentAmount' } }],
         },
         {
           id: 'lay-on-hands-cure',

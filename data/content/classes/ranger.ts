@@ -219,6 +219,7 @@ export const ranger: ClassDef = {
       name: 'Tireless',
       text: `- **Temporary Hit Points:** a [Magic](rule:magic) action gives you 1d8 + your Wisdom modifier (at least 1) [Temporary Hit Points](rule:temporary-hit-points). You have as many uses per [Long Rest](rule:long-rest) as your Wisdom modifier (at least 1).
 - **Decrease Exhaustion:** each [Short Rest](rule:short-rest) removes 1 level of [Exhaustion](rule:exhaustion).`,
+      effects: [{ op: 'flag', target: 'exhaustionOnShortRest' }],
       resources: [TIRELESS],
       actions: [
         {
@@ -271,6 +272,7 @@ export const ranger: ClassDef = {
       level: 20,
       name: 'Foe Slayer',
       text: `[Hunter's Mark](spell:hunters-mark) now rolls a d10 for its damage in place of the d6.`,
+      effects: [{ op: 'set', target: 'spell.damageDie', value: 10, spellMatch: { spellId: 'hunters-mark' } }],
     },
   ]),
 };

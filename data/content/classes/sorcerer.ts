@@ -233,6 +233,7 @@ ${SLOT_CREATION_ROWS.map((row) => `| ${row.slotLevel} | ${row.pointCost} | ${row
       actions: [
         {
           id: 'arcane-apotheosis',
+          requires: ['active:innate-sorcery'],
           name: 'Arcane Apotheosis',
           actionType: 'free',
           summary: 'During Innate Sorcery, use one Metamagic option per turn for free.',

@@ -66,7 +66,10 @@ export const champion: Subclass = {
       name: 'Survivor',
       text: `- **Defy Death:** roll each [Death Saving Throw](rule:death-saving-throw) with [Advantage](rule:advantage), and treat an 18 or 19 as a 20.
 - **Heroic Rally:** if you start your turn [Bloodied](rule:bloodied) with at least 1 Hit Point, you heal 5 + your Constitution modifier.`,
-      effects: [{ op: 'advantage', target: 'save.death' }],
+      effects: [
+        { op: 'advantage', target: 'save.death' },
+        { op: 'flag', target: 'deathSaveCriticalOn18' },
+      ],
       actions: [
         {
           id: 'heroic-rally',

@@ -139,7 +139,7 @@ ${LANDS.map((land) => `### ${land.name}\n\n${land.text}`).join('\n\n')}`,
 - **Constitution save, each creature you pick there:** 2d6 Necrotic damage, or half on a success, against your [spell save DC](rule:spell-save-dc).
 - **Healing:** one creature you pick there regains 2d6 Hit Points.
 
-Both rolls become 3d6 at Druid level 10 and 4d6 at level 14.`,
+Both rolls gain 1d6 at Druid level 10 (3d6) and again at level 14 (4d6).`,
       actions: [
         {
           id: 'lands-aid',

@@ -17,6 +17,7 @@ function createAffinityOption(damageType: DamageType): ChoiceOptionDef {
       op: 'add',
       target: 'spell.damage',
       value: getModifier('cha'),
+      isOncePerCast: true,
       spellMatch: { damageType },
       sourceLabel: 'Elemental Affinity',
     },

@@ -71,6 +71,7 @@ export const evoker: Subclass = {
           op: 'add',
           target: 'spell.damage',
           value: getModifier('int'),
+          isOncePerCast: true,
           spellMatch: { classId: 'wizard', school: 'evocation' },
         },
       ],

@@ -26,6 +26,7 @@ export const pathOfTheBerserker: Subclass = {
           name: 'Frenzy',
           actionType: 'free',
           isRider: true,
+          requires: ['active:rage', 'active:reckless-attack'],
           summary: 'On your first Strength hit of the turn, while raging and reckless.',
           rolls: [{ kind: 'damage', dice: createDice(RAGE_DAMAGE, 6) }],
         },
