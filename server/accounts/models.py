@@ -17,7 +17,7 @@ class Account(AbstractBaseUser):
     record_count = models.PositiveIntegerField(default=0)
 
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     USERNAME_FIELD = "address_digest"
 

@@ -4,12 +4,13 @@ from typing import IO, Any
 
 from django.conf import settings
 from django.core.exceptions import RequestDataTooBig
+from django.http import HttpRequest
 from rest_framework.parsers import BaseParser
 
 from common.errors import ApiError, ErrorCode
 
 
-def read_limited_body(stream: IO[bytes]) -> bytes:
+def read_limited_body(stream: IO[bytes] | HttpRequest) -> bytes:
     max_bytes = settings.DATA_UPLOAD_MAX_MEMORY_SIZE
     body = stream.read(max_bytes + 1)
     if len(body) > max_bytes:

@@ -4,6 +4,7 @@ from abc import ABC, abstractmethod
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
+from typing import Any
 
 from django.conf import settings
 from django.utils.module_loading import import_string
@@ -51,6 +52,6 @@ class StoreVerifier(ABC):
 
 @cache
 def get_verifier(platform: str) -> StoreVerifier:
-    backend = settings.STORE_VERIFIERS[platform]
+    backend: dict[str, Any] = settings.STORE_VERIFIERS[platform]
     verifier: StoreVerifier = import_string(backend["BACKEND"])(**backend.get("OPTIONS", {}))
     return verifier

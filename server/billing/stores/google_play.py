@@ -72,7 +72,7 @@ class GooglePlayVerifier(StoreVerifier):
         service_account_info: dict[str, str],
         api_url: str = "https://androidpublisher.googleapis.com",
     ) -> None:
-        self.credentials = Credentials.from_service_account_info(
+        self.credentials = Credentials.from_service_account_info(  # type: ignore[no-untyped-call]
             service_account_info, scopes=[OAUTH_SCOPE]
         )
         self.purchases_url = (
