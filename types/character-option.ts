@@ -23,7 +23,8 @@ export interface SpellcastingDef {
 
 export interface EquipmentPackage {
   id: string;
-  items: { itemId: string; quantity: number }[];
+  /** With `choiceId`, the first tool selected in that choice replaces `itemId`. */
+  items: { itemId: string; quantity: number; choiceId?: string }[];
   gp: number;
 }
 

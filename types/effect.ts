@@ -10,6 +10,8 @@ export type FormulaInput =
   | { from: 'levelTable'; classId?: string; steps: Record<number, number> }
   /** The level of the slot that paid for the spell or action. */
   | { from: 'slotLevel' }
+  /** The amount paid for a `chosen` resource cost. */
+  | { from: 'spentAmount' }
   | { from: 'slotTable'; steps: Record<number, number> }
   /** Another computed value, such as `speed.walk` for "a Climb Speed equal to your Speed". */
   | { from: 'value'; key: string }
@@ -41,6 +43,8 @@ export type AttackTag =
   | 'finesse'
   | 'usesStr'
   | 'usesDex'
+  /** The weapon selected in a `weapon` choice, such as the pact weapon. */
+  | 'chosenWeapon'
   | `item:${string}`;
 
 /** Narrows a `spell.damage` or `spell.healing` effect. Every given field must match. */
@@ -55,6 +59,8 @@ export interface SpellMatch {
 
 interface EffectBase {
   requires?: StateRequirement[];
+  /** The class level (character level outside a class) from which the effect applies, when above its feature's. */
+  minLevel?: number;
   /** Overrides the name of the owning feature in breakdowns. */
   sourceLabel?: string;
   /** A circumstance that the app cannot detect ("against being Charmed"). The effect is listed with it, never applied. */
@@ -70,7 +76,8 @@ interface EffectBase {
  * `check.str`, `skill.arcana`, `passive.perception`, `speed.walk`, `sense.darkvision`, `save.dc.wizard`,
  * `spell.attack.wizard`, `attack.count`, `attack.critical` (widens the range by `value`), `attunement.max`,
  * `carry.capacity`; or a group: `save`, `check` (skills and Initiative too; `check.str` covers Strength skills),
- * `d20`, `speed`, `save.dc`, `spell.attack`, `attack` (weapon, unarmed and spell attacks), `damage`, `spell.damage`, `spell.healing`.
+ * `d20`, `speed`, `save.dc`, `spell.attack`, `attack` (weapon, unarmed and spell attacks), `damage`, `spell.damage`, `spell.healing`,
+ * `feature.dc`. A `set` on `spell.damageDie` enlarges the damage dice of the spell `spellMatch.spellId`.
  */
 export interface NumericEffect extends EffectBase {
   op: 'set' | 'add' | 'extend' | 'max' | 'multiply' | 'override';
@@ -78,6 +85,8 @@ export interface NumericEffect extends EffectBase {
   value: Amount;
   /** The total that an `add` to an ability score cannot pass. */
   cap?: number;
+  /** Limits a `spell.damage` or `spell.healing` bonus to one roll of a spell that has several darts, rays or rolls. */
+  isOncePerCast?: boolean;
 }
 
 /** A way to compute base Armor Class. The best applicable one wins. */
@@ -132,6 +141,8 @@ export interface FlagEffect extends EffectBase {
     | 'ritualsFromSpellbook'
     | 'castsInBeastForm'
     | 'inspirationOnLongRest'
+    | 'exhaustionOnShortRest'
+    | 'deathSaveCriticalOn18'
     | 'maximizedHealing'
     | 'reliableTalent'
     | 'greatWeaponFighting'
@@ -158,4 +169,5 @@ export interface ActiveEffectDef {
   /** `short` lasts up to 1 hour, `long` up to 8 hours, and `manual` outlasts a Long Rest. */
   endsOn: 'short' | 'long' | 'manual';
   endsWhenIncapacitated?: boolean;
+  endsWhenUnconscious?: boolean;
 }

@@ -1,4 +1,4 @@
-import type { ActiveEffectDef, Amount, DiceFormula, Effect } from '@/types/effect';
+import type { ActiveEffectDef, Amount, DiceFormula, Effect, StateRequirement } from '@/types/effect';
 import type {
   Ability,
   ActionType,
@@ -61,6 +61,7 @@ export interface ActionDef {
   minLevel?: number;
   /** Marks damage added to a hit, such as Sneak Attack. Play lists these with the attacks. */
   isRider?: boolean;
+  requires?: StateRequirement[];
   /** Every entry is paid. */
   costs?: ActionCost[];
   gains?: ActionGain[];

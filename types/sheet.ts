@@ -1,10 +1,28 @@
 import type { Background, CasterType, Species } from '@/types/character-option';
-import type { ActiveEffectDef, FlagEffect } from '@/types/effect';
+import type { ActiveEffectDef, Effect, FlagEffect } from '@/types/effect';
 import type { ActionDef, ChoiceDef } from '@/types/feature';
 import type { Ability, ConditionId, DamageType, Dice, Markdown, RestKind, RollKind, Size } from '@/types/game';
 import type { Weapon, WeaponMastery } from '@/types/item';
-import type { ActiveEffect } from '@/types/play-state';
+import type { ActiveEffect, PlayState } from '@/types/play-state';
 import type { Spell } from '@/types/spell';
+
+/** The fields of a play state that change the sheet. */
+export type SheetPlayInput = Pick<PlayState, 'conditions' | 'exhaustionLevel' | 'activeEffects' | 'lifeStatus'>;
+
+/** An effect with what is needed to evaluate and explain it. */
+export interface SourcedEffect<Kind extends Effect = Effect> {
+  effect: Kind;
+  sourceLabel: string;
+  detail?: string;
+  /** Holds what `spellcasting` means in the effect's formulas. */
+  owner?: { spellAbility?: Ability };
+  slotLevel?: number;
+  /** Limits the effect to the attack with this id. */
+  attackId?: string;
+  adjustmentId?: string;
+  /** Why the effect's state requirements do not hold, when they do not. */
+  unmetReason?: string;
+}
 
 export interface Term {
   sourceLabel: string;
@@ -88,6 +106,8 @@ export interface SheetAction {
   spellAbility?: Ability;
   /** The key of the save DC in `computedValues`. */
   dcKey?: string;
+  /** Why `definition.requires` does not hold, when it does not. */
+  unmetReason?: string;
   /** With `slotLevel` formulas read at the lowest slot that can pay. */
   rolls: ResolvedRoll[];
 }
@@ -100,7 +120,11 @@ export interface SheetAttack {
   /** Keys in `computedValues`. */
   attackKey: string;
   damageKey: string;
+  /** The key of the DC that the attack can force: Grapple and Shove, or the Topple mastery. */
+  dcKey?: string;
   damage: ResolvedRoll;
+  /** The damage of the Light property's extra attack. */
+  lightAttackDamage?: ResolvedRoll;
   versatileDice?: Dice;
   /** Present only when the character has mastered the weapon. */
   mastery?: WeaponMastery;
@@ -217,6 +241,8 @@ export interface Sheet {
   pactSlots: { count: number; level: number };
   spellcasting: ClassSpellcasting[];
   spells: CastableSpell[];
+  /** The `spell.damage`, `spell.damageDie` and `spell.healing` effects, which `resolveSpellRolls` applies. */
+  spellRollEffects: SourcedEffect[];
   resources: SheetResource[];
   actions: SheetAction[];
   attacks: SheetAttack[];
@@ -228,5 +254,7 @@ export interface Sheet {
   openItems: OpenItem[];
   /** Missing training or Strength, by inventory item id. */
   equipmentWarnings: { inventoryId: string; message: string }[];
+  /** One sentence for each class whose multiclass prerequisite the scores no longer meet. */
+  multiclassWarnings: string[];
   carriedWeightLb: number;
 }

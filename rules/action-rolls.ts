@@ -1,0 +1,40 @@
+import { resolveAmount, resolveDice, type AmountScope } from '@/rules/amounts';
+import { describeAmount } from '@/rules/describe-amount';
+import { createTerm, sumTerms } from '@/rules/sheet/compute-value';
+import type { Amount } from '@/types/effect';
+import type { ResolvedRoll, SheetAction } from '@/types/sheet';
+
+/** Splits a plain sum, so that each of its parts gets a term. */
+function listParts(amount?: Amount): Amount[] {
+  if (amount === undefined) return [];
+  if (typeof amount === 'number' || amount.from !== 'sum') return [amount];
+  const isPlain = amount.multiplier === undefined && amount.offset === undefined && amount.minimum === undefined;
+  return isPlain ? amount.parts : [amount];
+}
+
+/** Evaluates the action's rolls as paid with a slot of `slotLevel`, or with `spentAmount` from a pool. */
+export function resolveActionRolls(
+  { definition, spellAbility }: Pick<SheetAction, 'definition' | 'spellAbility'>,
+  sheet: AmountScope,
+  slotLevel?: number,
+  spentAmount?: number,
+): ResolvedRoll[] {
+  const options = { slotLevel, spentAmount, spellAbility };
+  return (definition.rolls ?? []).map(({ kind, label, dice, bonus, damageTypes = [], isSelf }) => {
+    const terms = listParts(bonus).map((part) =>
+      createTerm(describeAmount(part, sheet, options) ?? definition.name, resolveAmount(part, sheet, options)),
+    );
+    const resolvedDice = dice && resolveDice(dice, sheet, options);
+    return {
+      kind,
+      label,
+      dice: resolvedDice,
+      bonus: sumTerms(terms),
+      terms,
+      bonusDice: [],
+      damageTypes,
+      repeatCount: 1,
+      isSelf,
+    };
+  });
+}

@@ -1,0 +1,15 @@
+export { resolveActionRolls } from '@/rules/action-rolls';
+export { calculateModifier, calculateProficiencyBonus, resolveAmount, type AmountOptions } from '@/rules/amounts';
+export { createCharacterDraft } from '@/rules/builder/draft';
+export { getContentIndex, type ContentIndex } from '@/rules/content-index';
+export { describeAmount } from '@/rules/describe-amount';
+export { findBaseItem, getInventoryName } from '@/rules/inventory';
+export * from '@/rules/play';
+export { getProficiencyName } from '@/rules/proficiency-targets';
+export { BACKGROUND_ABILITIES_CHOICE_ID } from '@/rules/progression/origins';
+export { deriveSheet } from '@/rules/sheet/derive-sheet';
+export { calculateFixedHitPoints } from '@/rules/sheet/hit-points';
+export { getClassSlots, getMaxSpellLevel, getSlotsForCasterLevel, type SlotCounts } from '@/rules/slot-tables';
+export { resolveSpellRolls } from '@/rules/spell-rolls';
+export { formatBonus, formatDice, formatTotal } from '@/rules/text';
+export type { SheetPlayInput } from '@/types/sheet';
