@@ -1,6 +1,15 @@
 export { resolveActionRolls } from '@/rules/action-rolls';
 export { calculateModifier, calculateProficiencyBonus, resolveAmount, type AmountOptions } from '@/rules/amounts';
-export { createCharacterDraft } from '@/rules/builder/draft';
+export * from '@/rules/builder/ability-scores';
+export * from '@/rules/builder/choices';
+export * from '@/rules/builder/compare-sheets';
+export * from '@/rules/builder/draft';
+export * from '@/rules/builder/equipment';
+export * from '@/rules/builder/levels';
+export * from '@/rules/builder/prerequisite-checks';
+export type { EditResult, Refusal, RuleCheck } from '@/rules/builder/results';
+export * from '@/rules/builder/spell-preparation';
+export * from '@/rules/builder/suggested-picks';
 export { getContentIndex, type ContentIndex } from '@/rules/content-index';
 export { describeAmount } from '@/rules/describe-amount';
 export { findBaseItem, getInventoryName } from '@/rules/inventory';

@@ -124,7 +124,7 @@ function applyLegalSelection(build: Build, choice: BuildChoice, optionId: string
 }
 
 /** Applies legal selections in order until the choice is full. Retries the rest, since one may require a later one. */
-function applySelections(build: Build, choice: BuildChoice, optionIds: string[]): void {
+export function applySelections(build: Build, choice: BuildChoice, optionIds: string[]): void {
   const previousCount = choice.selectedIds.length;
   choice.rejections = [];
   for (const optionId of optionIds) {

@@ -1,7 +1,6 @@
 import { SKILL_IDS } from '@/constants/game';
 import type { Build } from '@/rules/progression/build';
 import { collectBuild } from '@/rules/progression/collect-build';
-import { calculateScoreAt } from '@/rules/progression/prerequisites';
 import { calculateCarriedWeight } from '@/rules/inventory';
 import { findMulticlassProblem } from '@/rules/multiclassing';
 import { defineAbilityScores, defineCapacities, defineProficiencyBonus } from '@/rules/sheet/abilities';
@@ -59,10 +58,7 @@ function listSheetClasses({ classes }: Build): SheetClass[] {
 
 function listMulticlassWarnings(build: Build): string[] {
   if (build.classes.length < 2) return [];
-  return build.classes.flatMap(
-    ({ definition }) =>
-      findMulticlassProblem(definition, (ability) => calculateScoreAt(build, ability, Infinity)) ?? [],
-  );
+  return build.classes.flatMap(({ definition }) => findMulticlassProblem(build, definition) ?? []);
 }
 
 /** Computes everything that follows from the character's decisions. Missing content and incomplete drafts never throw. */
