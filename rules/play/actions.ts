@@ -1,0 +1,91 @@
+import { resolveActionRolls } from '@/rules/action-rolls';
+import { getCostBlockReason, payActionCost, type CostInput } from '@/rules/play/action-costs';
+import { applyActionGain, getEmptyGainReason } from '@/rules/play/action-gains';
+import { startActiveEffect } from '@/rules/play/active-effects';
+import { applyHealing, setTemporaryHp } from '@/rules/play/hit-points';
+import { getIncapacityReason } from '@/rules/play/life-status';
+import { findResource, getResourceCount } from '@/rules/play/resources';
+import { getSlotPool } from '@/rules/play/slots';
+import type { ActionDef } from '@/types/feature';
+import type { PlayState } from '@/types/play-state';
+import type { ResolvedRoll, Sheet, SheetAction } from '@/types/sheet';
+
+export interface ActionInput extends CostInput {
+  actionId: string;
+  /** One entry for each slot that a `recoverSlots` gain returns. */
+  recoveredSlotLevels?: number[];
+  variantId?: string;
+  /** Gives this character the fixed healing or Temporary Hit Points that the action could give anyone. */
+  targetsSelf?: boolean;
+}
+
+export function findAction(sheet: Sheet, actionId: string): SheetAction | undefined {
+  return sheet.actions.find(({ definition }) => definition.id === actionId);
+}
+
+export function isRestorativeRoll({ kind }: Pick<ResolvedRoll, 'kind'>): boolean {
+  return kind === 'healing' || kind === 'temporaryHp';
+}
+
+/** Whether the player must pick a slot, a Hit Die, an amount, slots to recover or a variant first. */
+export function needsActionInput({ costs = [], gains = [], activeEffect }: ActionDef): boolean {
+  return (
+    costs.some((cost) => cost.kind !== 'resource' || cost.amount === 'chosen') ||
+    gains.some(({ kind }) => kind === 'recoverSlots') ||
+    (activeEffect?.variants?.length ?? 0) > 0
+  );
+}
+
+/** Whether performing the action changes the play state. Any other action is only a reminder, a DC or a roll. */
+export function changesPlayState({ costs = [], gains = [], rolls = [], activeEffect }: ActionDef): boolean {
+  const hasFixedSelfRoll = rolls.some((roll) => roll.isSelf && !roll.dice && isRestorativeRoll(roll));
+  return costs.length > 0 || gains.length > 0 || activeEffect !== undefined || hasFixedSelfRoll;
+}
+
+/** An action that only restores is refused while there is nothing to restore, so that its cost is not wasted. */
+function getNoBenefitReason(playState: PlayState, sheet: Sheet, definition: ActionDef): string | undefined {
+  if (definition.rolls?.length || definition.activeEffect) return undefined;
+  const reasons = (definition.gains ?? []).map((gain) => getEmptyGainReason(playState, sheet, gain));
+  return reasons.includes(undefined) ? undefined : reasons[0];
+}
+
+/** Why the action is unavailable, in the player's words. One that takes no action still works while Incapacitated. */
+export function getActionBlockReason(playState: PlayState, sheet: Sheet, action: SheetAction): string | undefined {
+  const { actionType, requiresEmptyResourceId, costs = [] } = action.definition;
+  const incapacityReason = getIncapacityReason(playState, sheet);
+  if (incapacityReason && (actionType !== 'free' || playState.lifeStatus === 'dead')) return incapacityReason;
+  if (action.unmetReason) return action.unmetReason;
+  if (requiresEmptyResourceId && getResourceCount(playState, sheet, requiresEmptyResourceId).remaining > 0) {
+    return `Only with no ${findResource(sheet, requiresEmptyResourceId)?.name} left`;
+  }
+  const costReason = costs.map((cost) => getCostBlockReason(playState, sheet, cost)).find(Boolean);
+  return costReason ?? getNoBenefitReason(playState, sheet, action.definition);
+}
+
+/** A roll with dice is left to the player, who applies its result. */
+function applyFixedRoll(playState: PlayState, sheet: Sheet, roll: ResolvedRoll): PlayState {
+  if (roll.dice || !isRestorativeRoll(roll)) return playState;
+  return roll.kind === 'healing' ? applyHealing(playState, sheet, roll.bonus) : setTemporaryHp(playState, roll.bonus);
+}
+
+/** Pays every cost and applies every gain, or returns `playState` itself when any of them is illegal. */
+export function performAction(playState: PlayState, sheet: Sheet, input: ActionInput): PlayState {
+  const action = findAction(sheet, input.actionId);
+  if (!action || getActionBlockReason(playState, sheet, action)) return playState;
+
+  const { definition, spellAbility } = action;
+  const { chosenAmount: spentAmount, recoveredSlotLevels } = input;
+  const slotLevel = input.slot && getSlotPool(playState, sheet, input.slot).level;
+  const gainContext = { slotLevel, spentAmount, spellAbility, recoveredSlotLevels };
+  let nextState: PlayState | undefined = { ...playState };
+  for (const cost of definition.costs ?? []) nextState &&= payActionCost(nextState, sheet, cost, input);
+  for (const gain of definition.gains ?? []) nextState &&= applyActionGain(nextState, sheet, gain, gainContext);
+  if (!nextState) return playState;
+
+  for (const roll of resolveActionRolls(action, sheet, slotLevel, spentAmount)) {
+    if (roll.isSelf || input.targetsSelf) nextState = applyFixedRoll(nextState, sheet, roll);
+  }
+  if (!definition.activeEffect) return nextState;
+  const variantId = input.variantId ?? definition.activeEffect.variants?.[0]?.id;
+  return startActiveEffect(nextState, { id: definition.id, sourceKind: 'action', slotLevel, variantId, spellAbility });
+}

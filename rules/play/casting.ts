@@ -1,0 +1,137 @@
+import isEqual from 'lodash/isEqual';
+
+import { startActiveEffect } from '@/rules/play/active-effects';
+import { endConcentration } from '@/rules/play/concentration';
+import type { UseCount } from '@/rules/play/counts';
+import { getIncapacityReason } from '@/rules/play/life-status';
+import { adjustResource, getResourceCount } from '@/rules/play/resources';
+import { adjustSlots, getSlotName, listSlotPools, type SlotPool, type SlotRef } from '@/rules/play/slots';
+import type { PlayState } from '@/types/play-state';
+import type { CastableSpell, Sheet } from '@/types/sheet';
+import type { Spell } from '@/types/spell';
+
+export type SpellPayment = SlotRef | { kind: 'cantrip' } | { kind: 'ritual' } | { kind: 'free'; resourceId?: string };
+
+/** `label` and `disabledReason` are in the player's words. */
+export interface CastOption {
+  payment: SpellPayment;
+  label: string;
+  /** The level at which the spell takes effect. */
+  slotLevel: number;
+  /** Absent when the option is unlimited. */
+  count?: UseCount;
+  disabledReason?: string;
+}
+
+export interface CastInput {
+  /** The id of an entry of `sheet.spells`. */
+  castableId: string;
+  payment: SpellPayment;
+  /** Switches on the spell's active effect for this character. */
+  targetsSelf?: boolean;
+  variantId?: string;
+}
+
+/** Why the character cannot cast `spell` however it is paid for. */
+export function getCastBlockReason(
+  playState: Pick<PlayState, 'lifeStatus'>,
+  sheet: Sheet,
+  spell: Spell,
+): string | undefined {
+  const { noSpellcasting, noConcentration } = sheet.flags;
+  const incapacityReason = getIncapacityReason(playState, sheet);
+  if (incapacityReason) return incapacityReason;
+  if (noSpellcasting) return `No spellcasting: ${noSpellcasting}`;
+  return spell.concentration && noConcentration ? `No Concentration: ${noConcentration}` : undefined;
+}
+
+function listFreeOptions(playState: PlayState, sheet: Sheet, { spell, freeUses }: CastableSpell): CastOption[] {
+  return freeUses.map(({ sourceLabel, resourceId }) => {
+    const count = resourceId === undefined ? undefined : getResourceCount(playState, sheet, resourceId);
+    return {
+      payment: resourceId === undefined ? { kind: 'free' } : { kind: 'free', resourceId },
+      label: `Free use (${sourceLabel})`,
+      slotLevel: spell.level,
+      count,
+      disabledReason: count?.remaining === 0 ? 'No uses left' : undefined,
+    };
+  });
+}
+
+function getSlotDisabledReason(pool: SlotPool, castable: CastableSpell): string | undefined {
+  if (castable.status === 'spellbook') return 'Not prepared';
+  if (pool.level < castable.spell.level) return 'Below the level of the spell';
+  return pool.remaining === 0 ? 'No slots left' : undefined;
+}
+
+/** Lower spell slots are omitted. A lower pact slot is listed, because its level is easy to forget. */
+function listSlotOptions(playState: PlayState, sheet: Sheet, castable: CastableSpell): CastOption[] {
+  if (!castable.canUseSlots) return [];
+  return listSlotPools(playState, sheet)
+    .filter(({ slot, level }) => slot.kind === 'pact' || level >= castable.spell.level)
+    .map((pool) => ({
+      payment: pool.slot,
+      label: getSlotName(pool),
+      slotLevel: Math.max(pool.level, castable.spell.level),
+      count: { remaining: pool.remaining, max: pool.max },
+      disabledReason: getSlotDisabledReason(pool, castable),
+    }));
+}
+
+function listPaymentOptions(playState: PlayState, sheet: Sheet, castable: CastableSpell): CastOption[] {
+  const { spell } = castable;
+  if (spell.level === 0) return [{ payment: { kind: 'cantrip' }, label: 'Cantrip', slotLevel: 0 }];
+  const ritualOptions: CastOption[] = spell.ritual
+    ? [{ payment: { kind: 'ritual' }, label: 'Ritual (10 minutes longer)', slotLevel: spell.level }]
+    : [];
+  return [
+    ...listFreeOptions(playState, sheet, castable),
+    ...ritualOptions,
+    ...listSlotOptions(playState, sheet, castable),
+  ];
+}
+
+/** Every way to pay for `castable`, cheapest first. An illegal option has a `disabledReason`. */
+export function listCastOptions(playState: PlayState, sheet: Sheet, castable: CastableSpell): CastOption[] {
+  const blockReason = getCastBlockReason(playState, sheet, castable.spell);
+  return listPaymentOptions(playState, sheet, castable).map((option) => ({
+    ...option,
+    disabledReason: blockReason ?? option.disabledReason,
+  }));
+}
+
+export function findCastable(sheet: Sheet, castableId: string): CastableSpell | undefined {
+  return sheet.spells.find(({ id }) => id === castableId);
+}
+
+export function findCastOption(playState: PlayState, sheet: Sheet, input: CastInput): CastOption | undefined {
+  const castable = findCastable(sheet, input.castableId);
+  const options = castable ? listCastOptions(playState, sheet, castable) : [];
+  return options.find(({ payment }) => isEqual(payment, input.payment));
+}
+
+function paySpellCost(playState: PlayState, sheet: Sheet, payment: SpellPayment): PlayState {
+  if (payment.kind === 'slot' || payment.kind === 'pact') return adjustSlots(playState, sheet, payment, -1);
+  if (payment.kind === 'free' && payment.resourceId) return adjustResource(playState, sheet, payment.resourceId, -1);
+  return { ...playState };
+}
+
+/** Returns `playState` itself when the cast is illegal, and a new object otherwise, even if nothing was spent. */
+export function castSpell(playState: PlayState, sheet: Sheet, input: CastInput): PlayState {
+  const castable = findCastable(sheet, input.castableId);
+  const option = findCastOption(playState, sheet, input);
+  if (!castable || !option || option.disabledReason) return playState;
+
+  const { spell } = castable;
+  const paidState = paySpellCost(playState, sheet, option.payment);
+  const nextState = spell.concentration ? { ...endConcentration(paidState), concentratingOn: spell.id } : paidState;
+  if (!spell.activeEffect || !input.targetsSelf) return nextState;
+  return startActiveEffect(nextState, {
+    id: spell.id,
+    sourceKind: 'spell',
+    slotLevel: option.slotLevel,
+    variantId: input.variantId ?? spell.activeEffect.variants?.[0]?.id,
+    spellAbility: castable.ability,
+    isOwnConcentration: spell.concentration,
+  });
+}
