@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { SPELL_LEVELS } from '@/constants/game';
+import { DEATH_SAVE_LIMIT, FATAL_EXHAUSTION_LEVEL } from '@/rules';
+import { abilitySchema, conditionIdSchema, countSchema, recordIdSchema, userRecordShape } from '@/store/schemas/common';
+import type { PlayState } from '@/types/play-state';
+
+const slotCountsSchema = z.array(countSchema.max(999)).length(SPELL_LEVELS.length);
+const countsByIdSchema = z.record(z.string(), countSchema);
+const deathSaveCountSchema = countSchema.max(DEATH_SAVE_LIMIT);
+
+const activeEffectSchema = z.object({
+  id: z.string(),
+  sourceKind: z.enum(['spell', 'action']),
+  slotLevel: countSchema.max(SPELL_LEVELS.length - 1).optional(),
+  variantId: z.string().optional(),
+  spellAbility: abilitySchema.optional(),
+  isOwnConcentration: z.boolean().optional(),
+});
+
+export const playStateSchema: z.ZodType<PlayState> = z.object({
+  ...userRecordShape,
+  characterId: recordIdSchema,
+  hp: countSchema,
+  tempHp: countSchema,
+  slotsUsed: slotCountsSchema,
+  slotsCreated: slotCountsSchema,
+  pactUsed: countSchema,
+  concentratingOn: z.string().optional(),
+  conditions: z.array(conditionIdSchema),
+  exhaustionLevel: countSchema.max(FATAL_EXHAUSTION_LEVEL),
+  deathSaves: z.object({ success: deathSaveCountSchema, fail: deathSaveCountSchema }),
+  lifeStatus: z.enum(['alive', 'dying', 'stable', 'dead']),
+  resourceUsed: countsByIdSchema,
+  hitDiceUsed: countsByIdSchema,
+  activeEffects: z.array(activeEffectSchema),
+  hasHeroicInspiration: z.boolean(),
+});
