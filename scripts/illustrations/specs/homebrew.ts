@@ -1,0 +1,73 @@
+import type { Backdrop } from '@/scripts/illustrations/spec';
+
+export interface BackgroundSpec extends Backdrop {
+  name: string;
+}
+
+/** Homebrew spells store the keys of both records, so a key must never be renamed or removed. */
+export const BACKGROUND_SPECS: Record<string, BackgroundSpec> = {
+  arcane: { name: 'Arcane library', palette: 'arcane/violet', setting: 'library', effects: ['sigil'] },
+  fire: { name: 'Volcano', palette: 'fire/wine', setting: 'volcano', effects: ['flames'] },
+  frost: { name: 'Frozen peaks', palette: 'ice/navy', setting: 'mountains', effects: ['snow'] },
+  storm: { name: 'Stormy sea', palette: 'azure/slate', setting: 'sea', effects: ['storm', 'rain'] },
+  forest: { name: 'Ancient grove', palette: 'leaf/moss', setting: 'grove', effects: ['leaves'] },
+  temple: { name: 'Temple', palette: 'gold/navy', setting: 'temple', effects: ['shaft'] },
+  graveyard: { name: 'Graveyard', palette: 'jade/violet', setting: 'graveyard', effects: ['fog'] },
+  swamp: { name: 'Swamp', palette: 'acid/teal', setting: 'swamp', effects: ['bubbles'] },
+  astral: { name: 'Astral void', palette: 'fey/navy', setting: 'astral', effects: ['portal'] },
+  city: { name: 'City at night', palette: 'rose/plum', setting: 'city', effects: ['sparkles'] },
+  depths: { name: 'Ocean depths', palette: 'aqua/navy', setting: 'seabed', effects: ['bubbles'] },
+  dungeon: { name: 'Dungeon', palette: 'blood/slate', setting: 'dungeon', effects: ['circle'] },
+};
+
+/** The label of each motif in the picker, by game-icons.net name. */
+export const MOTIF_LABELS: Record<string, string> = {
+  flame: 'Flame',
+  'burning-meteor': 'Meteor',
+  'snowflake-2': 'Snowflake',
+  'lightning-helix': 'Lightning',
+  'water-drop': 'Water',
+  'big-wave': 'Wave',
+  tornado: 'Tornado',
+  'crystal-cluster': 'Crystals',
+  sun: 'Sun',
+  moon: 'Moon',
+  'polar-star': 'Star',
+  galaxy: 'Galaxy',
+  'oak-leaf': 'Leaf',
+  lotus: 'Lotus',
+  'dead-wood': 'Tree',
+  'crown-of-thorns': 'Thorns',
+  'wolf-head': 'Wolf',
+  raven: 'Raven',
+  cobra: 'Serpent',
+  'spiked-dragon-head': 'Dragon',
+  'hanging-spider': 'Spider',
+  'stag-head': 'Stag',
+  'interlaced-tentacles': 'Tentacles',
+  feather: 'Feather',
+  'death-skull': 'Skull',
+  spectre: 'Ghost',
+  'devil-mask': 'Fiend',
+  'angel-outfit': 'Wings',
+  'heart-wings': 'Heart',
+  'beast-eye': 'Eye',
+  'magic-palm': 'Hand',
+  brain: 'Mind',
+  'relic-blade': 'Sword',
+  'battle-axe': 'Axe',
+  warhammer: 'Hammer',
+  'bow-arrow': 'Bow',
+  'magic-shield': 'Shield',
+  'breaking-chain': 'Chain',
+  'spell-book': 'Spellbook',
+  'crystal-ball': 'Orb',
+  'potion-ball': 'Potion',
+  'sands-of-time': 'Hourglass',
+  pentacle: 'Pentacle',
+  portal: 'Portal',
+  'duality-mask': 'Mask',
+  lyre: 'Lyre',
+  key: 'Key',
+  'holy-grail': 'Chalice',
+};

@@ -1,0 +1,201 @@
+import { defineScene, placeMotif, type SpecsById } from '@/scripts/illustrations/spec';
+
+export const LEVEL_1_SPECS: SpecsById = {
+  alarm: defineScene('gold/navy', 'forest', 'ringing-bell', 'solid', ['ripples', 'circle'], { size: 320 }),
+  'animal-friendship': defineScene('rose/moss', 'grove', 'fox', 'solid', ['hearts', 'aura'], {
+    grounded: true,
+    caster: 'sorceress',
+    hue: 'copper',
+    flip: true,
+  }),
+  bane: defineScene('blood/violet', 'graveyard', 'cursed-star', 'energy', ['crowd', 'fog'], { size: 310, y: 230 }),
+  bless: defineScene('gold/dawn', 'temple', 'holy-grail', 'solid', ['shaft', 'crowd'], { y: 230 }),
+  'burning-hands': defineScene('fire/slate', 'dungeon', 'fire-spell-cast', 'solid', ['cone', 'flames'], {
+    x: 400,
+    y: 300,
+    hue: 'copper',
+  }),
+  'charm-person': defineScene('rose/plum', 'city', 'charm', 'energy', ['tether', 'hearts'], {
+    caster: 'sorceress',
+    target: 'knight',
+    size: 230,
+    x: 510,
+  }),
+  'chromatic-orb': defineScene('aqua/navy', 'library', 'glass-ball', 'energy', ['colors', 'vortex'], {
+    size: 240,
+    y: 220,
+    supports: [placeMotif('open-palm', 'shadow', [420, 400, 380])],
+  }),
+  'color-spray': defineScene('fey/slate', 'ruins', 'sparkles', 'energy', ['prismFan'], {
+    caster: 'wizard',
+    target: 'werewolf',
+    size: 240,
+    mirror: true,
+  }),
+  command: defineScene('gold/wine', 'hall', 'pointing', 'solid', ['ripples'], {
+    size: 300,
+    y: 200,
+    x: 400,
+    supports: [placeMotif('kneeler', 'shadow', [590, 385, 250], { flip: true })],
+  }),
+  'comprehend-languages': defineScene('aqua/umber', 'library', 'open-book', 'solid', ['runes', 'rays'], { y: 280 }),
+  'create-or-destroy-water': defineScene('azure/dusk', 'desert', 'pouring-pot', 'solid', ['rain', 'pool'], {
+    hue: 'copper',
+    rotation: 20,
+  }),
+  'cure-wounds': defineScene('jade/navy', 'meadow', 'hand-bandage', 'solid', ['helix', 'aura'], { hue: 'holy' }),
+  'detect-evil-and-good': defineScene('holy/violet', 'crypt', 'angel-outfit', 'solid', ['ripples'], {
+    x: 350,
+    size: 290,
+    supports: [placeMotif('devil-mask', 'energy', [590, 270, 250], { hue: 'blood' })],
+  }),
+  'detect-magic': defineScene('azure/plum', 'ruins', 'third-eye', 'ghost', ['sigil', 'sparkles'], { size: 310 }),
+  'detect-poison-and-disease': defineScene('acid/slate', 'hall', 'poison-bottle', 'solid', ['altar', 'bubbles'], {
+    y: 275,
+    size: 310,
+  }),
+  'disguise-self': defineScene('fey/teal', 'city', 'duality-mask', 'solid', ['helix'], { rotation: -10 }),
+  'dissonant-whispers': defineScene('arcane/wine', 'cavern', 'screaming', 'ghost', ['vortex', 'notes'], {
+    fade: true,
+    size: 400,
+  }),
+  'divine-favor': defineScene('holy/day', 'clouds', 'winged-sword', 'solid', ['rays'], { size: 390, hue: 'gold' }),
+  'divine-smite': defineScene('gold/violet', 'battlefield', 'sword-brandish', 'solid', ['burst', 'cracks'], {
+    fade: true,
+    size: 420,
+    hue: 'silver',
+  }),
+  'ensnaring-strike': defineScene('leaf/dusk', 'forest', 'thorned-arrow', 'solid', ['thorns', 'trail'], {
+    size: 320,
+    hue: 'silver',
+  }),
+  entangle: defineScene('leaf/teal', 'swamp', 'curling-vines', 'solid', ['vines'], { y: 310 }),
+  'expeditious-retreat': defineScene('gold/navy', 'city', 'hooded-figure', 'shadow', ['wind', 'aura'], {
+    grounded: true,
+    formation: 'echo',
+    x: 520,
+  }),
+  'faerie-fire': defineScene('fey/moss', 'grove', 'werewolf', 'shadow', ['aura', 'orbs'], {
+    grounded: true,
+    size: 380,
+  }),
+  'false-life': defineScene('jade/plum', 'crypt', 'heart-bottle', 'ghost', ['fog', 'helix']),
+  'feather-fall': defineScene('silver/day', 'clouds', 'two-feathers', 'solid', ['updraft'], {
+    formation: 'swarm',
+    size: 320,
+  }),
+  'find-familiar': defineScene('arcane/dusk', 'library', 'barn-owl', 'solid', ['circle', 'sparkles'], {
+    grounded: true,
+    hue: 'holy',
+    supports: [placeMotif('cat', 'shadow', [690, 425, 150], { flip: true })],
+  }),
+  'floating-disk': defineScene('aqua/slate', 'cavern', 'open-treasure-chest', 'solid', ['disk'], {
+    caster: 'traveler',
+    hue: 'gold',
+    size: 270,
+    y: 260,
+    x: 520,
+  }),
+  'fog-cloud': defineScene('silver/teal', 'lake', 'drakkar', 'shadow', ['cloud', 'fog'], { grounded: true, size: 330 }),
+  goodberry: defineScene('rose/moss', 'grove', 'elderberry', 'solid', ['aura', 'sparkles'], { hue: 'blood' }),
+  grease: defineScene('gold/slate', 'dungeon', 'dripping-goo', 'solid', ['pool', 'bubbles'], {
+    size: 260,
+    y: 210,
+    x: 400,
+    supports: [placeMotif('leaper', 'shadow', [590, 380, 270], { rotation: -65 })],
+  }),
+  'guiding-bolt': defineScene('holy/navy', 'ruins', 'comet-spark', 'energy', ['beam', 'sparkles'], {
+    caster: 'mage',
+    rotation: -55,
+    size: 260,
+    mirror: true,
+  }),
+  'healing-word': defineScene('jade/dusk', 'henge', 'heart-wings', 'solid', ['waves'], {
+    caster: 'sorceress',
+    hue: 'rose',
+  }),
+  'hellish-rebuke': defineScene('fire/wine', 'volcano', 'devil-mask', 'shadow', ['flames', 'aura'], { size: 380 }),
+  heroism: defineScene('gold/day', 'mountains', 'knight', 'shadow', ['rays', 'aura'], { grounded: true, size: 420 }),
+  hex: defineScene('fey/moss', 'swamp', 'voodoo-doll', 'solid', ['sigil'], { hue: 'stone' }),
+  'hideous-laughter': defineScene('gold/plum', 'hall', 'drama-masks', 'solid', ['ripples', 'sparkles']),
+  'hunters-mark': defineScene('blood/teal', 'forest', 'stag-head', 'solid', ['sigil'], { hue: 'stone' }),
+  'ice-knife': defineScene('ice/navy', 'mountains', 'bowie-knife', 'solid', ['trail', 'shards'], {
+    caster: 'mage',
+    rotation: 45,
+  }),
+  identify: defineScene('gold/violet', 'library', 'magnifying-glass', 'solid', ['runes', 'aura'], {
+    size: 380,
+    supports: [placeMotif('diamond-ring', 'solid', [500, 195, 110], { hue: 'aqua' })],
+  }),
+  'illusory-script': defineScene('aqua/plum', 'crypt', 'scroll-quill', 'solid', ['runes'], { hue: 'holy' }),
+  'inflict-wounds': defineScene('blood/slate', 'graveyard', 'evil-hand', 'shadow', ['aura', 'sparks'], {
+    fade: true,
+    size: 440,
+  }),
+  jump: defineScene('leaf/dawn', 'mountains', 'leaper', 'shadow', ['updraft', 'aura'], { y: 220 }),
+  longstrider: defineScene('gold/moss', 'meadow', 'walking-boot', 'solid', ['path', 'wind'], {
+    hue: 'copper',
+    size: 310,
+  }),
+  'mage-armor': defineScene('azure/violet', 'castle', 'breastplate', 'ghost', ['sigil'], { size: 330 }),
+  'magic-missile': defineScene('arcane/navy', 'ruins', 'striking-splinter', 'energy', ['darts'], {
+    caster: 'wizard',
+    rotation: -55,
+    size: 190,
+  }),
+  'protection-from-evil-and-good': defineScene('holy/wine', 'graveyard', 'pentacle', 'solid', ['dome'], {
+    y: 320,
+    size: 250,
+    supports: [
+      placeMotif('imp', 'shadow', [130, 190, 170]),
+      placeMotif('imp', 'shadow', [770, 150, 140], { flip: true }),
+    ],
+  }),
+  'purify-food-and-drink': defineScene('aqua/umber', 'hall', 'chalice-drops', 'solid', ['altar', 'sparkles', 'shaft'], {
+    y: 265,
+    size: 330,
+    hue: 'silver',
+  }),
+  'ray-of-sickness': defineScene('acid/violet', 'swamp', 'goo-skull', 'energy', ['beam', 'bubbles'], {
+    caster: 'mage',
+    size: 250,
+    mirror: true,
+  }),
+  sanctuary: defineScene('holy/teal', 'temple', 'kneeler', 'shadow', ['dome', 'shaft'], { grounded: true, size: 340 }),
+  'searing-smite': defineScene('fire/slate', 'battlefield', 'flanged-mace', 'solid', ['burst', 'flames'], {
+    size: 390,
+    hue: 'silver',
+  }),
+  shield: defineScene('azure/wine', 'dungeon', 'magic-shield', 'energy', ['forceWall'], { caster: 'wizard', x: 510 }),
+  'shield-of-faith': defineScene('gold/navy', 'temple', 'templar-shield', 'solid', ['rays']),
+  'silent-image': defineScene('arcane/teal', 'ruins', 'elephant', 'ghost', ['sparkles', 'fog'], {
+    grounded: true,
+    caster: 'sorceress',
+    size: 370,
+    flip: true,
+  }),
+  sleep: defineScene('silver/violet', 'meadow', 'night-sleep', 'solid', ['fog', 'sparkles'], {
+    size: 280,
+    y: 215,
+    hue: 'holy',
+    supports: [placeMotif('sleeper', 'shadow', [450, 385, 290])],
+  }),
+  'speak-with-animals': defineScene('leaf/dawn', 'forest', 'squirrel', 'solid', ['waves'], {
+    grounded: true,
+    caster: 'mage',
+    hue: 'copper',
+    flip: true,
+  }),
+  thunderwave: defineScene('azure/slate', 'castle', 'sonic-boom', 'energy', ['waves', 'debris'], {
+    caster: 'wizard',
+    size: 250,
+    rotation: 180,
+    mirror: true,
+    supports: [placeMotif('leaper', 'shadow', [740, 300, 190], { rotation: 70 })],
+  }),
+  'unseen-servant': defineScene('silver/umber', 'hall', 'robe', 'ghost', ['sparkles'], {
+    grounded: true,
+    size: 380,
+    supports: [placeMotif('teapot', 'solid', [620, 280, 140], { hue: 'gold' })],
+  }),
+};
