@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { Portal, useTheme } from 'react-native-paper';
+
+import { ErrorBoundary } from '@/app/error-boundary';
+import { createLinkingOptions } from '@/app/navigation/linking';
+import { RootNavigator } from '@/app/navigation/root-navigator';
+import { ThemeProvider } from '@/app/theme-provider';
+import { THEMES } from '@/app/themes';
+import { AccountHost } from '@/components/account/account-host';
+import { TextDiceRollSheet } from '@/components/dice/text-dice-roll-sheet';
+import { RuleSheet } from '@/components/glossary/rule-sheet';
+import { StorageAlerts } from '@/components/storage/storage-alerts';
+import { Toast } from '@/components/ui/toast';
+import { useServices } from '@/hooks/use-services';
+import { useAppSelector } from '@/hooks/use-store';
+
+interface AppShellProps {
+  children: ReactNode;
+}
+
+function ThemedNavigation({ children }: AppShellProps): ReactElement {
+  const { systemSearch } = useServices();
+  const theme = THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
+  return (
+    <NavigationContainer theme={theme} linking={createLinkingOptions(systemSearch)} documentTitle={{ enabled: false }}>
+      {/* A host inside the container lets sheets and dialogs navigate. */}
+      <Portal.Host>
+        <RootNavigator />
+        <RuleSheet />
+        <TextDiceRollSheet />
+        <AccountHost />
+        {children}
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}
+
+export function AppShell({ children }: AppShellProps): ReactElement {
+  const { crashReporter } = useServices();
+  const themePreference = useAppSelector((state) => state.preferences.theme);
+  return (
+    <ThemeProvider preference={themePreference}>
+      <ErrorBoundary onError={crashReporter.reportError}>
+        <ThemedNavigation>{children}</ThemedNavigation>
+      </ErrorBoundary>
+      <StorageAlerts />
+      <Toast />
+    </ThemeProvider>
+  );
+}

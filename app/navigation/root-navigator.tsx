@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { backupScreens } from '@/app/backup/screens';
+import { builderScreens } from '@/app/builder/screens';
+import { homebrewScreens } from '@/app/homebrew/screens';
+import { StackNavigator } from '@/app/navigation/stack-navigator';
+import { TabNavigator } from '@/app/navigation/tab-navigator';
+import { sharedScreens } from '@/app/navigation/tab-stacks';
+import { accountScreens } from '@/app/settings/screens';
+import { sheetScreens } from '@/app/sheet/screens';
+
+/** The tabs, and the screens that cover them. */
+const rootScreens = {
+  Tabs: () => TabNavigator,
+  ...sharedScreens,
+  ...builderScreens,
+  ...sheetScreens,
+  ...homebrewScreens,
+  ...accountScreens,
+  ...backupScreens,
+};
+
+export function RootNavigator(): ReactElement {
+  return <StackNavigator screens={rootScreens} />;
+}

@@ -1,0 +1,33 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { THEMES } from '@/app/themes';
+import { renderPaperIcon } from '@/components/ui/icon';
+import { PALETTES } from '@/constants/theme';
+import type { Preferences } from '@/store/preferences';
+
+const PAPER_SETTINGS = { icon: renderPaperIcon };
+
+interface ThemeProviderProps {
+  preference: Preferences['theme'];
+  children: ReactNode;
+}
+
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(PALETTES[scheme].background);
+  }, [scheme]);
+
+  return (
+    <PaperProvider theme={THEMES[scheme].paper} settings={PAPER_SETTINGS}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </PaperProvider>
+  );
+}

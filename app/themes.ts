@@ -1,0 +1,80 @@
+import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
+import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+
+import { FONTS, type Palette, PALETTES } from '@/constants/theme';
+
+function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme & { palette: Palette } {
+  const { surface } = palette;
+  return {
+    ...baseTheme,
+    palette,
+    roundness: 2.5,
+    fonts: mapValues(baseTheme.fonts, (font) => ({
+      ...font,
+      fontFamily: font.fontWeight === '500' ? FONTS.semiBold : FONTS.regular,
+      fontWeight: 'normal',
+      letterSpacing: 0,
+    })) as MD3Theme['fonts'],
+    colors: {
+      ...baseTheme.colors,
+      primary: palette.goldText,
+      onPrimary: palette.background,
+      primaryContainer: palette.goldTint,
+      onPrimaryContainer: palette.goldText,
+      secondary: palette.goldText,
+      onSecondary: palette.background,
+      secondaryContainer: palette.goldTint,
+      onSecondaryContainer: palette.goldText,
+      tertiary: palette.info,
+      background: palette.background,
+      onBackground: palette.text,
+      surface,
+      onSurface: palette.text,
+      surfaceVariant: palette.surfaceRaised,
+      onSurfaceVariant: palette.secondaryText,
+      surfaceDisabled: palette.surfaceRaised,
+      onSurfaceDisabled: palette.secondaryText,
+      outline: palette.outline,
+      outlineVariant: palette.outline,
+      error: palette.danger,
+      inverseSurface: palette.text,
+      inverseOnSurface: palette.background,
+      inversePrimary: palette.background,
+      backdrop: 'rgba(0, 0, 0, 0.6)',
+      elevation: {
+        level0: 'transparent',
+        level1: surface,
+        level2: surface,
+        level3: surface,
+        level4: surface,
+        level5: surface,
+      },
+    },
+  };
+}
+
+function createNavigationTheme(baseTheme: Theme, palette: Palette): Theme {
+  return {
+    ...baseTheme,
+    colors: {
+      primary: palette.goldText,
+      background: palette.background,
+      card: palette.surface,
+      text: palette.text,
+      border: palette.outline,
+      notification: palette.danger,
+    },
+  };
+}
+
+export const THEMES = {
+  dark: {
+    paper: createPaperTheme(MD3DarkTheme, PALETTES.dark),
+    navigation: createNavigationTheme(DarkTheme, PALETTES.dark),
+  },
+  light: {
+    paper: createPaperTheme(MD3LightTheme, PALETTES.light),
+    navigation: createNavigationTheme(DefaultTheme, PALETTES.light),
+  },
+};

@@ -1,0 +1,3 @@
+export function AccountHost(): null {
+  return null;
+}

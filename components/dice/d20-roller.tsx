@@ -1,0 +1,107 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { formatRollFormula } from '@/components/dice/roll-format';
+import { RollOutcome } from '@/components/dice/roll-outcome';
+import { RollerCard } from '@/components/dice/roller-card';
+import { AppChip } from '@/components/ui/app-chip';
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import { triggerHaptic } from '@/hooks/play/haptics';
+import { useServices } from '@/hooks/use-services';
+import {
+  findD20Minimum,
+  getCriticalThreshold,
+  getD20Mode,
+  isAttackRollKey,
+  rollD20Test,
+  type D20Mode,
+  type D20Result,
+} from '@/rules';
+import type { RollMode, Sheet } from '@/types/sheet';
+
+const ROLL_MODE_NAMES: Record<RollMode['mode'], string> = {
+  advantage: 'Advantage',
+  disadvantage: 'Disadvantage',
+  autoFail: 'Automatic failure',
+};
+const ROLL_MODE_COLORS = { advantage: 'success', disadvantage: 'danger', autoFail: 'danger' } as const;
+
+interface D20RollerProps {
+  sheet: Sheet;
+  /** The key in `sheet.computedValues` of the test's bonus. */
+  valueKey: string;
+  accessory?: ReactNode;
+  onRoll?: (result: D20Result, isCritical: boolean) => void;
+}
+
+function RollModeNote({ rollMode: { mode, sourceLabel, circumstance } }: { rollMode: RollMode }): ReactElement {
+  return (
+    <AppText variant="caption" color={circumstance ? 'secondaryText' : ROLL_MODE_COLORS[mode]}>
+      {ROLL_MODE_NAMES[mode]}
+      {circumstance ? ` ${circumstance}` : ''} ({sourceLabel})
+    </AppText>
+  );
+}
+
+/** Rolls a D20 Test. It starts in the mode that the sheet gives, and the player can change that. */
+export function D20Roller({ sheet, valueKey, accessory, onRoll }: D20RollerProps): ReactElement {
+  const { getRandom } = useServices();
+  const value = sheet.computedValues[valueKey];
+  const [mode, setMode] = useState<D20Mode>(getD20Mode(value.rollModes));
+  const [lastRoll, setLastRoll] = useState<{ result: D20Result; isCritical: boolean; rollIndex: number }>();
+  const minimum = findD20Minimum(sheet, valueKey);
+  const isAttack = isAttackRollKey(valueKey);
+
+  function handleRoll(): void {
+    const result = rollD20Test(value, { mode, minimumFace: minimum?.minimumFace }, getRandom);
+    const isCritical = isAttack && result.naturalRoll >= getCriticalThreshold(sheet, valueKey);
+    triggerHaptic(isCritical ? 'heavy' : 'light');
+    setLastRoll({ result, isCritical, rollIndex: (lastRoll?.rollIndex ?? 0) + 1 });
+    onRoll?.(result, isCritical);
+  }
+
+  const formula = formatRollFormula({
+    dice: { count: 1, size: 20 },
+    bonus: value.total,
+    bonusDice: value.bonusDice,
+    repeatCount: 1,
+  });
+  return (
+    <RollerCard title={value.label} formula={formula} accessory={accessory} onRoll={handleRoll}>
+      <Row isWrapping>
+        {(['advantage', 'disadvantage'] as const).map((option) => (
+          <AppChip
+            key={option}
+            label={ROLL_MODE_NAMES[option]}
+            isSelected={mode === option}
+            onPress={() => setMode(mode === option ? 'normal' : option)}
+          />
+        ))}
+      </Row>
+      {value.rollModes.map((rollMode, index) => (
+        <RollModeNote key={index} rollMode={rollMode} />
+      ))}
+      {minimum && (
+        <AppText variant="caption" color="secondaryText">
+          The d20 counts as at least {minimum.minimumFace} ({minimum.sourceLabel})
+        </AppText>
+      )}
+      {lastRoll && (
+        <Column key={lastRoll.rollIndex} gap="sm" aria-live="polite">
+          <RollOutcome result={lastRoll.result} />
+          {lastRoll.isCritical && (
+            <Row>
+              <Tag label="Critical Hit" tone="success" />
+            </Row>
+          )}
+          {isAttack && lastRoll.result.naturalRoll === 1 && (
+            <Row>
+              <Tag label="Natural 1: a miss" tone="danger" />
+            </Row>
+          )}
+        </Column>
+      )}
+    </RollerCard>
+  );
+}

@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { MatchSnippet } from '@/components/search/match-snippet';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScrollColumn } from '@/components/ui/screen';
+import { SPACING } from '@/constants/theme';
+import type { GlossaryResults } from '@/hooks/use-glossary';
+import { useAppDispatch } from '@/hooks/use-store';
+import { openRule } from '@/store/overlays';
+
+interface GlossarySearchResultsProps {
+  results: GlossaryResults;
+  onSearch: (query: string) => void;
+}
+
+export function GlossarySearchResults({ results, onSearch }: GlossarySearchResultsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { nameMatches, textMatches, query, suggestion } = results;
+  const entries = [...nameMatches, ...textMatches];
+
+  function openEntry(entryId: string): void {
+    Keyboard.dismiss();
+    dispatch(openRule(entryId));
+  }
+
+  if (entries.length === 0) {
+    const action = suggestion
+      ? { label: `Did you mean ${suggestion.title}?`, onPress: () => onSearch(suggestion.title) }
+      : { label: 'Clear search', onPress: () => onSearch('') };
+    return (
+      <ScrollColumn>
+        <EmptyState
+          icon="text-search"
+          title="No rules match"
+          message="Try another word, or browse the categories."
+          action={action}
+        />
+      </ScrollColumn>
+    );
+  }
+  return (
+    <FlashList
+      data={entries}
+      contentContainerStyle={styles.list}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <Card aria-label={`${item.title}, ${item.category}`} onPress={() => openEntry(item.id)}>
+            <AppText variant="label" color="goldText">
+              {item.category}
+            </AppText>
+            <AppText variant="strong">{item.title}</AppText>
+            <MatchSnippet markdown={item.text} query={query} />
+          </Card>
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingVertical: SPACING.sm },
+  item: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,55 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useId } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+
+import { HOMEBREW_BACKGROUNDS, HOMEBREW_MOTIFS } from '@/data/illustrations/homebrew-art';
+import { SPELL_IMAGES } from '@/data/illustrations/spell-images';
+
+interface SpellArtProps {
+  imageKey: string;
+  /** Gives the picture its size. */
+  style: StyleProp<ViewStyle>;
+}
+
+function HomebrewArt({ imageKey, style }: SpellArtProps): ReactElement {
+  const gradientId = useId();
+  const [backgroundId, motifId] = imageKey.split('/');
+  const background = HOMEBREW_BACKGROUNDS.find(({ id }) => id === backgroundId) ?? HOMEBREW_BACKGROUNDS[0];
+  const motif = HOMEBREW_MOTIFS.find(({ id }) => id === motifId) ?? HOMEBREW_MOTIFS[0];
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: background.color }, style]}>
+      <Image source={background.source} alt="" style={StyleSheet.absoluteFill} />
+      <Svg viewBox="-144 -120 800 800" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={background.motifColors[0]} />
+            <Stop offset="1" stopColor={background.motifColors[1]} />
+          </LinearGradient>
+        </Defs>
+        <Path d={motif.path} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+/** A spell's illustration, on its own dominant color while it decodes. */
+export function SpellArt({ imageKey, style }: SpellArtProps): ReactElement {
+  const image = SPELL_IMAGES[imageKey];
+  if (!image) return <HomebrewArt imageKey={imageKey} style={style} />;
+  return (
+    <View aria-hidden style={[styles.frame, { backgroundColor: image.color }, style]}>
+      <Image
+        source={image.source}
+        recyclingKey={imageKey}
+        cachePolicy="memory"
+        alt=""
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden' },
+});

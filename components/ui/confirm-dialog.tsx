@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { Column, Row } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** A question that is open while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { borderColor: palette.gold }]}>
+        <ScrollView role="alertdialog" aria-label={title} style={styles.scroll} contentContainerStyle={styles.content}>
+          <Column gap="sm">
+            <AppText variant="title" role="heading">
+              {title}
+            </AppText>
+            <AppText color="secondaryText">{message}</AppText>
+          </Column>
+          <Row isWrapping style={styles.actions}>
+            <AppButton label={cancelLabel} variant="text" onPress={onCancel} />
+            <AppButton label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+          </Row>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '85%', borderRadius: 16, borderWidth: 1 },
+  scroll: { marginTop: 0 },
+  content: { gap: SPACING.lg, padding: 20 },
+  actions: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,3 @@
+export interface AccountServices {
+  crashReporter: { reportError(error: unknown): void };
+}

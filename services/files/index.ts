@@ -1,0 +1,5 @@
+import type { FileService } from '@/services/files/types';
+
+export function createFileService(): FileService {
+  return {};
+}

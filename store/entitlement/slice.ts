@@ -1,0 +1,25 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+export const entitlementSchema = z.object({
+  plan: z.enum(['none', 'monthly', 'yearly']),
+  expiresAt: z.string().nullable(),
+  lastVerifiedAt: z.string().nullable(),
+  /** Whether `expiresAt` had passed when the clock was last read. */
+  isExpired: z.boolean(),
+});
+
+export type EntitlementState = z.infer<typeof entitlementSchema>;
+
+const initialState: EntitlementState = { plan: 'none', expiresAt: null, lastVerifiedAt: null, isExpired: false };
+
+const entitlementSlice = createSlice({
+  name: 'entitlement',
+  initialState,
+  reducers: {
+    setEntitlement: (_state, action: PayloadAction<EntitlementState>) => action.payload,
+  },
+});
+
+export const { setEntitlement } = entitlementSlice.actions;
+export const entitlementReducer = entitlementSlice.reducer;

@@ -1,0 +1,43 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+interface OverlaysState {
+  /** The glossary entries opened from links, oldest first. The last one is on screen. */
+  ruleIds: string[];
+  /** Dice tapped in rules text, such as `8d6` or `1d4 + 1`. */
+  diceExpression?: string;
+  toastMessage?: string;
+}
+
+const initialState: OverlaysState = { ruleIds: [] };
+
+const overlaysSlice = createSlice({
+  name: 'overlays',
+  initialState,
+  reducers: {
+    openRule(state, action: PayloadAction<string>) {
+      if (state.ruleIds.at(-1) !== action.payload) state.ruleIds.push(action.payload);
+    },
+    returnToPreviousRule(state) {
+      state.ruleIds.pop();
+    },
+    closeRules(state) {
+      state.ruleIds = [];
+    },
+    openDiceRoll(state, action: PayloadAction<string>) {
+      state.diceExpression = action.payload;
+    },
+    closeDiceRoll(state) {
+      state.diceExpression = undefined;
+    },
+    showToast(state, action: PayloadAction<string>) {
+      state.toastMessage = action.payload;
+    },
+    hideToast(state) {
+      state.toastMessage = undefined;
+    },
+  },
+});
+
+export const { openRule, returnToPreviousRule, closeRules, openDiceRoll, closeDiceRoll, showToast, hideToast } =
+  overlaysSlice.actions;
+export const overlaysReducer = overlaysSlice.reducer;

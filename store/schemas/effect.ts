@@ -1,0 +1,135 @@
+import { z } from 'zod';
+
+import { CONDITION_IDS, DAMAGE_TYPES } from '@/constants/game';
+import {
+  abilityOrSpellcastingSchema,
+  abilitySchema,
+  damageTypeSchema,
+  diceSchema,
+  restKindSchema,
+} from '@/store/schemas/common';
+import type { Amount, Effect } from '@/types/effect';
+import type { ResourceDef } from '@/types/feature';
+
+const stepsSchema = z.record(z.string(), z.number());
+
+const formulaBase = z.object({
+  multiplier: z.number().optional(),
+  roundsUp: z.boolean().optional(),
+  offset: z.number().optional(),
+  minimum: z.number().optional(),
+});
+
+export const amountSchema: z.ZodType<Amount, Amount> = z.union([
+  z.number(),
+  z.discriminatedUnion('from', [
+    formulaBase.extend({ from: z.literal(['proficiency', 'characterLevel', 'slotLevel', 'spentAmount']) }),
+    formulaBase.extend({ from: z.literal('abilityModifier'), ability: abilityOrSpellcastingSchema }),
+    formulaBase.extend({ from: z.literal('classLevel'), classId: z.string() }),
+    formulaBase.extend({ from: z.literal('levelTable'), classId: z.string().optional(), steps: stepsSchema }),
+    formulaBase.extend({ from: z.literal('slotTable'), steps: stepsSchema }),
+    formulaBase.extend({ from: z.literal('value'), key: z.string() }),
+    formulaBase.extend({ from: z.literal('sum'), parts: z.array(z.lazy(() => amountSchema)) }),
+  ]),
+]);
+
+export const diceFormulaSchema = z.object({ count: amountSchema, size: amountSchema });
+
+const stateRequirementSchema = z.union([
+  z.enum(['unarmored', 'armored', 'noShield', 'noHeavyArmor', 'notIncapacitated']),
+  z.templateLiteral(['active:', z.string()]),
+]);
+
+const attackTagSchema = z.union([
+  z.enum([
+    'weapon',
+    'unarmed',
+    'melee',
+    'ranged',
+    'simple',
+    'martial',
+    'light',
+    'finesse',
+    'usesStr',
+    'usesDex',
+    'chosenWeapon',
+  ]),
+  z.templateLiteral(['item:', z.string()]),
+]);
+
+const effectBase = z.object({
+  requires: z.array(stateRequirementSchema).optional(),
+  minLevel: z.int().optional(),
+  sourceLabel: z.string().optional(),
+  circumstance: z.string().optional(),
+  attackTags: z.array(z.array(attackTagSchema)).optional(),
+  spellMatch: z
+    .object({
+      classId: z.string(),
+      school: z.string(),
+      spellId: z.string(),
+      damageType: damageTypeSchema,
+      minLevel: z.int(),
+      maxLevel: z.int(),
+    })
+    .partial()
+    .optional(),
+});
+
+export const effectSchema: z.ZodType<Effect, Effect> = z.discriminatedUnion('op', [
+  effectBase.extend({
+    op: z.literal(['set', 'add', 'extend', 'max', 'multiply', 'override']),
+    target: z.string(),
+    value: amountSchema,
+    cap: z.number().optional(),
+    isOncePerCast: z.boolean().optional(),
+  }),
+  effectBase.extend({ op: z.literal('armorFormula'), base: z.int(), abilities: z.array(abilitySchema) }),
+  effectBase.extend({
+    op: z.literal('bonusDie'),
+    target: z.string(),
+    dice: diceSchema,
+    isPenalty: z.boolean().optional(),
+    damageType: damageTypeSchema.optional(),
+  }),
+  effectBase.extend({
+    op: z.literal(['advantage', 'disadvantage', 'autoFail', 'proficiency', 'expertise', 'halfProficiency']),
+    target: z.string(),
+  }),
+  effectBase.extend({
+    op: z.literal(['resistance', 'immunity', 'vulnerability']),
+    target: z.enum([...DAMAGE_TYPES, ...CONDITION_IDS, 'all']),
+  }),
+  effectBase.extend({
+    op: z.literal('attackOption'),
+    ability: abilityOrSpellcastingSchema.optional(),
+    dice: diceFormulaSchema.optional(),
+    grantsProficiency: z.boolean().optional(),
+  }),
+  effectBase.extend({
+    op: z.literal('flag'),
+    target: z.enum([
+      'noSpellcasting',
+      'noConcentration',
+      'ritualsFromSpellbook',
+      'castsInBeastForm',
+      'inspirationOnLongRest',
+      'exhaustionOnShortRest',
+      'deathSaveCriticalOn18',
+      'maximizedHealing',
+      'reliableTalent',
+      'greatWeaponFighting',
+      'twoWeaponFighting',
+    ]),
+  }),
+]);
+
+export const resourceSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  kind: z.enum(['counter', 'dice', 'pool']),
+  max: amountSchema,
+  refresh: restKindSchema,
+  shortRestAmount: amountSchema.optional(),
+  dieSize: amountSchema.optional(),
+}) satisfies z.ZodType<ResourceDef>;

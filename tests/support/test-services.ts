@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+
+import { createMemoryStorage } from '@/dev/fakes/memory-storage';
+import { StaticPager } from '@/dev/fakes/static-pager';
+import { createStoragePortraitStore } from '@/dev/fakes/storage-portrait-store';
+import { createFakeSystemSearch } from '@/dev/fakes/system-search';
+import { createStorageEntries, type StoredData } from '@/dev/stored-data';
+import type { Services } from '@/services';
+import { openStore } from '@/store';
+import { createTestAccountServices } from '@/tests/support/account-services';
+import { createTestFileService } from '@/tests/support/file-service';
+
+export function createTestServices(data: StoredData = {}, overrides: Partial<Services> = {}) {
+  const services = {
+    ...createTestAccountServices(),
+    storage: createMemoryStorage(createStorageEntries(data)),
+    createId: randomUUID as () => string,
+    getTime: () => Date.now(),
+    getRandom: Math.random,
+    Pager: StaticPager,
+    photoPicker: { pickPortrait: async (): Promise<string | undefined> => undefined },
+    portraits: createStoragePortraitStore(createMemoryStorage()),
+    files: createTestFileService(),
+    systemSearch: createFakeSystemSearch(),
+  };
+  return Object.assign(services, overrides) as typeof services;
+}
+
+export async function openTestStore(data: StoredData = {}, overrides: Partial<Services> = {}) {
+  const services = createTestServices(data, overrides);
+  return { store: await openStore(services), services };
+}

@@ -1,0 +1,6 @@
+export type PaywallReason = 'characters' | 'homebrew' | 'sync';
+
+export type AccountRoutes = {
+  Settings: undefined;
+  Paywall: { reason: PaywallReason };
+};

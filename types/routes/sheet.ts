@@ -1,0 +1,4 @@
+export type SheetRoutes = {
+  PrepareSpells: { characterId: string; classId: string };
+  Equipment: { characterId: string };
+};
