@@ -10,6 +10,7 @@ import { THEMES } from '@/app/themes';
 import { AccountHost } from '@/components/account/account-host';
 import { TextDiceRollSheet } from '@/components/dice/text-dice-roll-sheet';
 import { RuleSheet } from '@/components/glossary/rule-sheet';
+import { SystemSearchIndexer } from '@/components/spells/system-search-indexer';
 import { StorageAlerts } from '@/components/storage/storage-alerts';
 import { Toast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-services';
@@ -30,6 +31,7 @@ function ThemedNavigation({ children }: AppShellProps): ReactElement {
         <RuleSheet />
         <TextDiceRollSheet />
         <AccountHost />
+        <SystemSearchIndexer />
         {children}
       </Portal.Host>
     </NavigationContainer>

@@ -20,7 +20,7 @@ export function createLinkingOptions(systemSearch: SystemSearch): LinkingOptions
       },
     } as LinkingOptions<RouteParams>['config'],
     getStateFromPath: (path, options) => (SPELL_PATH_PATTERN.test(path) ? getStateFromPath(path, options) : undefined),
-    getInitialURL: () => systemSearch.getLaunchUrl() ?? getInitialURL(),
+    getInitialURL: () => systemSearch.takeLaunchUrl() ?? getInitialURL(),
     subscribe(listener) {
       const subscription = addEventListener('url', ({ url }) => listener(url));
       const unsubscribeFromSearch = systemSearch.subscribeToOpenedUrls(listener);

@@ -16,7 +16,7 @@ export function createFakeSystemSearch(launchUrl?: string): FakeSystemSearch {
       search.items = items;
       search.replaceCount += 1;
     },
-    getLaunchUrl: () => launchUrl,
+    takeLaunchUrl: () => launchUrl,
     subscribeToOpenedUrls(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,7 +1,6 @@
 export interface SearchItem {
-  id: string;
   title: string;
-  description: string;
+  summary: string;
   keywords: string[];
   /** The link that a tap on the result opens. */
   url: string;
@@ -11,8 +10,8 @@ export interface SearchItem {
 export interface SystemSearch {
   /** Makes `items` the whole index. An empty list removes everything. */
   replaceItems(items: SearchItem[]): Promise<void>;
-  /** The URL of the result that launched the app, where the platform does not deliver it as an ordinary link. */
-  getLaunchUrl(): string | undefined;
+  /** Returns, once, the URL of the result that launched the app, where the platform does not deliver it as an ordinary link. */
+  takeLaunchUrl(): string | undefined;
   /** Reports results opened while the app runs. Returns a function that unsubscribes. */
   subscribeToOpenedUrls(listener: (url: string) => void): () => void;
 }
