@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { App } from '@/app/app';
@@ -66,4 +67,9 @@ export async function openTab(name: 'Spells' | 'Characters' | 'Glossary' | 'Home
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
+}
+
+export function resizeWindow(size: { width: number; height: number }) {
+  const window = { ...Dimensions.get('window'), ...size };
+  act(() => Dimensions.set({ window, screen: window }));
 }
