@@ -37,9 +37,12 @@ export type ActionCost =
   /** `chosen` asks for an amount from 1 to what remains. */
   | { kind: 'resource'; resourceId: string; amount: number | 'chosen' }
   /** The player picks the slot, and `slotLevel` formulas read its level. */
-  | { kind: 'slot'; isPactOnly?: boolean; minLevel?: number };
+  | { kind: 'slot'; isPactOnly?: boolean; minLevel?: number }
+  /** Spends one Hit Die, and heals its roll plus the Constitution modifier. */
+  | { kind: 'hitDie' };
 
 export type ActionGain =
+  | { kind: 'heroicInspiration' }
   | { kind: 'resource'; resourceId: string; amount: Amount | 'all' }
   /** Refills the resource until `amount` uses are available. */
   | { kind: 'resourceUpTo'; resourceId: string; amount: Amount }

@@ -1,9 +1,13 @@
+import intersection from 'lodash/intersection';
 import sortBy from 'lodash/sortBy';
 
+import { ABILITIES } from '@/constants/game';
 import { listStartingPackages } from '@/rules/builder/equipment';
 import type { Build, BuildChoice } from '@/rules/progression/build';
 import { calculateScoreAt } from '@/rules/progression/prerequisites';
-import { findInlineOption, listOptionIds } from '@/rules/progression/selection-checks';
+import { findInlineOption, hasAvailableOption, listOptionIds } from '@/rules/progression/selection-checks';
+import type { Benefits } from '@/types/feature';
+import type { Ability } from '@/types/game';
 import type { Spell } from '@/types/spell';
 
 /** Returns a sort key that puts `preferredIds` first, in their order. */
@@ -24,6 +28,23 @@ function listCarriedItemIds({ character, content }: Build): string[] {
   return items.flatMap(({ itemId }) => itemId ?? []);
 }
 
+/** Returns the ability that an option casts with or raises, if any. */
+function findOptionAbility({ spellAbility, effects = [] }: Benefits = {}): Ability | undefined {
+  const isRaised = (ability: Ability): boolean =>
+    effects.some((effect) => effect.op === 'add' && effect.target === `ability.${ability}`);
+  return spellAbility ?? ABILITIES.find(isRaised);
+}
+
+/** Returns the open Expertise choices after `choice` that accept only certain skills (Scholar). */
+function listNarrowExpertiseChoices(build: Build, choice: BuildChoice): BuildChoice[] {
+  return build.choices
+    .slice(choice.index + 1)
+    .filter(
+      ({ definition, selectedIds, count }) =>
+        definition.kind === 'expertise' && definition.skillIds && selectedIds.length < count,
+    );
+}
+
 /** Returns the options of `choice`, best first. An option that may be selected twice appears twice. */
 export function rankOptions(build: Build, choice: BuildChoice): string[] {
   const { definition } = choice;
@@ -37,9 +58,19 @@ export function rankOptions(build: Build, choice: BuildChoice): string[] {
     }
     case 'option':
       return sortBy(optionIds, (id) => {
-        const ability = findInlineOption(definition, id)?.spellAbility;
+        const ability = findOptionAbility(findInlineOption(definition, id));
         return ability ? -calculateScoreAt(build, ability, Infinity) : 0;
       });
+    case 'proficiency': {
+      const neededIds = listNarrowExpertiseChoices(build, choice)
+        .filter((later) => !hasAvailableOption(build, later))
+        .flatMap((later) => intersection(optionIds, listOptionIds(build, later)).slice(0, 1));
+      return sortBy(optionIds, rankBy(neededIds));
+    }
+    case 'expertise': {
+      const reservedIds = listNarrowExpertiseChoices(build, choice).flatMap((later) => listOptionIds(build, later));
+      return sortBy(optionIds, (id) => reservedIds.includes(id));
+    }
     case 'weaponMastery':
       return sortBy(optionIds, rankBy(listCarriedItemIds(build)));
     case 'spell': {

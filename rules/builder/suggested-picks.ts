@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy';
+import minBy from 'lodash/minBy';
 
 import { applySelection } from '@/rules/builder/choices';
 import { rankOptions, rankSpells } from '@/rules/builder/option-ranking';
@@ -37,14 +38,24 @@ function describePick(
   return { id, title: definition.name, sourceLabel, optionNames };
 }
 
+/** Among proficiency choices the narrowest goes first, so that a wider one does not take its only options. */
+function findNextChoice(openChoices: BuildChoice[]): BuildChoice | undefined {
+  if (openChoices[0]?.definition.kind !== 'proficiency') return openChoices[0];
+  return minBy(openChoices, ({ definition }) =>
+    definition.kind === 'proficiency' ? definition.targets.length : Infinity,
+  );
+}
+
 /** Fills one choice at a time, since a selection can open further choices. Each choice is tried once. */
 function fillChoices(character: Character, content: Content): SuggestionResult {
   const result: SuggestionResult = { character, picks: [] };
   const triedIds = new Set<string>();
   for (;;) {
     const build = collectBuild(result.character, content);
-    const choice = build.choices.find(
-      ({ id, isFixed, selectedIds, count }) => !isFixed && selectedIds.length < count && !triedIds.has(id),
+    const choice = findNextChoice(
+      build.choices.filter(
+        ({ id, isFixed, selectedIds, count }) => !isFixed && selectedIds.length < count && !triedIds.has(id),
+      ),
     );
     if (!choice) return result;
     triedIds.add(choice.id);

@@ -1,7 +1,7 @@
 import { SKILL_IDS } from '@/constants/game';
 import { findOwnerClass, type Build, type BuildChoice } from '@/rules/progression/build';
 import { calculateScoreAt, findFeatProblem, findInvocationProblem } from '@/rules/progression/prerequisites';
-import { findSpellFilterProblem } from '@/rules/progression/spell-filter';
+import { findSpellFilterProblem, listGrantedSpellIds } from '@/rules/progression/spell-filter';
 import { listWeaponTargets } from '@/rules/proficiency-targets';
 import type { Feat } from '@/types/character-option';
 import type { ChoiceDef, ChoiceOptionDef } from '@/types/feature';
@@ -159,4 +159,16 @@ export function findSelectionProblem(build: Build, choice: BuildChoice, optionId
     case 'spell':
       return findSpellProblem(build, choice, definition, optionId);
   }
+}
+
+/** Stops at the first available option, so that a large spell library does not slow down an open choice. */
+export function hasAvailableOption(build: Build, choice: BuildChoice): boolean {
+  const { definition, source } = choice;
+  const isAvailable = (optionId: string): boolean => !findSelectionProblem(build, choice, optionId);
+  if (definition.kind !== 'spell') return listOptionIds(build, choice).some(isAvailable);
+  if (definition.filter.from === 'known') return listGrantedSpellIds(build, source.owner).some(isAvailable);
+  if (definition.filter.from === 'spellbook') {
+    return [...(findOwnerClass(build, source.owner)?.spellbookSpellIds ?? [])].some(isAvailable);
+  }
+  return build.content.spells.some(({ id }) => isAvailable(id));
 }

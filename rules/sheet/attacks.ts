@@ -169,7 +169,7 @@ function defineAttack(context: SheetContext, profile: AttackProfile, flags: Shee
   };
 }
 
-/** Effects state how far the range widens, and the stored value is the lowest d20 roll that scores a Critical Hit. */
+/** Effects state how far the range widens. The value is the lowest Critical Hit roll of every `SheetAttack`. */
 function defineCriticalRange(context: SheetContext): void {
   const spec: ValueSpec = {
     label: 'Lowest Critical Hit roll',
@@ -177,7 +177,7 @@ function defineCriticalRange(context: SheetContext): void {
     glossaryId: 'critical-hit',
     terms: [],
   };
-  const widening = defineValue(context, 'attack.critical', spec);
+  const widening = computeValue(context, spec, listEffects(context, ['attack.critical']));
   const terms = widening.terms.map((term) => ({ ...term, value: 0 - term.value }));
   terms.unshift(createTerm('Natural 20', NATURAL_CRITICAL_ROLL));
   context.computedValues['attack.critical'] = computeValue(context, { ...spec, terms }, []);

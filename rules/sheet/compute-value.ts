@@ -60,8 +60,11 @@ export function resolveEffectAmount(scope: AmountScope, { effect, owner, slotLev
 
 /** Returns the terms of the highest usable base, then one unapplied term for each other base. */
 function selectBase(bases: BaseOption[]): Term[] {
+  if (bases.length === 1) return bases[0].terms.slice();
   const best = bases.reduce((current, next) =>
-    !next.unmetReason && sumTerms(next.terms) > sumTerms(current.terms) ? next : current,
+    !next.unmetReason && (current.terms.length === 0 || sumTerms(next.terms) > sumTerms(current.terms))
+      ? next
+      : current,
   );
   const terms = best.terms.slice();
   for (const base of bases) {
@@ -141,7 +144,7 @@ export function computeValue(scope: AmountScope, spec: ValueSpec, effects: Sourc
   }
 
   const terms = selectBase(bases);
-  modifiers.sort((first, second) => STAGES[first.effect.op] - STAGES[second.effect.op]);
+  if (modifiers.length > 1) modifiers.sort((first, second) => STAGES[first.effect.op] - STAGES[second.effect.op]);
   for (const entry of modifiers) applyNumericEffect(scope, terms, entry);
   if (spec.minimum !== undefined && sumTerms(terms) < spec.minimum) raiseTo(terms, 'Minimum', spec.minimum);
 

@@ -8,10 +8,11 @@ import type { Sheet, SheetDefense } from '@/types/sheet';
 /** Fills `context.proficiencies` with the highest rank of each target and its first source. */
 export function collectProficiencies(context: SheetContext): void {
   for (const entry of context.effects) {
-    const { effect, sourceLabel } = entry;
+    const { effect } = entry;
     if ((effect.op !== 'proficiency' && effect.op !== 'expertise') || findInactiveReason(entry)) continue;
     const { target } = effect;
     const rank = effect.op === 'expertise' ? 'expertise' : 'proficient';
+    const sourceLabel = rank === 'expertise' ? (entry.detail ?? entry.sourceLabel) : entry.sourceLabel;
     const heldRank = context.proficiencies.get(target)?.rank;
     if (heldRank === rank || heldRank === 'expertise') continue;
     context.proficiencies.set(target, {

@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 
 import type { Build, BuildChoice } from '@/rules/progression/build';
 import { describeOption } from '@/rules/progression/option-description';
-import { findSelectionProblem, listOptionIds, MISSING_CONTENT_REASON } from '@/rules/progression/selection-checks';
+import { hasAvailableOption, MISSING_CONTENT_REASON } from '@/rules/progression/selection-checks';
 import { formatCount } from '@/rules/text';
 import type { ClassSpellcasting, OpenItem, SheetChoice } from '@/types/sheet';
 
@@ -59,7 +59,7 @@ function listChoiceItems(build: Build, choice: BuildChoice): OpenItem[] {
       createMissingItem(kind, optionId, `chosen for ${sourceLabel}`, { choiceId: id, classId }),
     );
   }
-  if (listOptionIds(build, choice).every((optionId) => findSelectionProblem(build, choice, optionId))) return [];
+  if (!hasAvailableOption(build, choice)) return [];
 
   const sentences = [`${sourceLabel}: choose ${count - selectedIds.length}${selectedIds.length > 0 ? ' more' : ''}.`];
   for (const { optionId, reason } of uniqBy(rejections, 'optionId')) {

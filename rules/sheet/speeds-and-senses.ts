@@ -28,22 +28,28 @@ function isCopiedSpeed(entry: SourcedEffect): boolean {
   return typeof value === 'object' && value.from === 'value' && value.key.startsWith('speed.');
 }
 
-/** A speed "equal to your Speed" already holds the effects on all speeds, so it competes with the finished value. */
+function isActiveBase(entry: SourcedEffect): boolean {
+  return entry.effect.op === 'set' && !findInactiveReason(entry);
+}
+
+/** A speed "equal to your Speed" already holds the effects on all speeds, so those apply only to a fixed speed. */
 function defineSpecialSpeed(context: SheetContext, kind: SpeedKind): void {
   const key = `speed.${kind}`;
-  const [copies, ownEffects] = partition(listEffects(context, [key]), isCopiedSpeed);
-  const hasOwnSpeed = ownEffects.some((entry) => !findInactiveReason(entry));
-  const effects = [...ownEffects.map(convertMaxToSet), ...(hasOwnSpeed ? listEffects(context, ['speed']) : [])];
   const label = `${upperFirst(kind)} Speed`;
   const spec: ValueSpec = { label, format: 'feet', glossaryId: `${kind}-speed`, terms: [], minimum: 0 };
-  const { terms } = computeValue(context, spec, effects);
-
+  const [copies, ownEffects] = partition(listEffects(context, [key]).map(convertMaxToSet), isCopiedSpeed);
   const otherBases = copies.filter(isNumericEntry).map((entry) => ({
     sourceLabel: entry.sourceLabel,
     terms: [createTerm(entry.sourceLabel, resolveEffectAmount(context, entry), 'Equal to your Speed')],
     unmetReason: findInactiveReason(entry),
   }));
-  context.computedValues[key] = computeValue(context, { ...spec, terms, otherBases }, []);
+
+  if (ownEffects.some(isActiveBase)) {
+    const { terms } = computeValue(context, spec, [...ownEffects, ...listEffects(context, ['speed'])]);
+    context.computedValues[key] = computeValue(context, { ...spec, terms, otherBases }, []);
+  } else {
+    context.computedValues[key] = computeValue(context, { ...spec, otherBases }, ownEffects);
+  }
 }
 
 export function defineSpeeds(context: SheetContext, species?: Species): void {
