@@ -136,7 +136,8 @@ export const goliath: Species = {
       text: `- [Advantage](rule:advantage) on ability checks to stop being [Grappled](rule:grappled).
 - Your [carrying capacity](rule:carrying-capacity) is that of a creature one size larger.`,
       effects: [
-        { op: 'advantage', target: 'check', circumstance: 'to end being Grappled' },
+        { op: 'advantage', target: 'skill.athletics', circumstance: 'to end being Grappled' },
+        { op: 'advantage', target: 'skill.acrobatics', circumstance: 'to end being Grappled' },
         { op: 'multiply', target: 'carry.capacity', value: 2 },
       ],
     },
