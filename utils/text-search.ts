@@ -8,12 +8,12 @@ export interface SearchFields {
   text: string;
 }
 
-/** `name` and `text` start with a space, so that `includes(' word')` finds the start of a word. */
 interface SearchEntry<Item> {
   item: Item;
+  /** Starts with a space, so that `includes(' word')` finds the start of a word. */
   name: string;
   compactName: string;
-  /** Begins with the name. Filled on first use, since normalizing it is the costly part of indexing. */
+  /** The name and the text, with word starts marked. Filled on first use, since it is the costly part of indexing. */
   text?: string;
 }
 
@@ -40,6 +40,14 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/**
+ * Turns " fire bolt" into "FireBolt". `includes` scans for the first character of its argument, and a capital is far
+ * rarer than a space, which makes a search for the start of a word several times faster.
+ */
+function markWordStarts(normalizedText: string): string {
+  return normalizedText.replace(/ [a-z]/g, (wordStart) => wordStart[1].toUpperCase());
+}
+
 /** Items are immutable, so an index over a changed list reuses the entries of the unchanged ones. */
 const entryCache = new WeakMap<object, SearchEntry<object>>();
 
@@ -60,7 +68,7 @@ export function buildSearchIndex<Item extends object>(
 }
 
 function normalizeEntryText<Item>(index: SearchIndex<Item>, entry: SearchEntry<Item>): string {
-  entry.text = `${entry.name} ${normalizeText(index.getFields(entry.item).text)}`;
+  entry.text = markWordStarts(`${entry.name} ${normalizeText(index.getFields(entry.item).text)}`);
   return entry.text;
 }
 
@@ -82,7 +90,8 @@ function includesAll(text: string, parts: string[]): boolean {
 export function findMatches<Item>(index: SearchIndex<Item>, query: string): SearchMatches<Item> {
   const words = normalizeText(query).split(' ');
   const wordStarts = words.map((word) => ` ${word}`);
-  const phrase = wordStarts.join('');
+  const markedWords = wordStarts.map(markWordStarts);
+  const phrase = markedWords.join('');
   const compactQuery = words.join('');
   const [exactNames, namePrefixes, nameWords, nameParts, textPhrases, textWords]: Item[][] = [[], [], [], [], [], []];
 
@@ -93,7 +102,7 @@ export function findMatches<Item>(index: SearchIndex<Item>, query: string): Sear
     else if (includesAll(name, words)) (includesAll(name, wordStarts) ? nameWords : nameParts).push(item);
     else {
       const text = entry.text ?? normalizeEntryText(index, entry);
-      if (includesAll(text, wordStarts))
+      if (includesAll(text, markedWords))
         (words.length === 1 || text.includes(phrase) ? textPhrases : textWords).push(item);
     }
   }
