@@ -2,8 +2,8 @@ import startCase from 'lodash/startCase';
 
 import { ABILITY_NAMES } from '@/constants/labels';
 import { readClassLevel, resolveAbility, type AmountOptions, type AmountScope } from '@/rules/amounts';
-import { formatBonus } from '@/rules/text';
 import type { Amount, Formula } from '@/types/effect';
+import { formatSigned } from '@/utils/format';
 
 function describeInput(formula: Formula, scope: AmountScope, options: AmountOptions): string {
   switch (formula.from) {
@@ -42,6 +42,6 @@ export function describeAmount(amount: Amount, scope: AmountScope, options: Amou
   } else if (multiplier !== 1) {
     description += ` × ${multiplier}`;
   }
-  if (offset) description += ` ${formatBonus(offset)}`;
+  if (offset) description += ` ${formatSigned(offset)}`;
   return minimum === undefined ? description : `${description}, at least ${minimum}`;
 }

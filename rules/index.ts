@@ -20,5 +20,5 @@ export { deriveSheet } from '@/rules/sheet/derive-sheet';
 export { calculateFixedHitPoints } from '@/rules/sheet/hit-points';
 export { getClassSlots, getMaxSpellLevel, getSlotsForCasterLevel, type SlotCounts } from '@/rules/slot-tables';
 export { resolveSpellRolls } from '@/rules/spell-rolls';
-export { formatBonus, formatDice, formatTotal } from '@/rules/text';
+export { formatTotal } from '@/rules/text';
 export type { SheetPlayInput } from '@/types/sheet';

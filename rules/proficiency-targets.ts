@@ -20,7 +20,7 @@ const GROUP_NAMES: Record<string, string | undefined> = {
 export function getProficiencyName(target: string, index: ContentIndex): string {
   const [kind, id] = target.split('.');
   if (kind === 'skill') return SKILL_NAMES[id as SkillId] ?? startCase(id);
-  if (kind === 'save') return `${ABILITY_NAMES[id as Ability]} saving throws`;
+  if (kind === 'save') return `${ABILITY_NAMES[id as Ability] ?? startCase(id)} saving throws`;
   const entries = kind === 'language' ? index.languages : index.items;
   return GROUP_NAMES[target] ?? entries.get(id)?.name ?? startCase(id);
 }

@@ -110,7 +110,7 @@ export interface RollModeEffect extends EffectBase {
 }
 
 /**
- * `target` is `save.str`, `skill.arcana`, `armor.light|medium|heavy|shield`, `tool.<item id>`, `language.<id>`,
+ * `target` is `save.str`, `save.death`, `skill.arcana`, `armor.light|medium|heavy|shield`, `tool.<item id>`, `language.<id>`,
  * `weapon.simple|martial|martial-light|martial-finesse` or `weapon.<item id>`.
  * `halfProficiency` takes `skill` and covers every skill without proficiency.
  */

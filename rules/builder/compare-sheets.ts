@@ -3,8 +3,9 @@ import differenceBy from 'lodash/differenceBy';
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 
-import { formatDice, formatTotal } from '@/rules/text';
+import { formatTotal } from '@/rules/text';
 import type { OpenItem, Sheet, SheetFeature } from '@/types/sheet';
+import { formatDice } from '@/utils/format';
 
 export interface ValueChange {
   key: string;
@@ -38,7 +39,8 @@ function collectDisplayValues(sheet: Sheet): Map<string, [label: string, text: s
   for (const [key, value] of Object.entries(sheet.computedValues)) {
     if (!OMITTED_KEY.test(key)) values.set(key, [value.label, formatTotal(value)]);
   }
-  if (sheet.hitDice.length > 0) values.set('hitDice', ['Hit Dice', sheet.hitDice.map(formatDice).join(' + ')]);
+  if (sheet.hitDice.length > 0)
+    values.set('hitDice', ['Hit Dice', sheet.hitDice.map((dice) => formatDice(dice)).join(' + ')]);
   sheet.spellSlots.forEach((count, level) => {
     if (count > 0) values.set(`slots.${level}`, [`Level ${level} spell slots`, String(count)]);
   });

@@ -1,11 +1,11 @@
 import { refuse, type EditResult } from '@/rules/builder/results';
 import { getContentIndex } from '@/rules/content-index';
 import { findBaseItem, getExclusiveSlot } from '@/rules/inventory';
-import { formatCount } from '@/rules/text';
 import type { Character, InventoryItem } from '@/types/character';
 import type { EquipmentPackage } from '@/types/character-option';
 import type { Content } from '@/types/content';
 import type { Sheet } from '@/types/sheet';
+import { formatCount } from '@/utils/format';
 
 function updateItem(character: Character, inventoryId: string, changes: Partial<InventoryItem>): Character {
   const items = character.items.map((entry) => (entry.id === inventoryId ? { ...entry, ...changes } : entry));

@@ -3,11 +3,11 @@ import without from 'lodash/without';
 import { refuse, type EditResult } from '@/rules/builder/results';
 import { getContentIndex } from '@/rules/content-index';
 import { findAlwaysPrepared, isOnPreparationList } from '@/rules/preparation';
-import { formatCount } from '@/rules/text';
 import type { Character } from '@/types/character';
 import type { Content } from '@/types/content';
 import type { ClassSpellcasting, Sheet } from '@/types/sheet';
 import type { Spell } from '@/types/spell';
+import { formatCount } from '@/utils/format';
 
 export interface PreparableSpell {
   spell: Spell;

@@ -5,10 +5,10 @@ import { ABILITY_NAMES } from '@/constants/labels';
 import { findInlineOption } from '@/rules/progression/selection-checks';
 import type { ContentIndex } from '@/rules/content-index';
 import { getProficiencyName } from '@/rules/proficiency-targets';
-import { formatDice } from '@/rules/text';
 import type { ChoiceDef } from '@/types/feature';
 import type { Ability, ContentSource, Markdown, SkillId } from '@/types/game';
 import type { Spell } from '@/types/spell';
+import { formatDice } from '@/utils/format';
 
 export interface OptionDescription {
   id: string;
@@ -65,8 +65,7 @@ export function describeOption(definition: ChoiceDef, optionId: string, index: C
     case 'weaponMastery': {
       const weapon = index.items.get(optionId);
       if (weapon?.kind !== 'weapon') return describeEntry(optionId, 'item');
-      const damage = weapon.damage.size > 1 ? formatDice(weapon.damage) : weapon.damage.count;
-      const summary = `${damage} ${upperFirst(weapon.damageType)} · ${upperFirst(weapon.mastery)}`;
+      const summary = `${formatDice(weapon.damage)} ${upperFirst(weapon.damageType)} · ${upperFirst(weapon.mastery)}`;
       return describeEntry(optionId, 'item', { ...weapon, summary });
     }
     case 'spell': {

@@ -1,9 +1,9 @@
 import { ABILITY_NAMES } from '@/constants/labels';
 import { readModifier, readTotal, resolveAmount, type AmountScope } from '@/rules/amounts';
-import { formatDice } from '@/rules/text';
 import type { NumericEffect } from '@/types/effect';
 import type { Ability } from '@/types/game';
 import type { ComputedValue, SourcedEffect, Term } from '@/types/sheet';
+import { formatDice } from '@/utils/format';
 
 /** One way to compute a value before its bonuses, such as an Armor Class formula. */
 export interface BaseOption {

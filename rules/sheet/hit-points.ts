@@ -4,9 +4,9 @@ import { readModifier } from '@/rules/amounts';
 import type { BuildClass } from '@/rules/progression/build';
 import { createTerm, sumTerms } from '@/rules/sheet/compute-value';
 import { defineValue, type SheetContext } from '@/rules/sheet/context';
-import { formatBonus, formatCount } from '@/rules/text';
 import type { LevelEntry } from '@/types/character';
 import type { Sheet, Term } from '@/types/sheet';
+import { formatCount, formatSigned } from '@/utils/format';
 
 /** Returns the Hit Points that a level after the first gives when the die is not rolled. */
 export function calculateFixedHitPoints(hitDie: number): number {
@@ -46,7 +46,7 @@ export function defineMaxHitPoints(context: SheetContext): number {
   }
 
   const modifier = readModifier(context, 'con');
-  const detail = `${formatBonus(modifier)} × ${formatCount(dieResults.length, 'level')}`;
+  const detail = `${formatSigned(modifier)} × ${formatCount(dieResults.length, 'level')}`;
   terms.push(createTerm('Constitution modifier', sum(dieResults.map(() => modifier)), detail));
   const shortfall = sum(dieResults.map((result) => Math.max(0, 1 - result - modifier)));
   if (shortfall > 0) terms.push(createTerm('At least 1 per level', shortfall));

@@ -5,8 +5,8 @@ import uniqBy from 'lodash/uniqBy';
 import type { Build, BuildChoice } from '@/rules/progression/build';
 import { describeOption } from '@/rules/progression/option-description';
 import { hasAvailableOption, MISSING_CONTENT_REASON } from '@/rules/progression/selection-checks';
-import { formatCount } from '@/rules/text';
 import type { ClassSpellcasting, OpenItem, SheetChoice } from '@/types/sheet';
+import { formatCount } from '@/utils/format';
 
 type MissingItem = Extract<OpenItem, { kind: 'missingContent' }>;
 

@@ -45,7 +45,7 @@ function listActiveEffectEntries(build: Build, active: SheetActiveEffect): Sourc
 }
 
 /** Returns `conditionIds` with every condition that they include. */
-export function expandConditions(conditionIds: ConditionId[], index: ContentIndex): ConditionId[] {
+function expandConditions(conditionIds: ConditionId[], index: ContentIndex): ConditionId[] {
   const expanded = new Set(conditionIds);
   // Set.forEach also visits the entries added while it runs.
   expanded.forEach((id) => index.conditions.get(id)?.includes?.forEach((includedId) => expanded.add(includedId)));

@@ -30,6 +30,10 @@ describe('checks and saves', () => {
     expect(['save.dex', 'save.concentration', 'save.death'].map((key) => getTotal(sheet, key))).toEqual([3, 3, 3]);
   });
 
+  it('counts death saves among the saves of Disciplined Survivor', () => {
+    expect(getTotal(buildSheet({ classLevels: { monk: 14 } }), 'save.death')).toBe(5);
+  });
+
   it('stops Aura of Protection at 0 Hit Points', () => {
     const sheet = buildSheet({ classLevels: { paladin: 6 }, abilities: { cha: 16 } }, { lifeStatus: 'dying' });
     expect(getUnappliedReasons(sheet, 'save.death')).toEqual({ 'Aura of Protection': 'Not while Incapacitated' });
