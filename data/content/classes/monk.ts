@@ -322,7 +322,7 @@ If nothing is left, 1 Focus Point redirects it:
       name: 'Disciplined Survivor',
       text: `- You are proficient in every [saving throw](rule:saving-throw).
 - After failing one, you can spend 1 Focus Point to roll it again. The new result stands.`,
-      effects: createProficiencies(...ABILITIES.map((ability) => `save.${ability}`)),
+      effects: createProficiencies(...ABILITIES.map((ability) => `save.${ability}`), 'save.death'),
       actions: [
         {
           id: 'disciplined-survivor',
