@@ -1,6 +1,7 @@
+import struct
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image
 
 from common.errors import ApiError, ErrorCode
 
@@ -8,6 +9,25 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_INPUT_PIXELS = 25_000_000
 MAX_OUTPUT_SIZE = (1024, 1024)
 JPEG_QUALITY = 85
+
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+
+
+def apply_orientation(image: Image.Image) -> Image.Image:
+    """ImageOps.exif_transpose also rewrites the other tags, and raises if any is malformed."""
+    try:
+        transposition = TRANSPOSITION_BY_ORIENTATION[image.getexif()[ExifTags.Base.Orientation]]
+    except (LookupError, SyntaxError, ValueError, struct.error):
+        return image
+    return image.transpose(transposition)
 
 
 def decode_image(content: bytes) -> Image.Image:
@@ -21,15 +41,15 @@ def decode_image(content: bytes) -> Image.Image:
             if image.width * image.height > MAX_INPUT_PIXELS:
                 raise too_large_error
             image.draft("RGB", MAX_OUTPUT_SIZE)
-            upright_image = ImageOps.exif_transpose(image).convert("RGBA")
+            rgba_image = image.convert("RGBA")
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(
             ErrorCode.IMAGE_INVALID, "The body is not a complete JPEG, PNG or WebP image."
         ) from error
-    upright_image.thumbnail(MAX_OUTPUT_SIZE)
-    return upright_image
+    rgba_image.thumbnail(MAX_OUTPUT_SIZE)
+    return apply_orientation(rgba_image)
 
 
 def reencode_image(content: bytes) -> bytes:
