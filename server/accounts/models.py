@@ -12,6 +12,10 @@ class Account(AbstractBaseUser):
     address_digest = models.CharField(max_length=64, unique=True)
     created_at = models.DateTimeField(default=timezone.now)
 
+    # The latest expiry among the granted subscriptions, kept by billing.subscriptions, so that
+    # authorizing a sync request needs no query of its own.
+    subscribed_until = models.DateTimeField(null=True)
+
     # Sync counters. They change only under this row's lock; see sync.push.
     last_changed_at = models.DateTimeField(null=True)
     record_count = models.PositiveIntegerField(default=0)
@@ -20,6 +24,10 @@ class Account(AbstractBaseUser):
     last_login = None
 
     USERNAME_FIELD = "address_digest"
+
+    @property
+    def is_subscribed(self) -> bool:
+        return self.subscribed_until is not None and self.subscribed_until > timezone.now()
 
 
 class DeviceSession(models.Model):

@@ -36,7 +36,3 @@ def get_subscription_entitlement(subscription_id: int) -> Entitlement:
 def get_account_entitlement(account_id: UUID) -> Entitlement:
     subscriptions = select_active_subscriptions().filter(account_id=account_id)
     return build_entitlement(subscriptions.order_by("-expires_at").first())
-
-
-def has_active_subscription(account_id: UUID) -> bool:
-    return select_active_subscriptions().filter(account_id=account_id).exists()

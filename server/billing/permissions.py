@@ -3,7 +3,6 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from accounts.authentication import get_account
-from billing.entitlements import has_active_subscription
 from common.errors import ApiError, ErrorCode
 
 
@@ -11,7 +10,7 @@ class IsSubscriber(IsAuthenticated):
     def has_permission(self, request: Request, view: APIView) -> bool:
         if not super().has_permission(request, view):
             return False
-        if not has_active_subscription(get_account(request).pk):
+        if not get_account(request).is_subscribed:
             raise ApiError(
                 ErrorCode.SUBSCRIPTION_INACTIVE, "The account has no active subscription."
             )

@@ -6,6 +6,7 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.locking import lock_account
+from billing.entitlements import get_account_entitlement
 from billing.models import Subscription
 from billing.stores.base import SubscriptionStatus
 
@@ -36,15 +37,27 @@ def lock_subscription(platform: str, store_id: str, is_sandbox: bool) -> Subscri
     return subscription
 
 
-def retire_subscription(successor: Subscription, store_id: str) -> None:
-    """Retire `store_id`, even if it is unknown so far, and hand its account to `successor`."""
-    replaced = lock_subscription(successor.platform, store_id, successor.is_sandbox)
-    successor.account_id = successor.account_id or replaced.account_id
-    replaced.account = None
-    replaced.is_retired = True
-    replaced.needs_acknowledgement = False
-    replaced.next_check_at = None
-    replaced.save()
+def refresh_accounts(account_ids: set[UUID | None]) -> None:
+    """Recompute Account.subscribed_until, in the transaction that changed the subscriptions.
+
+    Subscriptions are always locked before accounts, and accounts in id order, to avoid deadlocks.
+    """
+    for account_id in sorted(filter(None, account_ids)):
+        account = lock_account(account_id)
+        account.subscribed_until = get_account_entitlement(account_id).expires_at
+        account.save(update_fields=["subscribed_until"])
+
+
+def retire_subscription(platform: str, store_id: str, is_sandbox: bool) -> UUID | None:
+    """Retire `store_id`, even if it is unknown so far, and return the account that held it."""
+    subscription = lock_subscription(platform, store_id, is_sandbox)
+    account_id = subscription.account_id
+    subscription.account = None
+    subscription.is_retired = True
+    subscription.needs_acknowledgement = False
+    subscription.next_check_at = None
+    subscription.save()
+    return account_id
 
 
 @transaction.atomic
@@ -55,10 +68,15 @@ def save_status(
 
     `fetched_at` is when the store call began, so that a slow reply cannot overwrite a newer one.
     """
-    account = lock_account(account_id) if account_id else None
     subscription = lock_subscription(platform, status.store_id, status.is_sandbox)
-    if account:
-        subscription.account = account
+    previous_account_id = subscription.account_id
+    replaced_account_id = None
+    if status.replaced_store_id:
+        replaced_account_id = retire_subscription(
+            platform, status.replaced_store_id, status.is_sandbox
+        )
+    subscription.account_id = account_id or previous_account_id or replaced_account_id
+
     if subscription.last_verified_at is None or fetched_at >= subscription.last_verified_at:
         subscription.plan = status.plan
         subscription.is_granted = status.is_granted
@@ -66,7 +84,6 @@ def save_status(
         subscription.needs_acknowledgement = status.needs_acknowledgement
         subscription.last_verified_at = fetched_at
         subscription.next_check_at = compute_next_check(subscription, fetched_at)
-    if status.replaced_store_id:
-        retire_subscription(subscription, status.replaced_store_id)
     subscription.save()
+    refresh_accounts({account_id, previous_account_id, replaced_account_id})
     return subscription

@@ -5,7 +5,12 @@ from celery import shared_task
 from django.utils import timezone
 
 from billing.models import Plan, Subscription
-from billing.stores.base import InvalidReceiptError, StoreUnavailableError, get_verifier
+from billing.stores.base import (
+    InvalidReceiptError,
+    StoreUnavailableError,
+    SubscriptionStatus,
+    get_verifier,
+)
 from billing.subscriptions import compute_next_check, save_status
 
 logger = logging.getLogger(__name__)
@@ -38,13 +43,14 @@ def recheck_subscription(subscription_id: int) -> None:
             Subscription.objects.filter(pk=subscription_id).update(next_check_at=None)
         return
     except InvalidReceiptError as error:
-        logger.warning("The store disowned subscription %s: %s", subscription_id, error)
-        Subscription.objects.filter(pk=subscription_id).update(
+        logger.warning("The store no longer recognizes subscription %s: %s", subscription_id, error)
+        status = SubscriptionStatus(
+            store_id=subscription.store_id,
+            plan=Plan(subscription.plan),
             is_granted=False,
-            needs_acknowledgement=False,
-            next_check_at=compute_next_check(subscription, fetched_at),
+            expires_at=subscription.expires_at,
+            is_sandbox=subscription.is_sandbox,
         )
-        return
 
     if save_status(subscription.platform, status, fetched_at).needs_acknowledgement:
         acknowledge_subscription.delay(subscription_id)

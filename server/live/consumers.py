@@ -13,7 +13,6 @@ from rest_framework.exceptions import AuthenticationFailed
 from accounts.authentication import DeviceSessionAuthentication
 from accounts.models import DeviceSession
 from accounts.sessions import resume_session
-from billing.entitlements import has_active_subscription
 from live.notifications import get_group_name
 
 MAX_MESSAGE_LENGTH = 900
@@ -74,7 +73,7 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):  # type: ignore[misc]
         except AuthenticationFailed:
             await self.close_once(CloseCode.UNAUTHENTICATED)
             return
-        if not await database_sync_to_async(has_active_subscription)(session.account_id):
+        if not session.account.is_subscribed:
             await self.close_once(CloseCode.SUBSCRIPTION_INACTIVE)
             return
         self.session = session

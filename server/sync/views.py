@@ -22,14 +22,21 @@ from sync.serializers import (
 )
 from sync.versions import PushedVersion, build_version
 
+# Constructing a serializer deep-copies its fields, an eighth of the cost of a small push. These
+# instances hold no request state, because only run_validation and to_representation are called.
+PUSH_REQUEST = PushRequestSerializer()
+PUSHED_RECORD = PushedRecordSerializer()
+PUSH_RESPONSE = PushResponseSerializer()
+PULL_QUERY = PullQuerySerializer()
+PULL_RESPONSE = PullResponseSerializer()
+
 
 def parse_records(raw_records: list[Any]) -> list[PushedVersion | ApiError]:
-    serializer = PushedRecordSerializer()
     now = timezone.now()
     items: list[PushedVersion | ApiError] = []
     for raw_record in raw_records:
         try:
-            record_fields = validate_input(serializer, raw_record, ErrorCode.RECORD_INVALID)
+            record_fields = validate_input(PUSHED_RECORD, raw_record, ErrorCode.RECORD_INVALID)
             items.append(build_version(now, **record_fields))
         except ApiError as error:
             items.append(error)
@@ -49,12 +56,12 @@ class PushView(APIView):
     )
     def post(self, request: Request) -> Response:
         """Store changed records. Idempotent; a rejected record does not affect the others."""
-        body = validate_input(PushRequestSerializer(), request.data)
+        body = validate_input(PUSH_REQUEST, request.data)
         results = push_versions(
             get_account(request).pk, get_session_id(request), parse_records(body["records"])
         )
         reply = {"results": results, "server_time": timezone.now()}
-        return Response(PushResponseSerializer(reply).data)
+        return Response(PUSH_RESPONSE.to_representation(reply))
 
 
 class PullView(APIView):
@@ -70,6 +77,7 @@ class PullView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Return a page of the records and conflicts that changed after `since`, oldest first."""
-        query = validate_input(PullQuerySerializer(), request.query_params)
+        query = validate_input(PULL_QUERY, request.query_params)
         page = pull_page(get_account(request), query["since"])
-        return Response(PullResponseSerializer({"page": page, "server_time": timezone.now()}).data)
+        reply = {"page": page, "server_time": timezone.now()}
+        return Response(PULL_RESPONSE.to_representation(reply))

@@ -31,7 +31,8 @@ def test_a_missing_or_malformed_token_is_a_401(anonymous_client, method, path, h
 
 def test_a_token_signed_with_another_key_is_refused(phone):
     claims = jwt.decode(phone.token, options={"verify_signature": False})
-    phone.credentials(HTTP_AUTHORIZATION=f"Bearer {jwt.encode(claims, 'x' * 32)}")
+    token = jwt.encode(claims, jwt.Key.load("x" * 32, "HS256"), "HS256")
+    phone.credentials(HTTP_AUTHORIZATION=f"Bearer {token}")
 
     assert not is_signed_in(phone)
 

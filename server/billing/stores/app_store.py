@@ -34,7 +34,7 @@ class AppStoreVerifier(StoreVerifier):
     ) -> None:
         self.issuer_id = issuer_id
         self.key_id = key_id
-        self.private_key_pem = private_key_pem
+        self.api_key = jwt.Key.load(private_key_pem, "ES256")
         self.root_certificate = x509.load_der_x509_certificate(root_certificate_der)
         self.production_url = production_url
         self.sandbox_url = sandbox_url
@@ -102,4 +102,4 @@ class AppStoreVerifier(StoreVerifier):
             "aud": "appstoreconnect-v1",
             "bid": APPLICATION_ID,
         }
-        return jwt.encode(claims, self.private_key_pem, "ES256", headers={"kid": self.key_id})
+        return jwt.encode(claims, self.api_key, "ES256", headers={"kid": self.key_id})

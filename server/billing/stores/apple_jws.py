@@ -55,7 +55,8 @@ def decode_signed_payload(signed_payload: str, root: x509.Certificate) -> dict[s
         public_key = chain[0].public_key()
         if not isinstance(public_key, ec.EllipticCurvePublicKey):
             raise InvalidReceiptError("The leaf certificate has no elliptic-curve key.")
-        payload: dict[str, Any] = jwt.decode(signed_payload, public_key, algorithms=["ES256"])
+        key = jwt.Key.load(public_key, "ES256")
+        payload: dict[str, Any] = jwt.decode(signed_payload, key, algorithms=["ES256"])
         signed_at = parse_milliseconds(payload["signedDate"])
     except VERIFICATION_ERRORS as error:
         raise InvalidReceiptError(f"JWS verification failed: {type(error).__name__}.") from error

@@ -127,7 +127,9 @@ def test_a_malformed_chain_is_invalid(app_store, verify, x5c):
     assert get_error(verify(receipt)) == RECEIPT_INVALID
 
 
-@pytest.mark.parametrize(("algorithm", "key"), [("none", None), ("HS256", "k" * 32)])
+@pytest.mark.parametrize(
+    ("algorithm", "key"), [("none", None), ("HS256", jwt.Key.load("k" * 32, "HS256"))]
+)
 def test_another_algorithm_is_invalid(app_store, verify, algorithm, key):
     receipt = jwt.encode(build_transaction(), key, algorithm, headers={"x5c": app_store.chain.x5c})
 

@@ -1,9 +1,14 @@
 import pytest
 from kombu.exceptions import OperationalError
 
-from billing.tasks import acknowledge_subscription, enqueue_pending_acknowledgements
+from billing.tasks import (
+    acknowledge_subscription,
+    enqueue_due_rechecks,
+    enqueue_pending_acknowledgements,
+)
 from tests.support.api import get_error, get_plan, verify_receipt
-from tests.support.factories import format_time, get_future_time
+from tests.support.device import Device
+from tests.support.factories import AccountFactory, format_time, get_future_time
 
 
 @pytest.fixture
@@ -133,3 +138,24 @@ def test_an_upgrade_made_signed_out_stays_with_the_account(google_play, verify, 
     verify(new_token)
 
     assert get_plan(free_user_phone) == "yearly"
+
+
+def test_an_upgrade_on_another_account_ends_access_on_the_first(google_play, free_user_phone):
+    verify_receipt(free_user_phone, "android", google_play.set_subscription(token="old"))
+    new_token = google_play.set_subscription(token="new", linkedPurchaseToken="old")
+
+    verify_receipt(Device(AccountFactory()), "android", new_token)
+
+    assert get_plan(free_user_phone) == "none"
+
+
+def test_a_recheck_ends_a_purchase_that_the_store_no_longer_recognizes(
+    google_play, free_user_phone, time_machine
+):
+    verify_receipt(free_user_phone, "android", google_play.set_subscription())
+    google_play.purchases.clear()
+    time_machine.move_to(get_future_time(days=2))
+
+    enqueue_due_rechecks()
+
+    assert get_plan(free_user_phone) == "none"

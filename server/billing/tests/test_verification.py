@@ -1,6 +1,7 @@
 """Behavior that both stores share."""
 
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
@@ -9,6 +10,7 @@ from billing.stores.base import SubscriptionStatus
 from billing.subscriptions import save_status
 from billing.tasks import enqueue_due_rechecks
 from tests.support.api import get_error, get_plan, verify_receipt
+from tests.support.concurrency import run_concurrently
 from tests.support.device import Device
 from tests.support.factories import AccountFactory, get_future_time
 
@@ -168,3 +170,12 @@ def test_a_late_store_reply_does_not_overwrite_a_newer_one(db):
     save_status("ios", active, fetched_at=get_future_time(seconds=-5))
 
     assert not Subscription.objects.get().is_granted
+
+
+@pytest.mark.django_db(transaction=True)
+def test_concurrent_claims_leave_one_account_subscribed(platform, receipt):
+    devices = [Device(AccountFactory()) for _ in range(6)]
+
+    run_concurrently([partial(verify_receipt, device, platform, receipt) for device in devices])
+
+    assert sorted(map(get_plan, devices)) == ["monthly"] + ["none"] * 5

@@ -11,7 +11,13 @@ def build_database_settings(database_url: str, pool_size: int = 10) -> dict[str,
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
         "connect_timeout": POOL_TIMEOUT_SECONDS,
-        "pool": {"min_size": 1, "max_size": pool_size, "timeout": POOL_TIMEOUT_SECONDS},
+        "pool": {
+            "min_size": 1,
+            "max_size": pool_size,
+            "timeout": POOL_TIMEOUT_SECONDS,
+            # The default backs off for five minutes, which would prolong a database outage.
+            "reconnect_timeout": POOL_TIMEOUT_SECONDS,
+        },
         **database.get("OPTIONS", {}),
     }
     return database

@@ -7,11 +7,10 @@ from botocore.config import Config
 from django.core.files.storage import storages
 from moto.server import ThreadedMotoServer
 
-from billing.models import Subscription
 from portraits.models import Portrait
 from portraits.tasks import delete_detached_portraits
 from tests.support.api import get_error
-from tests.support.factories import build_image, get_future_time
+from tests.support.factories import build_image, get_future_time, subscribe_account
 
 
 def build_s3_storages(port):
@@ -97,7 +96,7 @@ def test_a_user_cannot_overwrite_or_delete_the_portrait_of_another(phone, other_
 
 def test_a_lapse_blocks_only_uploads(phone):
     phone.upload_portrait()
-    Subscription.objects.update(is_granted=False)
+    subscribe_account(phone.account, day_count=-1)
 
     assert get_error(phone.upload_portrait()) == (403, "subscription_inactive")
     assert phone.download_portrait().status_code == 200

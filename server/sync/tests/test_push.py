@@ -3,10 +3,9 @@ from datetime import datetime
 import pytest
 from django.utils import timezone
 
-from billing.models import Subscription
 from sync.models import Record
 from tests.support.api import get_error
-from tests.support.factories import build_record, get_future_time
+from tests.support.factories import build_record, get_future_time, subscribe_account
 
 
 def strip_base(record):
@@ -91,9 +90,16 @@ def test_sync_needs_an_active_subscription(free_user_phone):
 
 def test_a_lapse_deletes_nothing(phone):
     phone.push_records(build_record())
-    Subscription.objects.update(expires_at=get_future_time(days=-1))
+    subscribe_account(phone.account, day_count=-1)
     assert phone.get("/sync/pull").status_code == 403
 
-    Subscription.objects.update(expires_at=get_future_time(days=30))
+    subscribe_account(phone.account, day_count=30)
 
     assert len(phone.pull_records()) == 1
+
+
+def test_sync_stops_when_the_subscription_expires(phone, time_machine):
+    subscribe_account(phone.account, day_count=30)
+    time_machine.move_to(get_future_time(days=30, seconds=1))
+
+    assert get_error(phone.send_push()) == (403, "subscription_inactive")

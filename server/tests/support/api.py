@@ -35,4 +35,7 @@ def verify_receipt(client, platform, receipt):
 
 
 def get_plan(client):
-    return client.get("/billing/entitlement").json()["plan"]
+    """Return the account's plan, after checking that access to sync agrees with it."""
+    plan = client.get("/billing/entitlement").json()["plan"]
+    assert client.get("/sync/pull").status_code == (403 if plan == "none" else 200)
+    return plan

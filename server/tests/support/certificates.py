@@ -59,4 +59,5 @@ class SigningChain:
         ]
 
     def sign_payload(self, payload, x5c=None):
-        return jwt.encode(payload, self.leaf.key, "ES256", headers={"x5c": x5c or self.x5c})
+        key = jwt.Key.load(self.leaf.key, "ES256")
+        return jwt.encode(payload, key, "ES256", headers={"x5c": x5c or self.x5c})

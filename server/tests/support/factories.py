@@ -7,7 +7,9 @@ from django.utils import timezone
 from PIL import Image
 
 from accounts.models import Account
-from billing.models import Plan, Platform, Subscription
+from billing.models import Plan, Platform
+from billing.stores.base import SubscriptionStatus
+from billing.subscriptions import save_status
 
 BASE_TIME = datetime(2025, 3, 1, 19, tzinfo=UTC)
 
@@ -19,21 +21,16 @@ class AccountFactory(factory.django.DjangoModelFactory):
     address_digest = factory.LazyFunction(secrets.token_hex)
 
 
-class SubscriptionFactory(factory.django.DjangoModelFactory):
-    class Meta:
-        model = Subscription
-
-    account = factory.SubFactory(AccountFactory)
-    platform = Platform.IOS
-    store_id = factory.LazyFunction(secrets.token_hex)
-    plan = Plan.YEARLY
-    is_granted = True
-    expires_at = factory.LazyFunction(lambda: get_future_time(days=365))
-    last_verified_at = factory.LazyFunction(timezone.now)
+def subscribe_account(account, day_count=365):
+    """Record the account's yearly subscription as expiring in `day_count` days."""
+    status = SubscriptionStatus(str(account.pk), Plan.YEARLY, True, get_future_time(days=day_count))
+    save_status(Platform.IOS, status, timezone.now(), account.pk)
 
 
-def create_subscriber():
-    return SubscriptionFactory().account
+def create_subscriber(**account_fields):
+    account = AccountFactory(**account_fields)
+    subscribe_account(account)
+    return account
 
 
 def get_future_time(**duration):

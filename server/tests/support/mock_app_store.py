@@ -71,7 +71,7 @@ class MockAppStore:
         token = request.authorization.token
         claims = jwt.decode(
             token,
-            self.api_key.public_key(),
+            jwt.Key.load(self.api_key.public_key(), "ES256"),
             ["ES256"],
             audience="appstoreconnect-v1",
             issuer="issuer-id",

@@ -71,7 +71,7 @@ class MockGooglePlay:
         return self.purchases[token]["acknowledgementState"] == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
 
     def handle_token(self, request):
-        public_key = get_service_account_key().public_key()
+        public_key = jwt.Key.load(get_service_account_key().public_key(), "RS256")
         options = {"verify_aud": False}
         claims = jwt.decode(request.form["assertion"], public_key, ["RS256"], options=options)
         is_known_account = claims["iss"] == "verifier@example.com"

@@ -11,8 +11,8 @@ def environment(tmp_path, refusing_port):
     return build_production_environment(tmp_path, f"redis://127.0.0.1:{refusing_port}")
 
 
-@pytest.fixture
-def redis_environment(tmp_path):
+@pytest.fixture(scope="module")
+def redis_environment(tmp_path_factory, django_db_setup):
     if not os.environ.get("REDIS_URL"):
         pytest.skip("REDIS_URL is not set.")
-    return build_production_environment(tmp_path, os.environ["REDIS_URL"])
+    return build_production_environment(tmp_path_factory.mktemp("redis"), os.environ["REDIS_URL"])

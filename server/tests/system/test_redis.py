@@ -19,7 +19,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 TIMEOUT_SECONDS = 30
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 def ports(redis_environment):
     with start_server(redis_environment) as first, start_server(redis_environment) as second:
         yield first, second
