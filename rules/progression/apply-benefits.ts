@@ -6,11 +6,24 @@ import {
   type BenefitSource,
   type Build,
   type BuildChoice,
+  type Sourced,
 } from '@/rules/progression/build';
 import { findInlineOption, findSelectionProblem } from '@/rules/progression/selection-checks';
 import type { Feat, Invocation } from '@/types/character-option';
 import type { Benefits, ChoiceDef, ChoiceOptionDef } from '@/types/feature';
 import type { SheetFeature } from '@/types/sheet';
+
+/** A definition that repeats an id replaces the earlier one. Its text follows the earlier text, which has the base rule. */
+function setDefinition<Definition extends { id: string }>(
+  entries: Map<string, Sourced<Definition>>,
+  definition: Definition,
+  source: BenefitSource,
+): void {
+  const baseText = entries.get(definition.id)?.source.text;
+  const text =
+    baseText && baseText !== source.text ? `${baseText}\n\n### ${source.name}\n\n${source.text}` : source.text;
+  entries.set(definition.id, { definition, source: { ...source, text } });
+}
 
 export function applyBenefits(build: Build, benefits: Benefits, source: BenefitSource): void {
   const ownerClass = findOwnerClass(build, source.owner);
@@ -23,8 +36,8 @@ export function applyBenefits(build: Build, benefits: Benefits, source: BenefitS
     ownerClass.extraCantripCount += benefits.extraCantripCount ?? 0;
   }
   benefits.effects?.filter(isReached).forEach((effect) => addEffect(build, effect, source));
-  benefits.resources?.forEach((definition) => build.resources.set(definition.id, { definition, source }));
-  benefits.actions?.filter(isReached).forEach((definition) => build.actions.set(definition.id, { definition, source }));
+  benefits.resources?.forEach((definition) => setDefinition(build.resources, definition, source));
+  benefits.actions?.filter(isReached).forEach((definition) => setDefinition(build.actions, definition, source));
   benefits.grantedSpells?.filter(isReached).forEach((definition) => build.spellGrants.push({ definition, source }));
   benefits.choices?.forEach((definition) => {
     const dependsOnSpells = definition.kind === 'invocation' || (definition.kind === 'spell' && definition.filter.from);

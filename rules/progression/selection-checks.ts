@@ -136,7 +136,8 @@ export function findSelectionProblem(build: Build, choice: BuildChoice, optionId
       if (findInlineOption(definition, optionId)) return undefined;
       const feat = build.index.feats.get(optionId);
       if (!feat) return MISSING_CONTENT_REASON;
-      return isOfferedFeat(definition, feat) ? findFeatProblem(build, choice, feat) : NOT_OFFERED_REASON;
+      if (!isOfferedFeat(definition, feat)) return NOT_OFFERED_REASON;
+      return findFeatProblem(build, choice, feat) ?? findRepeatProblem(build, choice, optionId);
     }
     case 'subclass': {
       const subclass = build.index.subclasses.get(optionId);

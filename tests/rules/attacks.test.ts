@@ -120,6 +120,13 @@ describe('actions', () => {
     expect(findAction(sheet, 'Rage').unmetReason).toBe('Not while wearing Heavy armor');
   });
 
+  it('keeps the base rule in the text of an upgraded action', () => {
+    const [base, upgraded] = [1, 15].map(
+      (barbarian) => findAction(buildSheet({ classLevels: { barbarian } }), 'Rage').text,
+    );
+    expect(upgraded).toContain(`${base}\n\n### Persistent Rage`);
+  });
+
   it('reads the amount spent from a pool', () => {
     const sheet = buildSheet({ classLevels: { paladin: 5 } });
     expect(resolveActionRolls(findAction(sheet, 'Lay On Hands'), sheet, undefined, 7)[0].bonus).toBe(7);

@@ -168,6 +168,20 @@ describe('selections', () => {
     expect(getChoice(sheet, 'warlock/invocations/agonizing-blast/2/cantrip').selectedIds).toEqual(['chill-touch']);
   });
 
+  it('makes a repeated invocation take another feat', () => {
+    const prefix = 'warlock/invocations/lessons-of-the-first-ones';
+    const selections = {
+      'warlock/invocations': ['lessons-of-the-first-ones', 'lessons-of-the-first-ones'],
+      [`${prefix}/feat`]: ['skilled'],
+      [`${prefix}/2/feat`]: ['skilled', 'alert'],
+    };
+    expect(buildSheet({ classLevels: { warlock: 2 }, selections }).featIds).toEqual([
+      'savage-attacker',
+      'skilled',
+      'alert',
+    ]);
+  });
+
   it("hides a choice that the background's feat fixes", () => {
     const choiceIds = buildSheet({ classLevels: { fighter: 1 }, backgroundId: 'sage' }).choices.map(({ id }) => id);
     expect(choiceIds).toContain('background/feat/magic-initiate/cantrips');
