@@ -24,6 +24,8 @@ export interface PlayState extends UserRecord {
   slotsCreated: number[];
   pactUsed: number;
   concentratingOn?: string;
+  /** The level at which `concentratingOn` was cast. */
+  concentrationSlotLevel?: number;
   /** Without Exhaustion, which is `exhaustionLevel`. */
   conditions: ConditionId[];
   exhaustionLevel: number;

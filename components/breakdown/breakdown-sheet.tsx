@@ -9,27 +9,30 @@ import { HexagonBadge } from '@/components/ui/hexagon-badge';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { formatTotal } from '@/rules';
+import { selectSheet } from '@/store/characters';
 import { selectAccess } from '@/store/entitlement/access';
 import { addAdjustment, removeAdjustment } from '@/store/play/customizations';
-import type { Sheet } from '@/types/sheet';
+import { selectPlaySheet } from '@/store/play/selectors';
 
 const FEET_PER_STEP = 5;
 
 interface BreakdownSheetProps {
-  sheet: Sheet;
-  /** A key of `sheet.computedValues`. */
+  characterId: string;
+  /** A key of the sheet's `computedValues`. */
   valueKey: string;
+  /** Explains the value with conditions and active effects, as Play shows it. */
+  isInPlay?: boolean;
   onClose: () => void;
 }
 
 /** Explains one number: its terms, its roll, the player's own bonuses and its rule. It is open while it is mounted. */
-export function BreakdownSheet({ sheet, valueKey, onClose }: BreakdownSheetProps): ReactElement | null {
+export function BreakdownSheet({ characterId, valueKey, isInPlay, onClose }: BreakdownSheetProps): ReactElement | null {
   const dispatch = useAppDispatch();
-  const { characterId } = sheet;
+  const sheet = useAppSelector((state) => (isInPlay ? selectPlaySheet : selectSheet)(state, characterId));
   const isEditable = useAppSelector((state) => !selectAccess(state).readOnlyCharacterIds.has(characterId));
   const [isAddingBonus, setIsAddingBonus] = useState(false);
-  const value = sheet.computedValues[valueKey];
-  if (!value) return null;
+  const value = sheet?.computedValues[valueKey];
+  if (!sheet || !value) return null;
 
   const isDistance = value.format === 'feet';
   return (

@@ -5,3 +5,8 @@ export function useOpenOverlay(): (overlay: PlayOverlay) => void {
   const dispatch = useAppDispatch();
   return (overlay) => void dispatch(openPlayOverlay(overlay));
 }
+
+export function useOpenBreakdown(): (valueKey: string) => void {
+  const openOverlay = useOpenOverlay();
+  return (valueKey) => openOverlay({ kind: 'breakdown', valueKey });
+}

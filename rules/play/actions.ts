@@ -8,7 +8,7 @@ import { findResource, getResourceCount } from '@/rules/play/resources';
 import { getSlotPool } from '@/rules/play/slots';
 import type { ActionDef } from '@/types/feature';
 import type { PlayState } from '@/types/play-state';
-import type { ResolvedRoll, Sheet, SheetAction } from '@/types/sheet';
+import type { ResolvedRoll, Sheet, SheetAction, SheetResource } from '@/types/sheet';
 
 export interface ActionInput extends CostInput {
   actionId: string;
@@ -21,6 +21,16 @@ export interface ActionInput extends CostInput {
 
 export function findAction(sheet: Sheet, actionId: string): SheetAction | undefined {
   return sheet.actions.find(({ definition }) => definition.id === actionId);
+}
+
+/** The pool from which `action` spends an amount of the player's choice. */
+export function findChosenAmountResource(sheet: Sheet, { definition }: SheetAction): SheetResource | undefined {
+  const cost = definition.costs?.find((entry) => entry.kind === 'resource' && entry.amount === 'chosen');
+  return cost?.kind === 'resource' ? findResource(sheet, cost.resourceId) : undefined;
+}
+
+export function findChosenAmountAction(sheet: Sheet, resourceId: string): SheetAction | undefined {
+  return sheet.actions.find((action) => findChosenAmountResource(sheet, action)?.id === resourceId);
 }
 
 export function isRestorativeRoll({ kind }: Pick<ResolvedRoll, 'kind'>): boolean {

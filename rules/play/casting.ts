@@ -45,6 +45,31 @@ export function getCastBlockReason(
   return spell.concentration && noConcentration ? `No Concentration: ${noConcentration}` : undefined;
 }
 
+export function isCastOnSelfOnly({ range }: Spell): boolean {
+  return range.startsWith('Self');
+}
+
+/** A spell that forces a save is taken to be aimed at others. */
+export function isCastOnSelfByDefault(spell: Spell): boolean {
+  return spell.activeEffect !== undefined && (isCastOnSelfOnly(spell) || spell.save === undefined);
+}
+
+export function replacesConcentration(playState: PlayState, spell: Spell): boolean {
+  return spell.concentration && playState.concentratingOn !== undefined;
+}
+
+/** Whether the player must answer something first. Only a cantrip can do without. */
+export function needsCastInput(playState: PlayState, spell: Spell): boolean {
+  const hasEffectOptions = spell.activeEffect && (!isCastOnSelfOnly(spell) || spell.activeEffect.variants?.length);
+  return spell.level > 0 || Boolean(hasEffectOptions) || replacesConcentration(playState, spell);
+}
+
+/** The level of the slot that `payment` spends, or `undefined` when it spends none. */
+export function getPaymentLevel(sheet: Sheet, payment: SpellPayment): number | undefined {
+  if (payment.kind === 'pact') return sheet.pactSlots.level;
+  return payment.kind === 'slot' ? payment.level : undefined;
+}
+
 function listFreeOptions(playState: PlayState, sheet: Sheet, { spell, freeUses }: CastableSpell): CastOption[] {
   return freeUses.map(({ sourceLabel, resourceId }) => {
     const count = resourceId === undefined ? undefined : getResourceCount(playState, sheet, resourceId);
@@ -124,7 +149,9 @@ export function castSpell(playState: PlayState, sheet: Sheet, input: CastInput):
 
   const { spell } = castable;
   const paidState = paySpellCost(playState, sheet, option.payment);
-  const nextState = spell.concentration ? { ...endConcentration(paidState), concentratingOn: spell.id } : paidState;
+  const nextState = spell.concentration
+    ? { ...endConcentration(paidState), concentratingOn: spell.id, concentrationSlotLevel: option.slotLevel }
+    : paidState;
   if (!spell.activeEffect || !input.targetsSelf) return nextState;
   return startActiveEffect(nextState, {
     id: spell.id,

@@ -1,7 +1,7 @@
 import capitalize from 'lodash/capitalize';
 
 import { findAction } from '@/rules/play/actions';
-import { findCastable } from '@/rules/play/casting';
+import { findCastable, getPaymentLevel } from '@/rules/play/casting';
 import type { PlayCommand } from '@/rules/play/commands';
 import type { DeathSaveOutcome } from '@/rules/play/death-saves';
 import { getDamageTaken } from '@/rules/play/defenses';
@@ -58,7 +58,7 @@ export function getCommandTitle(command: PlayCommand, previousSheet: Sheet, next
     case 'endEffect':
       return `Ended ${getEffectName(previousSheet, command.effectId)}`;
     case 'adjustSlots': {
-      const level = command.slot.kind === 'pact' ? nextSheet.pactSlots.level : command.slot.level;
+      const level = getPaymentLevel(nextSheet, command.slot) ?? 0;
       return `${getDeltaVerb(command.delta)} a ${getSlotName({ slot: command.slot, level }).toLowerCase()}`;
     }
     case 'adjustResource': {

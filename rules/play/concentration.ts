@@ -17,7 +17,7 @@ export function findKnownSpell(sheet: Sheet, spellId: string | undefined): Spell
 
 export function endConcentration(playState: PlayState): PlayState {
   if (playState.concentratingOn === undefined) return playState;
-  const { concentratingOn: _endedSpellId, ...nextState } = playState;
+  const { concentratingOn: _spellId, concentrationSlotLevel: _slotLevel, ...nextState } = playState;
   return removeActiveEffects(nextState, ({ isOwnConcentration }) => isOwnConcentration === true);
 }
 

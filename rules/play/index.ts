@@ -21,3 +21,4 @@ export * from '@/rules/play/rests';
 export * from '@/rules/play/roll-rules';
 export * from '@/rules/play/slots';
 export * from '@/rules/play/state-changes';
+export * from '@/rules/play/turn-options';

@@ -16,6 +16,7 @@ export type PlayOverlay =
   | { kind: 'attack'; attackId: string }
   | { kind: 'cast'; castableId: string }
   | { kind: 'spell'; castableId: string; slotLevel?: number }
+  | { kind: 'activeSpell'; spellId: string }
   | { kind: 'actionInput'; actionId: string }
   | { kind: 'action'; actionId: string; slotLevel?: number };
 

@@ -6,13 +6,14 @@ import { abilitySchema, conditionIdSchema, countSchema, recordIdSchema, userReco
 import type { PlayState } from '@/types/play-state';
 
 const slotCountsSchema = z.array(countSchema.max(999)).length(SPELL_LEVELS.length);
+const spellLevelSchema = countSchema.max(SPELL_LEVELS.length - 1);
 const countsByIdSchema = z.record(z.string(), countSchema);
 const deathSaveCountSchema = countSchema.max(DEATH_SAVE_LIMIT);
 
 const activeEffectSchema = z.object({
   id: z.string(),
   sourceKind: z.enum(['spell', 'action']),
-  slotLevel: countSchema.max(SPELL_LEVELS.length - 1).optional(),
+  slotLevel: spellLevelSchema.optional(),
   variantId: z.string().optional(),
   spellAbility: abilitySchema.optional(),
   isOwnConcentration: z.boolean().optional(),
@@ -27,6 +28,7 @@ export const playStateSchema: z.ZodType<PlayState> = z.object({
   slotsCreated: slotCountsSchema,
   pactUsed: countSchema,
   concentratingOn: z.string().optional(),
+  concentrationSlotLevel: spellLevelSchema.optional(),
   conditions: z.array(conditionIdSchema),
   exhaustionLevel: countSchema.max(FATAL_EXHAUSTION_LEVEL),
   deathSaves: z.object({ success: deathSaveCountSchema, fail: deathSaveCountSchema }),

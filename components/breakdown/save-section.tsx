@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { ValueSourceProps } from '@/components/breakdown/value-source';
+import { ValueTile } from '@/components/breakdown/value-tile';
+import { Grid } from '@/components/ui/grid';
+import { Section } from '@/components/ui/section';
+import { ABILITIES } from '@/constants/game';
+import { ABILITY_NAMES } from '@/constants/labels';
+
+export function SaveSection({ sheet, onOpenValue }: ValueSourceProps): ReactElement {
+  return (
+    <Section title="Saving throws">
+      <Grid columnCount={3} gap="sm">
+        {ABILITIES.map((ability) => {
+          const valueKey = `save.${ability}`;
+          const isProficient = sheet.proficiencies.some(({ target }) => target === valueKey);
+          return (
+            <ValueTile
+              key={ability}
+              sheet={sheet}
+              onOpenValue={onOpenValue}
+              valueKey={valueKey}
+              label={ABILITY_NAMES[ability]}
+              isProficient={isProficient}
+            />
+          );
+        })}
+      </Grid>
+    </Section>
+  );
+}

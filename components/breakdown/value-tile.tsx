@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { describeValue, RollModeMark } from '@/components/breakdown/roll-mode-mark';
+import type { ValueSourceProps } from '@/components/breakdown/value-source';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { RADIUS } from '@/constants/theme';
+import { formatTotal } from '@/rules';
+
+interface ValueTileProps extends ValueSourceProps {
+  valueKey: string;
+  /** Short enough for a fifth of a phone's width. */
+  label: string;
+  /** Shown in place of the total. */
+  text?: string;
+  /** Smaller, for use inside a row. */
+  isCompact?: boolean;
+  isProficient?: boolean;
+}
+
+/** A number that opens its breakdown. */
+export function ValueTile({
+  sheet,
+  onOpenValue,
+  valueKey,
+  label,
+  text,
+  isCompact,
+  isProficient,
+}: ValueTileProps): ReactElement {
+  const value = sheet.computedValues[valueKey];
+  return (
+    <Card
+      isFlush
+      isHighlighted={isProficient}
+      aria-label={text ? `${value.label} ${text}` : describeValue(value)}
+      onPress={() => onOpenValue(valueKey)}
+      style={[styles.tile, isCompact && styles.compactTile]}
+    >
+      <Row style={styles.valueRow}>
+        {isProficient && <Icon name="rhombus" size={12} />}
+        <AppText variant="value" maxFontSizeMultiplier={1.3} style={isCompact && styles.compactValue}>
+          {text ?? (value.format === 'feet' ? value.total : formatTotal(value))}
+        </AppText>
+        <RollModeMark value={value} />
+      </Row>
+      <AppText variant="label" color="secondaryText" isCentered maxFontSizeMultiplier={1.2} style={styles.label}>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 6,
+    paddingHorizontal: 2,
+  },
+  compactTile: { minHeight: 46, paddingVertical: 2, paddingHorizontal: 6, borderRadius: RADIUS.control },
+  compactValue: { fontSize: 16, lineHeight: 22 },
+  valueRow: { gap: 2 },
+  label: { letterSpacing: 0.2 },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatDamageTypes, formatRollFormula } from '@/components/dice/roll-format';
+import { summarizeAttack } from '@/components/play/parts/summaries';
+import { ValueTile } from '@/components/breakdown/value-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
+import { useOpenBreakdown, useOpenOverlay } from '@/hooks/play/use-open-overlay';
+import type { Sheet, SheetAttack } from '@/types/sheet';
+
+interface AttackRowProps {
+  sheet: Sheet;
+  attack: SheetAttack;
+}
+
+export function AttackRow({ sheet, attack }: AttackRowProps): ReactElement {
+  const openBreakdown = useOpenBreakdown();
+  const openOverlay = useOpenOverlay();
+  return (
+    <View style={styles.row}>
+      <View style={styles.name}>
+        <ListRow
+          title={attack.name}
+          subtitle={summarizeAttack(attack)}
+          onPress={() => openOverlay({ kind: 'attack', attackId: attack.id })}
+        />
+      </View>
+      <Row style={styles.tiles}>
+        <View style={styles.attackTile}>
+          <ValueTile sheet={sheet} onOpenValue={openBreakdown} valueKey={attack.attackKey} label="To hit" isCompact />
+        </View>
+        <View style={styles.damageTile}>
+          <ValueTile
+            sheet={sheet}
+            onOpenValue={openBreakdown}
+            valueKey={attack.damageKey}
+            label={formatDamageTypes(attack.damage)}
+            text={formatRollFormula(attack.damage)}
+            isCompact
+          />
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  name: { flexGrow: 1, flexBasis: 110 },
+  tiles: { alignItems: 'stretch', gap: 6, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
+  attackTile: { minWidth: 56 },
+  damageTile: { minWidth: 100 },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { joinFacts } from '@/components/breakdown/join-facts';
+import { summarizeSpell } from '@/components/play/parts/summaries';
+import { SpellArt } from '@/components/spells/spell-art';
+import { SpellBadges } from '@/components/spells/spell-badges';
+import { AppButton } from '@/components/ui/app-button';
+import { ListRow } from '@/components/ui/list-row';
+import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
+import { usePlayCommand } from '@/hooks/play/use-play-command';
+import { usePlayState } from '@/hooks/play/use-play-state';
+import { isCastOnSelfByDefault, listCastOptions, needsCastInput } from '@/rules';
+import type { CastableSpell, Sheet } from '@/types/sheet';
+
+interface CastableRowProps {
+  sheet: Sheet;
+  castable: CastableSpell;
+}
+
+/** Cast stays enabled when no option is legal, because the Cast sheet says why. */
+export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement {
+  const executeCommand = usePlayCommand(sheet.characterId);
+  const openOverlay = useOpenOverlay();
+  const { id: castableId, spell } = castable;
+  const { isAvailable, needsInput } = usePlayState(sheet, (playState) => ({
+    isAvailable: listCastOptions(playState, sheet, castable).some(({ disabledReason }) => !disabledReason),
+    needsInput: needsCastInput(playState, spell),
+  }));
+  const hasSeveralSources = sheet.spells.some((other) => other.spell === spell && other !== castable);
+
+  function handleCast(): void {
+    if (needsInput || !isAvailable) openOverlay({ kind: 'cast', castableId });
+    else
+      executeCommand({
+        type: 'cast',
+        castableId,
+        payment: { kind: 'cantrip' },
+        targetsSelf: isCastOnSelfByDefault(spell),
+      });
+  }
+
+  return (
+    <ListRow
+      title={spell.name}
+      subtitle={joinFacts([hasSeveralSources && castable.sourceLabel, summarizeSpell(sheet, castable)])}
+      leading={<SpellArt imageKey={spell.imageKey} style={styles.art} />}
+      trailing={<SpellBadges spell={spell} />}
+      onPress={() => openOverlay({ kind: 'spell', castableId })}
+      accessory={
+        <AppButton
+          label="Cast"
+          variant={isAvailable ? 'primary' : 'text'}
+          accessibilityLabel={`Cast ${spell.name}`}
+          isCompact
+          onPress={handleCast}
+          style={styles.button}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  art: { width: 46, height: 46, borderRadius: 8, marginLeft: -4 },
+  button: { minWidth: 64 },
+});

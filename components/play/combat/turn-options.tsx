@@ -1,0 +1,111 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import type { ReactElement } from 'react';
+
+import { ActionRow } from '@/components/play/combat/action-row';
+import { AttackRow } from '@/components/play/combat/attack-row';
+import { CastableRow } from '@/components/play/combat/castable-row';
+import { StandardActions } from '@/components/play/combat/standard-actions';
+import { AppText } from '@/components/ui/app-text';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { ACTION_TYPE_NAMES } from '@/constants/labels';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { filterTurnOptions, type TurnFilter } from '@/rules';
+import type { CastableSpell, Sheet } from '@/types/sheet';
+import { formatLevelHeading } from '@/utils/spell-format';
+
+const FILTER_OPTIONS = [
+  { value: 'all', label: 'All' },
+  { value: 'action', label: 'Action' },
+  { value: 'bonus', label: 'Bonus' },
+  { value: 'reaction', label: 'Reaction' },
+] as const;
+
+function SpellSections({ sheet, spells }: { sheet: Sheet; spells: CastableSpell[] }): ReactElement[] {
+  const spellsByLevel = groupBy(
+    sortBy(spells, ({ spell }) => spell.name),
+    ({ spell }) => spell.level,
+  );
+  return Object.entries(spellsByLevel).map(([level, castables]) => (
+    <Section key={level} title={formatLevelHeading(Number(level))}>
+      <RowGroup>
+        {castables.map((castable) => (
+          <CastableRow key={castable.id} sheet={sheet} castable={castable} />
+        ))}
+      </RowGroup>
+    </Section>
+  ));
+}
+
+function PrepareNotices({ sheet }: { sheet: Sheet }): ReactElement[] {
+  const navigation = useAppNavigation();
+  const { characterId, openItems } = sheet;
+  return openItems.flatMap((item) =>
+    item.kind === 'preparedSpells' ? (
+      <Notice
+        key={item.id}
+        icon="book-open-variant"
+        title={item.title}
+        message={item.detail}
+        onPress={() => navigation.navigate('PrepareSpells', { characterId, classId: item.classId })}
+      />
+    ) : (
+      []
+    ),
+  );
+}
+
+interface TurnOptionsProps {
+  sheet: Sheet;
+  filter: TurnFilter;
+  onFilterChange: (filter: TurnFilter) => void;
+}
+
+/** Attacks, features and spells, under the filter that answers "what can I do with my Bonus Action?". */
+export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps): ReactElement {
+  const { attacks, actions, spells } = filterTurnOptions(sheet, filter);
+  const [riders, otherActions] = partition(actions, ({ definition }) => definition.isRider);
+  const [freeActions, turnActions] = partition(otherActions, ({ definition }) => definition.actionType === 'free');
+  const isEmpty = attacks.length + actions.length + spells.length === 0;
+
+  const renderActions = (title: string, entries: Sheet['actions']): ReactElement | false =>
+    entries.length > 0 && (
+      <Section title={title}>
+        <RowGroup>
+          {entries.map((action) => (
+            <ActionRow key={action.definition.id} sheet={sheet} action={action} />
+          ))}
+        </RowGroup>
+      </Section>
+    );
+
+  return (
+    <>
+      <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={onFilterChange} />
+      {isEmpty && filter !== 'all' && (
+        <AppText color="secondaryText" isCentered>
+          None of your features or spells uses a {ACTION_TYPE_NAMES[filter]}.
+        </AppText>
+      )}
+      {attacks.length > 0 && (
+        <Section title="Attacks">
+          <RowGroup>
+            {attacks.map((attack) => (
+              <AttackRow key={attack.id} sheet={sheet} attack={attack} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {renderActions('On a hit', riders)}
+      {renderActions('Features', turnActions)}
+      <SpellSections sheet={sheet} spells={spells} />
+      {filter === 'all' && <PrepareNotices sheet={sheet} />}
+      {renderActions('No action needed', freeActions)}
+      <StandardActions filter={filter} />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+
+import { AmountRoller } from '@/components/dice/amount-roller';
+import { CriticalSwitch } from '@/components/dice/critical-switch';
+import { D20Roller } from '@/components/dice/d20-roller';
+import { WeaponDamageRoller } from '@/components/dice/weapon-damage-roller';
+import { RuleCard } from '@/components/glossary/rule-card';
+import { BreakdownAction } from '@/components/play/parts/roll-panels';
+import { RuleChips } from '@/components/play/parts/rule-chips';
+import { summarizeAttack } from '@/components/play/parts/summaries';
+import { ValueRow } from '@/components/breakdown/value-row';
+import type { OverlayProps } from '@/components/play/sheets/overlay-props';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { RowGroup } from '@/components/ui/row-group';
+import { useOpenBreakdown } from '@/hooks/play/use-open-overlay';
+import { listFreeRiders } from '@/rules';
+import type { SheetAttack } from '@/types/sheet';
+
+/** One attack from the d20 to the last die. A Critical Hit carries over to the damage and to every rider. */
+export function AttackSheet({ sheet, attack, onClose }: OverlayProps & { attack: SheetAttack }): ReactElement {
+  const openBreakdown = useOpenBreakdown();
+  const [isCritical, setIsCritical] = useState(false);
+  const { name, weapon, mastery, attackKey, damageKey, dcKey } = attack;
+  return (
+    <ModalSheet title={name} subtitle={summarizeAttack(attack)} onClose={onClose}>
+      <D20Roller
+        sheet={sheet}
+        valueKey={attackKey}
+        accessory={<BreakdownAction sheet={sheet} valueKey={attackKey} />}
+        onRoll={(_result, isCriticalRoll) => setIsCritical(isCriticalRoll)}
+      />
+      <WeaponDamageRoller
+        sheet={sheet}
+        attack={attack}
+        isCritical={isCritical}
+        accessory={<BreakdownAction sheet={sheet} valueKey={damageKey} />}
+      />
+      {listFreeRiders(sheet).map(({ definition, rolls }) => (
+        <AmountRoller
+          key={definition.id}
+          roll={rolls[0]}
+          title={definition.name}
+          notes={[definition.summary]}
+          isCritical={isCritical}
+        />
+      ))}
+      <CriticalSwitch isCritical={isCritical} onChange={setIsCritical} />
+      {dcKey && (
+        <RowGroup>
+          <ValueRow sheet={sheet} onOpenValue={openBreakdown} valueKey={dcKey} />
+        </RowGroup>
+      )}
+      <RuleChips entryIds={weapon ? weapon.properties.map((property) => `${property}-property`) : ['unarmed-strike']} />
+      {mastery && <RuleCard entryId={`${mastery}-mastery`} />}
+    </ModalSheet>
+  );
+}

@@ -1,0 +1,137 @@
+import capitalize from 'lodash/capitalize';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { joinFacts } from '@/components/breakdown/join-facts';
+import { AmountDisplay } from '@/components/play/parts/amount-display';
+import { NumberPad } from '@/components/play/parts/number-pad';
+import { OutcomeButton } from '@/components/play/parts/outcome-button';
+import { BreakdownAction } from '@/components/play/parts/roll-panels';
+import type { OverlayProps } from '@/components/play/sheets/overlay-props';
+import { AppButton } from '@/components/ui/app-button';
+import { AppChip } from '@/components/ui/app-chip';
+import { AppText } from '@/components/ui/app-text';
+import { Grid } from '@/components/ui/grid';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { Row } from '@/components/ui/stack';
+import { usePlayCommand } from '@/hooks/play/use-play-command';
+import {
+  applyDamage,
+  applyHealing,
+  getDamageTaken,
+  getMaxHp,
+  listDamageDefenses,
+  listDefendedDamageTypes,
+  setTemporaryHp,
+  type PlayCommand,
+} from '@/rules';
+import type { DamageType } from '@/types/game';
+import type { PlayState } from '@/types/play-state';
+import type { Sheet } from '@/types/sheet';
+import { formatCount } from '@/utils/format';
+
+function describeDamage(playState: PlayState, nextState: PlayState): string {
+  if (nextState.lifeStatus === 'dead') return 'Dead';
+  if (playState.hp === 0) return formatCount(nextState.deathSaves.fail, 'failure');
+  if (nextState.hp === 0) return '0 HP, dying';
+  return nextState.tempHp === playState.tempHp ? `${nextState.hp} HP` : `${nextState.hp} HP, ${nextState.tempHp} temp`;
+}
+
+/** "Resistance (Rage): 9 becomes 4", or a prompt while no defense applies. */
+function describeDefenses(sheet: Sheet, amount: number, damageType: DamageType | undefined): string {
+  const defenses = listDamageDefenses(sheet, damageType);
+  if (defenses.length === 0) return 'Tap the damage type if it is one of these.';
+  const names = defenses.map(({ kind, sourceLabel }) => `${capitalize(kind)} (${sourceLabel})`).join(', ');
+  return amount === 0 ? names : `${names}: ${amount} becomes ${getDamageTaken(sheet, amount, damageType)}`;
+}
+
+/** The keypad for damage, healing and Temporary Hit Points. Each button previews its result. */
+export function HitPointSheet({ sheet, playState, onClose }: OverlayProps): ReactElement {
+  const executeCommand = usePlayCommand(sheet.characterId);
+  const [amount, setAmount] = useState(0);
+  const [damageType, setDamageType] = useState<DamageType>();
+  const [isCritical, setIsCritical] = useState(false);
+  const { hp, tempHp, lifeStatus } = playState;
+  const damageTypes = listDefendedDamageTypes(sheet);
+  const isAtZero = lifeStatus === 'dying' || lifeStatus === 'stable';
+  const damagedState = applyDamage(playState, sheet, amount, { damageType, isCritical });
+  const healedState = applyHealing(playState, sheet, amount);
+  const shieldedState = setTemporaryHp(playState, amount);
+
+  function submit(command: PlayCommand): void {
+    executeCommand(command);
+    onClose();
+  }
+
+  return (
+    <ModalSheet
+      title="Hit Points"
+      subtitle={joinFacts([
+        `${hp} of ${getMaxHp(sheet)}`,
+        tempHp > 0 && `${tempHp} temporary`,
+        lifeStatus === 'dead' && 'Dead: revive first',
+      ])}
+      trailing={<BreakdownAction sheet={sheet} valueKey="hp.max" />}
+      onClose={onClose}
+    >
+      <AmountDisplay amount={amount} />
+      {(damageTypes.length > 0 || listDamageDefenses(sheet).length > 0) && (
+        <AppText variant="caption" color="secondaryText" isCentered>
+          {describeDefenses(sheet, amount, damageType)}
+        </AppText>
+      )}
+      {(damageTypes.length > 0 || isAtZero) && (
+        <Row isWrapping style={styles.chips}>
+          {damageTypes.map((type) => (
+            <AppChip
+              key={type}
+              label={capitalize(type)}
+              isSelected={type === damageType}
+              onPress={() => setDamageType(type === damageType ? undefined : type)}
+            />
+          ))}
+          {isAtZero && (
+            <AppChip label="Critical Hit" isSelected={isCritical} onPress={() => setIsCritical(!isCritical)} />
+          )}
+        </Row>
+      )}
+      {tempHp > 0 && (
+        <AppButton
+          label={amount === 0 ? 'Clear Temporary HP' : `Set Temporary HP to ${amount}`}
+          variant="text"
+          isCompact
+          isDisabled={amount === tempHp}
+          onPress={() => submit({ type: 'setTemporaryHp', amount, replacesHigher: true })}
+        />
+      )}
+      <NumberPad amount={amount} onChange={setAmount} />
+      <Grid columnCount={3} gap="sm">
+        <OutcomeButton
+          label="Temp HP"
+          tone="info"
+          outcome={`${shieldedState.tempHp} temp`}
+          isDisabled={shieldedState === playState}
+          onPress={() => submit({ type: 'setTemporaryHp', amount })}
+        />
+        <OutcomeButton
+          label="Heal"
+          tone="success"
+          outcome={`${healedState.hp} HP`}
+          isDisabled={healedState === playState}
+          onPress={() => submit({ type: 'heal', amount })}
+        />
+        <OutcomeButton
+          label="Damage"
+          tone="danger"
+          outcome={describeDamage(playState, damagedState)}
+          isDisabled={damagedState === playState}
+          onPress={() => submit({ type: 'damage', amount, damageType, isCritical })}
+        />
+      </Grid>
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { justifyContent: 'center' },
+});

@@ -1,0 +1,5 @@
+import type { PlaySnapshot } from '@/rules';
+
+export interface OverlayProps extends PlaySnapshot {
+  onClose: () => void;
+}
