@@ -29,6 +29,12 @@ const ICON_AUTHORS = [
   'SpencerDub',
   'GeneralAce135',
   'Zajkonur',
+  'Catsu',
+  'Starseeker',
+  'Pepijn Poolman',
+  'Pierre Leducq',
+  'Caro Asercion',
+  'SeregaCthtuf',
 ];
 
 export const CREDIT_TEXT =

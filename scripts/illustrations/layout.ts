@@ -67,7 +67,7 @@ function getHandPosition({ x, y, size }: Placement): Point {
 
 export function computeLayout(spec: IllustrationSpec, random: Random): Layout {
   const { motif, material, hue, rotation, flip, fade, opacity } = spec;
-  const size = spec.size ?? (spec.caster ? 310 : 350);
+  const size = spec.size ?? (spec.caster ? 320 : 365);
   const x = spec.x ?? (spec.caster ? 545 : WIDTH / 2);
   const y = spec.y ?? (spec.grounded ? getGroundedY(size) : 255);
   const main: Placement = { motif, material, x, y, size, hue, rotation, flip, fade, opacity };
@@ -75,8 +75,8 @@ export function computeLayout(spec: IllustrationSpec, random: Random): Layout {
   const target = spec.target ? placeFigure(spec.target, TARGET, true) : undefined;
   const copies = spec.formation ? FORMATIONS[spec.formation](main, random) : [];
   return {
-    focus: { x, y },
-    origin: caster ? getHandPosition(caster) : OFFSCREEN_ORIGIN,
+    focus: spec.focus ?? { x, y },
+    origin: spec.origin ?? (caster ? getHandPosition(caster) : OFFSCREEN_ORIGIN),
     placements: [...copies, main, ...(spec.supports ?? []), target, caster].filter((item) => item !== undefined),
   };
 }

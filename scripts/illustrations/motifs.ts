@@ -1,9 +1,14 @@
 import { icons } from '@iconify-json/game-icons';
 
 import { FIGURES } from '@/scripts/illustrations/figures';
+import { OBJECTS } from '@/scripts/illustrations/objects';
 import { QUILL_PATH } from '@/scripts/illustrations/quill';
 
-const OWN_MOTIFS: Record<string, readonly string[] | undefined> = { ...FIGURES, 'brand-quill': [QUILL_PATH] };
+const OWN_MOTIFS: Record<string, readonly string[] | undefined> = {
+  ...FIGURES,
+  ...OBJECTS,
+  'brand-quill': [QUILL_PATH],
+};
 
 /** Returns the paths of one of our own motifs or of a game-icons.net icon, in a 512 box. */
 export function getMotifPaths(name: string): readonly string[] {

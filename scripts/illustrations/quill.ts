@@ -11,7 +11,7 @@ const NIB_PATH =
 
 export const QUILL_PATH = FEATHER_PATH + NIB_PATH;
 
-/** Draws the quill and its spark, centered on the origin and within a radius of 300. */
+/** Draws the quill and its spark, centered on the origin and within a radius of 330. */
 export function drawBrandMark(quillFill: string, sparkFill: string): string {
   return (
     `<path d="${QUILL_PATH}" fill="${quillFill}" transform="translate(46 -54) rotate(40) translate(-256 -256)"/>` +

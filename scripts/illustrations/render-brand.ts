@@ -28,8 +28,8 @@ async function renderBrandImages(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await createImage(glowingMark, 1.5).flatten({ background: BACKGROUND_COLOR }).toFile(`${OUTPUT_DIRECTORY}/icon.png`);
   // Android's safe zone is a circle of 66/108 of the canvas: a radius of 313 pixels.
-  await createImage(glowingMark, 0.96).toFile(`${OUTPUT_DIRECTORY}/adaptive-icon.png`);
-  await createImage(drawBrandMark('#FFFFFF', '#FFFFFF'), 0.96).toFile(`${OUTPUT_DIRECTORY}/monochrome-icon.png`);
+  await createImage(glowingMark, 0.92).toFile(`${OUTPUT_DIRECTORY}/adaptive-icon.png`);
+  await createImage(drawBrandMark('#FFFFFF', '#FFFFFF'), 0.92).toFile(`${OUTPUT_DIRECTORY}/monochrome-icon.png`);
   await createImage(mark, 1.55).toFile(`${OUTPUT_DIRECTORY}/splash-icon.png`);
 }
 

@@ -6,7 +6,7 @@ import { difference } from 'lodash';
 import { CATALOG, type CatalogEntry } from '@/scripts/illustrations/catalog';
 import { writeModules } from '@/scripts/illustrations/write-modules';
 
-const WEBP_QUALITY = 76;
+const WEBP_QUALITY = 74;
 
 function selectEntries(ids: string[]): CatalogEntry[] {
   const unknownIds = difference(

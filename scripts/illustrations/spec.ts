@@ -1,6 +1,7 @@
 import type { EffectName } from '@/scripts/illustrations/effects';
 import type { HueName, PaletteName } from '@/scripts/illustrations/palette';
 import type { SettingName } from '@/scripts/illustrations/settings';
+import type { Point } from '@/scripts/illustrations/svg';
 
 export type Material = 'solid' | 'energy' | 'ghost' | 'shadow';
 export type Formation = 'echo' | 'flanked' | 'swarm' | 'trail' | 'row';
@@ -28,6 +29,10 @@ export interface SceneOptions extends Partial<Omit<Placement, 'motif' | 'materia
   grounded?: boolean;
   /** A silhouette on the left, from whose hand directed effects start. */
   caster?: string;
+  /** Where directed effects start, when that is not the caster's hand. */
+  origin?: Point;
+  /** The point that effects center on or aim at, when that is not the main motif. */
+  focus?: Point;
   /** A silhouette on the right. */
   target?: string;
   /** Adds smaller copies of the main motif. */

@@ -1,7 +1,7 @@
 import { times } from 'lodash';
 
 import { type EffectLayers, GLOW, SPOT, strokeGlowing, WHITE } from '@/scripts/illustrations/effects/effect';
-import { SPECTRUM } from '@/scripts/illustrations/palette';
+import { sampleGradient, SPECTRUM } from '@/scripts/illustrations/palette';
 import { GROUND_Y, type Stage, WIDTH } from '@/scripts/illustrations/stage';
 import {
   drawRepeated,
@@ -54,7 +54,7 @@ export function drawCone({ origin, focus, random, hue }: Stage): EffectLayers {
       return fillStreak((t) => offsetPolar(origin, direction, start + t * length), width, fill, opacity);
     });
   return {
-    plasma: drawWedge(origin, angle, 0.44, 700, WHITE, 0.22) + drawJets(40, 26, WHITE, 0.11),
+    plasma: drawWedge(origin, angle, 0.44, 900, WHITE, 0.26) + drawJets(44, 30, WHITE, 0.12),
     light: drawJets(26, 3, hue[2], 0.7),
     overlay: drawFlash(origin, 42),
   };
@@ -101,6 +101,29 @@ export function drawBurst({ focus, random, hue }: Stage): EffectLayers {
   return {
     plasma: fillCircle(focus, 290, SPOT, 0.7) + drawSpokes(44, 24, WHITE, 0.24),
     light: drawSpokes(36, 3.5, hue[2], 0.85),
+  };
+}
+
+export function drawExplosion({ focus, random }: Stage): EffectLayers {
+  const billows = drawRepeated(40, (index) =>
+    fillCircle(offsetPolar(focus, index * 2.4, random(90, 175)), random(30, 62), WHITE, 0.2),
+  );
+  return { plasma: fillCircle(focus, 320, SPOT, 0.5) + fillCircle(focus, 190, WHITE, 0.3) + billows };
+}
+
+export function drawVoid({ focus, random }: Stage): EffectLayers {
+  const tendrils = drawRepeated(46, (index) => {
+    const reach = random(240, 400);
+    return fillStreak(
+      (t) => offsetPolar(focus, index * 2.4 + Math.sin(t * 5) * 0.2, t * reach, 0.8),
+      44,
+      '#020106',
+      0.5,
+    );
+  });
+  return {
+    plasma: fillCircle(focus, 380, SPOT),
+    light: tendrils + drawRepeated(8, (step) => fillCircle(focus, 130 + step * 10, '#020106', 0.45)),
   };
 }
 
@@ -243,13 +266,13 @@ export function drawPrismFan({ origin, focus }: Stage): EffectLayers {
 
 export function drawPrismWall({ random }: Stage): EffectLayers {
   const curtains = drawRepeated(150, (index) => {
-    const [x, height] = [40 + index * 5.5, random(330, 470)];
-    const color = SPECTRUM[Math.floor((index / 150) * SPECTRUM.length)];
+    const [x, height] = [40 + index * 5.5, random(260, 400) + Math.sin(index / 11) * 50];
+    const color = sampleGradient(SPECTRUM, index / 150);
     return fillRibbon(
       (t) => ({ x, y: GROUND_Y - t * height }),
       (t) => 11 * (1 - t * t),
       color,
-      0.3,
+      random(0.1, 0.45),
     );
   });
   return { light: curtains };

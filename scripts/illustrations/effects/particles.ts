@@ -1,3 +1,5 @@
+import { times } from 'lodash';
+
 import { type EffectLayers, GLOW, WHITE } from '@/scripts/illustrations/effects/effect';
 import { SPECTRUM } from '@/scripts/illustrations/palette';
 import { HEIGHT, type Stage, WIDTH } from '@/scripts/illustrations/stage';
@@ -10,6 +12,7 @@ import {
   offsetPolar,
   type Point,
   strokePath,
+  toPath,
 } from '@/scripts/illustrations/svg';
 
 const ORIGIN = { x: 0, y: 0 };
@@ -39,7 +42,12 @@ export function drawMotes({ focus, random, hue }: Stage): string {
 
 export function drawSparkles(stage: Stage): EffectLayers {
   return {
-    overlay: scatterParticles(stage, 20, 0, () => fillCircle(ORIGIN, 14, GLOW, 0.7) + drawStar(ORIGIN, 10, WHITE)),
+    overlay: scatterParticles(
+      stage,
+      20,
+      0,
+      () => fillCircle(ORIGIN, 14, GLOW, 0.7) + drawStar(ORIGIN, 7, stage.hue[2]),
+    ),
   };
 }
 
@@ -109,12 +117,9 @@ export function drawShards(stage: Stage): EffectLayers {
 }
 
 export function drawDebris(stage: Stage): EffectLayers {
-  return {
-    matter: scatterParticles(
-      stage,
-      24,
-      180,
-      () => fillPath('M-12-3L-4-11L9-8L13 3L3 11L-9 8Z', '#2B2422') + fillPath('M-12-3L-4-11L9-8L2 1Z', '#77685A'),
-    ),
+  const drawRock = (): string => {
+    const corners = times(7, (index) => offsetPolar(ORIGIN, (index / 7) * FULL_TURN, stage.random(6, 15), 0.75));
+    return fillPath(`${toPath(corners)}Z`, '#211C1C') + fillPath(`${toPath(corners.slice(0, 4))}Z`, '#5C5048');
   };
+  return { matter: scatterParticles(stage, 24, 180, drawRock) };
 }

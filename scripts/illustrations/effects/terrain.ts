@@ -1,6 +1,6 @@
 import { times } from 'lodash';
 
-import { type EffectLayers, GLOW, strokeGlowing } from '@/scripts/illustrations/effects/effect';
+import { type EffectLayers, GLOW } from '@/scripts/illustrations/effects/effect';
 import { drawSilhouette } from '@/scripts/illustrations/motifs';
 import { sampleGradient } from '@/scripts/illustrations/palette';
 import { GROUND_Y, type Stage } from '@/scripts/illustrations/stage';
@@ -66,7 +66,7 @@ export function drawStoneWall(stage: Stage): EffectLayers {
       project(column + 1, row),
     ];
     const outline = `${toPath(corners)}Z`;
-    return fillPath(outline, getShade(stage, stage.random(0.32, 0.52))) + strokePath(outline, stage.ambience[0], 3.5);
+    return fillPath(outline, getShade(stage, stage.random(0.26, 0.44))) + strokePath(outline, stage.ambience[0], 3.5);
   });
   return { matter: blocks };
 }
@@ -128,14 +128,17 @@ export function drawTentacles(stage: Stage): EffectLayers {
   };
 }
 
-export function drawCracks(stage: Stage): EffectLayers {
-  const center = { x: stage.focus.x, y: GROUND_Y };
-  const cracks = drawRepeated(13, (index) =>
-    toPath(
-      times(9, (step) => offsetPolar(center, (index / 13) * FULL_TURN + stage.random(-0.16, 0.16), step * 52, 0.15)),
-    ),
-  );
-  return { light: fillEllipse(center, 280, 50, GLOW, 0.7) + strokeGlowing(stage, cracks, 2) };
+export function drawCracks({ focus, random, hue }: Stage): EffectLayers {
+  const center = { x: focus.x, y: GROUND_Y };
+  const cracks = drawRepeated(9, (index) => {
+    const points = times(9, (step) =>
+      offsetPolar(center, (index / 9) * FULL_TURN + random(-0.13, 0.13), step * 42, 0.2),
+    );
+    return drawRepeated(8, (step) =>
+      strokePath(toPath(points.slice(step, step + 2)), hue[step < 3 ? 2 : 1], 5 - step * 0.6, 1 - step * 0.1),
+    );
+  });
+  return { light: fillEllipse(center, 280, 50, GLOW, 0.7) + cracks };
 }
 
 export function drawPool(stage: Stage): EffectLayers {

@@ -64,7 +64,7 @@ export async function paintPlasma(canvas: Canvas, stage: Stage, content: string)
 export async function paintSmoke(canvas: Canvas, stage: Stage, content: string): Promise<void> {
   if (!content) return;
   const density = await rasterizeDensity(stage, content, 3);
-  const ramp = createRamp([stage.ambience[0], ...stage.hue]);
+  const ramp = createRamp([stage.ambience[0], stage.ambience[1], stage.hue[1], stage.hue[2]]);
   const getThickness = (x: number, y: number): number => {
     const base = sampleField(density, x / 2, y / 2);
     return base < 0.01 ? 0 : base * (0.72 + Math.abs(sampleNoise(x * 0.6, y * 0.75)) * 1.7);
@@ -73,7 +73,7 @@ export async function paintSmoke(canvas: Canvas, stage: Stage, content: string):
     for (let x = 0; x < WIDTH; x++) {
       const thickness = getThickness(x, y);
       if (thickness === 0) continue;
-      const tone = 0.36 + (thickness - getThickness(x - 3, y - 9)) * 0.75 + getIllumination(stage, x, y, 300) * 0.3;
+      const tone = 0.42 + (thickness - getThickness(x - 3, y - 9)) * 0.75 + getIllumination(stage, x, y, 300) * 0.3;
       blendPixel(canvas, x, y, sampleRamp(ramp, tone), smoothStep(0.08, 0.75, thickness) * 0.9);
     }
   }

@@ -57,6 +57,21 @@ export function blurField(field: Field, radius: number): Field {
   return result;
 }
 
+/** Returns each pixel's chamfer distance, in pixels, to the outside of mask, limited to maximumDistance. */
+export function computeInnerDistance(mask: Field, maximumDistance: number): Field {
+  const { width } = mask;
+  const values = mask.values.map((coverage) => (coverage < 0.99 ? coverage : maximumDistance));
+  const relaxPixel = (index: number, direction: number): void => {
+    const previousRow = index - direction * width;
+    const straight = Math.min(values[index - direction], values[previousRow]) + 1;
+    const diagonal = Math.min(values[previousRow - 1], values[previousRow + 1]) + Math.SQRT2;
+    values[index] = Math.min(values[index], straight, diagonal);
+  };
+  for (let index = width + 1; index < values.length; index++) relaxPixel(index, 1);
+  for (let index = values.length - width - 2; index >= 0; index--) relaxPixel(index, -1);
+  return { ...mask, values };
+}
+
 /** Creates tileable fractal gradient noise. The extra row and column repeat the first, for interpolation. */
 function createNoise(): Field {
   const random = createRandom('noise');

@@ -1,9 +1,10 @@
 import { getMotifMarkup } from '@/scripts/illustrations/motifs';
-import { type Color, createRamp, HUES, parseColor, sampleRamp } from '@/scripts/illustrations/palette';
+import { type Color, createRamp, HUES, parseColor, sampleGradient, sampleRamp } from '@/scripts/illustrations/palette';
 import { blendPixel, type Canvas, screenPixel } from '@/scripts/illustrations/raster/canvas';
 import {
   blurField,
   clampUnit,
+  computeInnerDistance,
   type Field,
   rasterizeField,
   sampleField,
@@ -13,13 +14,15 @@ import {
 import type { Material, Placement } from '@/scripts/illustrations/spec';
 import { HEIGHT, type Stage, WIDTH } from '@/scripts/illustrations/stage';
 
-/** A rasterized motif. The three fields share one square coordinate space. */
+/** A rasterized motif. The fields share one square coordinate space. */
 interface Sprite {
   mask: Field;
   /** The mask with a narrow blur: the height of its beveled edge. */
   bevel: Field;
   /** The mask with a wide blur: the height of its rounded body, and its halo. */
   body: Field;
+  /** The distance to the mask's edge: the height of its chiseled facets. */
+  facets: Field;
   size: number;
   ramp: Color[];
   shadowColor: Color;
@@ -46,18 +49,20 @@ function getRelativeY({ mask, size }: Sprite, y: number): number {
 }
 
 const shadeSolid: Shader = (sprite, x, y, brush) => {
-  const { mask, bevel, body, ramp } = sprite;
+  const { mask, bevel, body, facets, ramp } = sprite;
   const volume = sampleField(body, x, y);
-  brush.blend(sprite.shadowColor, smoothStep(0, 0.55, volume) * 0.62);
-  const extrusion = Math.max(sampleField(mask, x - 2, y - 3), sampleField(mask, x - 4, y - 6));
-  brush.blend(sampleRamp(ramp, 0.14), extrusion);
+  brush.blend(sprite.shadowColor, smoothStep(0.1, 0.55, volume) * 0.72);
+  const extrusion = Math.max(sampleField(bevel, x, y) * 2.5, sampleField(mask, x - 2, y - 4));
+  brush.blend(sampleRamp(ramp, 0.08), clampUnit(extrusion));
   const coverage = sampleField(mask, x, y);
   if (coverage === 0) return;
-  const edgeSlope = getSlope(bevel, x, y, -1);
-  const relief = edgeSlope * 0.5 + getSlope(body, x, y, -1) * sprite.size * 0.0065;
-  const texture = sampleNoise(x * 2.2, y * 2.2) * 0.15;
-  brush.blend(sampleRamp(ramp, 0.6 + relief + texture - getRelativeY(sprite, y) * 0.34), coverage);
-  brush.screen(sprite.hazeColor, clampUnit(-edgeSlope * 1.6) * coverage);
+  const facetSlope = getSlope(facets, x, y, -1) / 3.3;
+  const relief = facetSlope * 0.19 + getSlope(body, x, y, -1) * sprite.size * 0.003;
+  const patina = sampleNoise(x * 1.6, y * 1.6) * 0.2 + sampleNoise(x * 7, y * 7) * 0.09;
+  const gradient = getRelativeY(sprite, y) * 0.3 + (x / mask.width - 0.5) * 0.2;
+  const rim = clampUnit(1 - sampleField(bevel, x, y)) * 0.42;
+  brush.blend(sampleRamp(ramp, 0.53 + relief + patina + rim - gradient), coverage);
+  brush.screen(sprite.hazeColor, clampUnit(-facetSlope) * 0.3 * coverage);
 };
 
 const shadeEnergy: Shader = (sprite, x, y, brush) => {
@@ -65,8 +70,9 @@ const shadeEnergy: Shader = (sprite, x, y, brush) => {
   const [shiftX, shiftY] = [sampleNoise(x * 2, y * 1.1), sampleNoise(x * 2.4 + 170, y * 1.1 + 90)];
   const flame = sampleField(body, x + shiftX * sprite.size * 0.16, y + (shiftY + 0.12) * sprite.size * 0.24);
   brush.blend(sampleRamp(ramp, 0.4 - sampleField(body, x, y) * 0.26), smoothStep(0.02, 0.45, flame) * 0.85);
-  const coverage = sampleField(mask, x + shiftX * 7, y + shiftY * 7);
-  const heat = 0.4 + sampleField(bevel, x, y) * 0.14 + sampleField(body, x, y) * 0.24 + shiftY * 0.3;
+  const coverage = sampleField(mask, x + shiftX * 11, y + shiftY * 11);
+  const filament = Math.abs(sampleNoise(x * 2 + shiftY * 80, y * 1.2 + shiftX * 80));
+  const heat = 0.5 + sampleField(bevel, x, y) * 0.14 + sampleField(body, x, y) * 0.24 + shiftY * 0.2 - filament * 0.7;
   brush.blend(sampleRamp(ramp, heat), coverage);
 };
 
@@ -79,7 +85,8 @@ const shadeGhost: Shader = (sprite, x, y, brush) => {
   brush.screen(sampleRamp(ramp, 0.45), volume * 0.4);
   const coverage = sampleField(mask, x, y);
   const edge = clampUnit((1 - sampleField(bevel, x, y)) * 2.4);
-  const tone = 0.64 + edge * 0.3 + wisp * 0.25 - getRelativeY(sprite, y) * 0.2;
+  const tone =
+    0.64 + edge * 0.3 + wisp * 0.25 + getSlope(sprite.facets, x, y, -1) * 0.025 - getRelativeY(sprite, y) * 0.2;
   brush.blend(sampleRamp(ramp, tone), coverage * presence * clampUnit(0.64 + edge * 0.5 + wisp * 0.4));
 };
 
@@ -111,11 +118,12 @@ async function createSprite(stage: Stage, placement: Placement): Promise<Sprite>
   const hue = placement.hue ? HUES[placement.hue] : stage.hue;
   return {
     mask,
-    bevel: blurField(mask, placement.material === 'shadow' ? 1 : size / 170),
+    bevel: blurField(mask, placement.material === 'shadow' ? 1 : size / 260),
     body: blurField(mask, size / 30),
+    facets: blurField(computeInnerDistance(mask, size / 26), 1),
     size,
     ramp: createRamp([stage.ambience[0], ...hue, '#FFFFFF']),
-    shadowColor: parseColor(stage.ambience[0]),
+    shadowColor: parseColor(sampleGradient(['#000000', stage.ambience[0]], 0.55)),
     hazeColor: parseColor(stage.ambience[2]),
     lightDirection: placement.x < stage.focus.x ? 1 : -1,
   };

@@ -1,3 +1,4 @@
+import { drawAstral, drawClouds } from '@/scripts/illustrations/settings/skies';
 import {
   drawCavern,
   drawCrypt,
@@ -15,8 +16,6 @@ import {
   drawRuins,
 } from '@/scripts/illustrations/settings/landmarks';
 import {
-  drawAstral,
-  drawClouds,
   drawDesert,
   drawForest,
   drawGrove,

@@ -230,8 +230,9 @@ export function drawCavern(stage: Stage): Scenery {
     });
   return {
     background:
-      drawFormations(0, -380, 0.6) +
-      drawFormations(470, 280, 0.64) +
+      fillRectangle(0, 0, WIDTH, HEIGHT, getTone(stage, 0.62), 0.85) +
+      drawFormations(0, -380, 0.52) +
+      drawFormations(470, 280, 0.52) +
       drawMist(460) +
       drawFormations(0, -260, 0.42) +
       drawFormations(485, 150, 0.42) +

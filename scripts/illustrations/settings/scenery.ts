@@ -74,12 +74,13 @@ export function drawStars({ random }: Stage, count = 70, maximumY = HORIZON_Y - 
   );
 }
 
+/** Draws a crescent moon in about half of the scenes. */
 export function drawMoon({ random, focus }: Stage): string {
-  const center = { x: focus.x > 480 ? random(170, 270) : random(700, 770), y: random(80, 130) };
-  return (
-    drawRepeated(7, (index) => fillCircle(center, 34 + index * 9, '#DDE6FF', 0.025)) +
-    fillCircle(center, 30, '#D5DAE6', 0.85)
-  );
+  if (random(0, 1) < 0.45) return '';
+  const [x, y] = [focus.x > 480 ? random(130, 270) : random(730, 790), random(70, 120)];
+  const halo = drawRepeated(8, (index) => fillCircle({ x: 0, y: 0 }, 1 + index * 0.3, '#DDE6FF', 0.014));
+  const crescent = fillPath(`M0-1A1 1 0 0 1 0 1A${random(0.3, 0.7)} 1 0 0 0 0-1Z`, '#D5DAE6', 0.85);
+  return `<g transform="translate(${x} ${y}) rotate(${random(10, 50)}) scale(${random(22, 36)})">${halo}${crescent}</g>`;
 }
 
 export function drawGrass(stage: Stage): string {

@@ -1,12 +1,13 @@
 import { defineScene, placeMotif, type SpecsById } from '@/scripts/illustrations/spec';
 
 export const HERO_SPECS: SpecsById = {
-  paywall: defineScene('gold/navy', 'library', 'brand-quill', 'solid', ['rays', 'runes', 'sparkles'], {
-    x: 520,
-    y: 175,
-    size: 300,
+  paywall: defineScene('gold/navy', 'library', 'brand-quill', 'solid', ['rays', 'runes', 'sparkles', 'aura'], {
+    x: 545,
+    y: 195,
+    size: 330,
     rotation: 35,
-    supports: [placeMotif('open-book', 'solid', [450, 385, 300], { hue: 'holy' })],
+    focus: { x: 450, y: 300 },
+    supports: [placeMotif('grimoire', 'solid', [450, 385, 470], { hue: 'holy' })],
   }),
   'first-character': defineScene('gold/dawn', 'mountains', 'traveler', 'shadow', ['rays', 'path'], {
     grounded: true,
@@ -16,12 +17,13 @@ export const HERO_SPECS: SpecsById = {
       placeMotif('sorceress', 'shadow', [660, 390, 240], { flip: true }),
     ],
   }),
-  'homebrew-hero': defineScene('jade/violet', 'library', 'cauldron', 'solid', ['updraft', 'bubbles', 'runes'], {
+  'homebrew-hero': defineScene('jade/violet', 'library', 'cauldron', 'solid', ['aura', 'bubbles', 'runes'], {
     grounded: true,
-    size: 280,
+    size: 260,
     caster: 'wizard',
     x: 490,
-    hue: 'copper',
-    supports: [placeMotif('brand-quill', 'energy', [520, 150, 190], { hue: 'gold', rotation: 35 })],
+    hue: 'silver',
+    focus: { x: 490, y: 240 },
+    supports: [placeMotif('brand-quill', 'solid', [540, 160, 220], { hue: 'gold', rotation: 35 })],
   }),
 };

@@ -10,15 +10,17 @@ export const LEVEL_0_SPECS: SpecsById = {
     size: 390,
     rotation: 15,
   }),
-  'dancing-lights': defineScene('gold/teal', 'swamp', 'fairy', 'energy', ['orbs', 'helix'], {
-    size: 210,
+  'dancing-lights': defineScene('gold/teal', 'swamp', 'fireflake', 'energy', ['orbs', 'helix'], {
+    size: 170,
     caster: 'sorceress',
     x: 500,
+    formation: 'swarm',
   }),
-  druidcraft: defineScene('leaf/dawn', 'meadow', 'flowers', 'solid', ['leaves', 'aura'], {
-    size: 280,
-    y: 220,
-    supports: [placeMotif('open-palm', 'shadow', [420, 390, 380])],
+  druidcraft: defineScene('leaf/dawn', 'meadow', 'daisy', 'solid', ['leaves', 'aura'], {
+    size: 290,
+    y: 225,
+    hue: 'holy',
+    supports: [placeMotif('open-palm', 'shadow', [420, 400, 380])],
   }),
   'eldritch-blast': defineScene('fey/teal', 'ruins', 'evil-comet', 'energy', ['beam', 'sparks'], {
     caster: 'mage',
@@ -51,7 +53,7 @@ export const LEVEL_0_SPECS: SpecsById = {
     caster: 'wizard',
     rotation: 25,
     mirror: true,
-    supports: [placeMotif('key', 'solid', [690, 130, 130], { hue: 'gold' })],
+    supports: [placeMotif('key', 'solid', [660, 120, 140], { hue: 'gold' })],
   }),
   mending: defineScene('gold/teal', 'hall', 'broken-pottery', 'solid', ['altar', 'sparkles'], {
     y: 280,
@@ -64,10 +66,9 @@ export const LEVEL_0_SPECS: SpecsById = {
     grounded: true,
     size: 300,
   }),
-  'poison-spray': defineScene('jade/umber', 'swamp', 'cobra', 'solid', ['cone'], {
+  'poison-spray': defineScene('acid/violet', 'swamp', 'rattlesnake', 'shadow', ['cone', 'bubbles'], {
     caster: 'sorceress',
-    size: 270,
-    flip: true,
+    size: 220,
     mirror: true,
   }),
   prestidigitation: defineScene('rose/violet', 'hall', 'smoking-finger', 'solid', ['colors', 'aura']),
@@ -90,9 +91,8 @@ export const LEVEL_0_SPECS: SpecsById = {
     size: 390,
     hue: 'copper',
   }),
-  'shocking-grasp': defineScene('azure/slate', 'dungeon', 'thor-fist', 'solid', ['sparks'], {
-    fade: true,
-    size: 420,
+  'shocking-grasp': defineScene('azure/slate', 'dungeon', 'gauntlet', 'solid', ['sparks', 'aura'], {
+    size: 380,
     hue: 'silver',
   }),
   'sorcerous-burst': defineScene('rose/navy', 'volcano', 'rolling-energy', 'energy', ['burst', 'colors'], {

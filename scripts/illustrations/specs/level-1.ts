@@ -10,10 +10,12 @@ export const LEVEL_1_SPECS: SpecsById = {
   }),
   bane: defineScene('blood/violet', 'graveyard', 'cursed-star', 'energy', ['crowd', 'fog'], { size: 310, y: 230 }),
   bless: defineScene('gold/dawn', 'temple', 'holy-grail', 'solid', ['shaft', 'crowd'], { y: 230 }),
-  'burning-hands': defineScene('fire/slate', 'dungeon', 'fire-spell-cast', 'solid', ['cone', 'flames'], {
-    x: 400,
-    y: 300,
-    hue: 'copper',
+  'burning-hands': defineScene('fire/navy', 'dungeon', 'casting-arm', 'shadow', ['cone', 'flames'], {
+    x: 215,
+    y: 345,
+    size: 460,
+    origin: { x: 310, y: 315 },
+    focus: { x: 520, y: 245 },
   }),
   'charm-person': defineScene('rose/plum', 'city', 'charm', 'energy', ['tether', 'hearts'], {
     caster: 'sorceress',
@@ -55,15 +57,17 @@ export const LEVEL_1_SPECS: SpecsById = {
     size: 310,
   }),
   'disguise-self': defineScene('fey/teal', 'city', 'duality-mask', 'solid', ['helix'], { rotation: -10 }),
-  'dissonant-whispers': defineScene('arcane/wine', 'cavern', 'screaming', 'ghost', ['vortex', 'notes'], {
-    fade: true,
-    size: 400,
+  'dissonant-whispers': defineScene('arcane/wine', 'cavern', 'sly', 'energy', ['vortex', 'notes'], {
+    size: 300,
+    y: 190,
+    supports: [placeMotif('victim', 'shadow', [450, 375, 280])],
   }),
   'divine-favor': defineScene('holy/day', 'clouds', 'winged-sword', 'solid', ['rays'], { size: 390, hue: 'gold' }),
-  'divine-smite': defineScene('gold/violet', 'battlefield', 'sword-brandish', 'solid', ['burst', 'cracks'], {
-    fade: true,
-    size: 420,
+  'divine-smite': defineScene('gold/violet', 'battlefield', 'pointy-sword', 'solid', ['pillar', 'cracks', 'rays'], {
+    size: 400,
     hue: 'silver',
+    rotation: 45,
+    y: 260,
   }),
   'ensnaring-strike': defineScene('leaf/dusk', 'forest', 'thorned-arrow', 'solid', ['thorns', 'trail'], {
     size: 320,
@@ -118,10 +122,10 @@ export const LEVEL_1_SPECS: SpecsById = {
   heroism: defineScene('gold/day', 'mountains', 'knight', 'shadow', ['rays', 'aura'], { grounded: true, size: 420 }),
   hex: defineScene('fey/moss', 'swamp', 'voodoo-doll', 'solid', ['sigil'], { hue: 'stone' }),
   'hideous-laughter': defineScene('gold/plum', 'hall', 'drama-masks', 'solid', ['ripples', 'sparkles']),
-  'hunters-mark': defineScene('blood/teal', 'forest', 'stag-head', 'solid', ['sigil'], { hue: 'stone' }),
-  'ice-knife': defineScene('ice/navy', 'mountains', 'bowie-knife', 'solid', ['trail', 'shards'], {
+  'hunters-mark': defineScene('blood/teal', 'forest', 'stag-head', 'solid', ['sigil', 'aura'], { hue: 'holy' }),
+  'ice-knife': defineScene('ice/navy', 'mountains', 'plain-dagger', 'solid', ['trail', 'shards'], {
     caster: 'mage',
-    rotation: 45,
+    rotation: -58,
   }),
   identify: defineScene('gold/violet', 'library', 'magnifying-glass', 'solid', ['runes', 'aura'], {
     size: 380,
@@ -166,7 +170,12 @@ export const LEVEL_1_SPECS: SpecsById = {
     size: 390,
     hue: 'silver',
   }),
-  shield: defineScene('azure/wine', 'dungeon', 'magic-shield', 'energy', ['forceWall'], { caster: 'wizard', x: 510 }),
+  shield: defineScene('azure/slate', 'dungeon', 'rosa-shield', 'solid', ['forceWall', 'aura'], {
+    caster: 'wizard',
+    x: 510,
+    y: 290,
+    hue: 'ice',
+  }),
   'shield-of-faith': defineScene('gold/navy', 'temple', 'templar-shield', 'solid', ['rays']),
   'silent-image': defineScene('arcane/teal', 'ruins', 'elephant', 'ghost', ['sparkles', 'fog'], {
     grounded: true,
@@ -174,17 +183,19 @@ export const LEVEL_1_SPECS: SpecsById = {
     size: 370,
     flip: true,
   }),
-  sleep: defineScene('silver/violet', 'meadow', 'night-sleep', 'solid', ['fog', 'sparkles'], {
-    size: 280,
-    y: 215,
+  sleep: defineScene('silver/violet', 'meadow', 'crescent', 'solid', ['fog', 'sparkles'], {
+    size: 230,
+    y: 195,
     hue: 'holy',
-    supports: [placeMotif('sleeper', 'shadow', [450, 385, 290])],
+    supports: [placeMotif('sleeper', 'shadow', [450, 325, 400])],
   }),
-  'speak-with-animals': defineScene('leaf/dawn', 'forest', 'squirrel', 'solid', ['waves'], {
+  'speak-with-animals': defineScene('gold/moss', 'forest', 'squirrel', 'solid', ['waves', 'orbs'], {
     grounded: true,
     caster: 'mage',
     hue: 'copper',
     flip: true,
+    size: 260,
+    x: 510,
   }),
   thunderwave: defineScene('azure/slate', 'castle', 'sonic-boom', 'energy', ['waves', 'debris'], {
     caster: 'wizard',

@@ -1,11 +1,12 @@
 import { defineScene, placeMotif, type SpecsById } from '@/scripts/illustrations/spec';
 
 export const LEVEL_2_SPECS: SpecsById = {
-  'acid-arrow': defineScene('acid/navy', 'ruins', 'chemical-arrow', 'energy', ['trail', 'bubbles'], {
+  'acid-arrow': defineScene('acid/navy', 'ruins', 'barbed-arrow', 'solid', ['trail', 'bubbles'], {
     caster: 'wizard',
-    rotation: -55,
+    rotation: -57,
+    size: 340,
   }),
-  aid: defineScene('gold/teal', 'battlefield', 'heart-armor', 'solid', ['crowd', 'rays'], { y: 230, size: 300 }),
+  aid: defineScene('gold/teal', 'battlefield', 'heart-shield', 'solid', ['crowd', 'rays'], { y: 230, size: 310 }),
   'alter-self': defineScene('aqua/plum', 'lake', 'triton-head', 'solid', ['helix']),
   'animal-messenger': defineScene('holy/day', 'clouds', 'dove', 'solid', ['wind'], {
     y: 230,
@@ -19,10 +20,9 @@ export const LEVEL_2_SPECS: SpecsById = {
     hue: 'gold',
   }),
   augury: defineScene('gold/violet', 'henge', 'rune-stone', 'solid', ['runes', 'circle'], { hue: 'stone', size: 290 }),
-  barkskin: defineScene('leaf/umber', 'grove', 'tree-face', 'solid', ['leaves', 'aura'], {
-    fade: true,
-    size: 440,
-    hue: 'copper',
+  barkskin: defineScene('leaf/umber', 'grove', 'shoulder-armor', 'solid', ['vines', 'leaves', 'aura'], {
+    size: 370,
+    hue: 'stone',
   }),
   'blindness-deafness': defineScene('arcane/slate', 'crypt', 'blindfold', 'solid', ['vortex'], { hue: 'silver' }),
   blur: defineScene('azure/plum', 'city', 'sorceress', 'ghost', ['wind'], {
@@ -33,26 +33,33 @@ export const LEVEL_2_SPECS: SpecsById = {
   }),
   'calm-emotions': defineScene('rose/dawn', 'lake', 'lotus', 'solid', ['pool', 'aura'], { grounded: true }),
   'continual-flame': defineScene('fire/navy', 'dungeon', 'torch', 'energy', ['rays']),
-  darkness: defineScene('arcane/slate', 'ruins', 'eclipse-flare', 'shadow', ['cloud'], { size: 400 }),
+  darkness: defineScene('arcane/slate', 'ruins', 'spiky-eclipse', 'ghost', ['void'], { size: 330 }),
   darkvision: defineScene('jade/navy', 'cavern', 'beast-eye', 'energy', ['fog']),
   'detect-thoughts': defineScene('rose/violet', 'hall', 'brain', 'ghost', ['tether', 'ripples'], {
     caster: 'mage',
     size: 280,
   }),
   'dragons-breath': defineScene('fire/teal', 'mountains', 'dragon-head', 'solid', ['cone'], {
-    x: 380,
-    y: 280,
+    x: 320,
+    y: 290,
+    size: 380,
     hue: 'jade',
+    fade: true,
+    origin: { x: 440, y: 335 },
+    focus: { x: 640, y: 350 },
   }),
   'enhance-ability': defineScene('gold/wine', 'temple', 'biceps', 'solid', ['burst'], { hue: 'copper' }),
-  'enlarge-reduce': defineScene('aqua/dusk', 'meadow', 'giant', 'shadow', ['updraft', 'aura'], {
+  'enlarge-reduce': defineScene('aqua/dusk', 'meadow', 'berserker', 'shadow', ['updraft', 'aura'], {
     grounded: true,
-    size: 440,
+    size: 500,
+    x: 410,
+    supports: [placeMotif('berserker', 'shadow', [640, 440, 130])],
   }),
   enthrall: defineScene('gold/plum', 'hall', 'lyre', 'solid', ['notes', 'crowd'], { y: 235 }),
-  'find-steed': defineScene('holy/teal', 'meadow', 'horse-head', 'solid', ['circle', 'rays']),
-  'find-traps': defineScene('blood/slate', 'dungeon', 'wolf-trap', 'solid', ['circle'], {
-    y: 380,
+  'find-steed': defineScene('holy/teal', 'meadow', 'steed', 'solid', ['circle', 'rays'], { grounded: true, size: 410 }),
+  'find-traps': defineScene('blood/slate', 'dungeon', 'wolf-trap', 'solid', ['circle', 'aura'], {
+    y: 370,
+    size: 370,
     hue: 'silver',
     caster: 'traveler',
     x: 500,
@@ -80,7 +87,7 @@ export const LEVEL_2_SPECS: SpecsById = {
     opacity: 0.7,
   }),
   knock: defineScene('gold/navy', 'crypt', 'padlock-open', 'solid', ['ripples', 'shards'], { size: 300 }),
-  'lesser-restoration': defineScene('jade/dawn', 'temple', 'heart-drop', 'solid', ['helix', 'sparkles'], { size: 280 }),
+  'lesser-restoration': defineScene('jade/navy', 'lake', 'heart-drop', 'solid', ['helix', 'sparkles'], { size: 290 }),
   levitate: defineScene('arcane/dusk', 'mountains', 'floater', 'shadow', ['updraft', 'aura', 'debris'], { y: 230 }),
   'locate-animals-or-plants': defineScene('leaf/navy', 'forest', 'paw-print', 'energy', ['path', 'leaves'], {
     size: 270,
@@ -89,13 +96,22 @@ export const LEVEL_2_SPECS: SpecsById = {
   'locate-object': defineScene('gold/teal', 'sea', 'compass', 'solid', ['ripples'], { size: 320 }),
   'magic-mouth': defineScene('rose/slate', 'dungeon', 'lips', 'solid', ['ripples', 'runes']),
   'magic-weapon': defineScene('azure/umber', 'hall', 'magic-axe', 'solid', ['sigil', 'aura'], { hue: 'silver' }),
-  'mind-spike': defineScene('fey/navy', 'astral', 'brainstorm', 'energy', ['beam'], { caster: 'mage', size: 280 }),
+  'mind-spike': defineScene('fey/navy', 'astral', 'frontal-lobe', 'solid', ['beam', 'shards'], {
+    caster: 'mage',
+    size: 300,
+    y: 280,
+    focus: { x: 545, y: 200 },
+  }),
   'mirror-image': defineScene('aqua/violet', 'temple', 'wizard', 'solid', ['sparkles'], {
     grounded: true,
     formation: 'flanked',
     size: 370,
   }),
-  'misty-step': defineScene('silver/moss', 'swamp', 'footsteps', 'energy', ['fog', 'portal'], { size: 270 }),
+  'misty-step': defineScene('silver/teal', 'swamp', 'footsteps', 'energy', ['cloud', 'fog'], {
+    size: 240,
+    y: 330,
+    supports: [placeMotif('leaper', 'ghost', [230, 330, 290]), placeMotif('leaper', 'shadow', [660, 330, 290])],
+  }),
   moonbeam: defineScene('silver/navy', 'henge', 'moon', 'solid', ['shaft', 'pillar'], {
     size: 230,
     y: 170,
@@ -143,14 +159,15 @@ export const LEVEL_2_SPECS: SpecsById = {
     hue: 'gold',
   }),
   silence: defineScene('silver/teal', 'library', 'mute', 'ghost', ['dome'], { fade: true, y: 310, size: 340 }),
-  'spider-climb': defineScene('copper/violet', 'castle', 'gecko', 'solid', ['stoneWall'], {
-    hue: 'jade',
+  'spider-climb': defineScene('silver/violet', 'castle', 'spider-alt', 'solid', ['stoneWall'], {
+    hue: 'blood',
     x: 500,
-    size: 300,
-    y: 290,
+    size: 290,
+    y: 300,
+    rotation: 160,
   }),
-  'spike-growth': defineScene('leaf/wine', 'meadow', 'thorny-vine', 'solid', ['thorns', 'spikes'], {
-    y: 290,
+  'spike-growth': defineScene('leaf/wine', 'meadow', 'thorny-tentacle', 'shadow', ['thorns', 'spikes', 'aura'], {
+    grounded: true,
     size: 300,
   }),
   'spiritual-weapon': defineScene('gold/navy', 'temple', 'warhammer', 'ghost', ['tether'], {

@@ -6,9 +6,11 @@ export const LEVEL_3_SPECS: SpecsById = {
     size: 390,
     hue: 'holy',
   }),
-  'beacon-of-hope': defineScene('holy/navy', 'sea', 'lighthouse', 'shadow', ['rays', 'aura'], {
+  'beacon-of-hope': defineScene('holy/navy', 'sea', 'brasero', 'solid', ['rays', 'aura', 'crowd'], {
     grounded: true,
-    size: 400,
+    size: 340,
+    hue: 'gold',
+    focus: { x: 450, y: 210 },
   }),
   'bestow-curse': defineScene('fey/slate', 'crypt', 'skull-signet', 'solid', ['tether'], {
     caster: 'mage',
@@ -18,18 +20,19 @@ export const LEVEL_3_SPECS: SpecsById = {
     size: 300,
     formation: 'echo',
   }),
-  'call-lightning': defineScene('azure/slate', 'henge', 'focused-lightning', 'energy', ['storm', 'lightning', 'rain'], {
+  'call-lightning': defineScene('azure/slate', 'henge', 'bolt', 'energy', ['storm', 'lightning', 'rain', 'cracks'], {
     caster: 'priest',
-    fade: true,
-    size: 360,
+    size: 460,
+    y: 265,
+    x: 500,
   }),
   clairvoyance: defineScene('gold/teal', 'castle', 'crystal-eye', 'solid', ['sphere', 'ripples'], { hue: 'aqua' }),
   'conjure-animals': defineScene('aqua/moss', 'forest', 'wolf-head', 'ghost', ['fog'], { formation: 'flanked' }),
-  counterspell: defineScene('arcane/wine', 'ruins', 'shield-reflect', 'solid', ['beam', 'shards'], {
+  counterspell: defineScene('arcane/wine', 'ruins', 'cracked-shield', 'ghost', ['beam', 'shards', 'sigil'], {
     caster: 'wizard',
     target: 'mage',
     x: 510,
-    size: 280,
+    size: 250,
   }),
   'create-food-and-water': defineScene('gold/moss', 'hall', 'cornucopia', 'solid', ['altar', 'sparkles'], {
     y: 275,
@@ -37,15 +40,16 @@ export const LEVEL_3_SPECS: SpecsById = {
   }),
   daylight: defineScene('holy/day', 'cavern', 'sun', 'energy', ['rays']),
   'dispel-magic': defineScene('azure/plum', 'library', 'magic-swirl', 'ghost', ['shards', 'runes'], { size: 380 }),
-  fear: defineScene('arcane/slate', 'graveyard', 'terror', 'ghost', ['cone'], {
+  fear: defineScene('arcane/slate', 'graveyard', 'terror', 'shadow', ['cone'], {
     caster: 'mage',
     target: 'victim',
     mirror: true,
+    size: 360,
   }),
-  fireball: defineScene('fire/navy', 'ruins', 'burning-meteor', 'energy', ['burst', 'debris'], {
+  fireball: defineScene('fire/navy', 'ruins', 'flame-spin', 'energy', ['explosion', 'trail', 'debris'], {
     caster: 'wizard',
-    size: 290,
-    rotation: -20,
+    size: 230,
+    x: 560,
   }),
   fly: defineScene('aqua/dusk', 'clouds', 'flyer', 'shadow', ['wind', 'aura'], { size: 420 }),
   'gaseous-form': defineScene('silver/plum', 'dungeon', 'smoking-orb', 'ghost', ['cloud'], { size: 400 }),
@@ -54,11 +58,10 @@ export const LEVEL_3_SPECS: SpecsById = {
   'hypnotic-pattern': defineScene('fey/navy', 'hall', 'oily-spiral', 'energy', ['vortex', 'colors', 'crowd'], {
     size: 270,
   }),
-  'lightning-bolt': defineScene('azure/umber', 'crypt', 'lightning-branches', 'energy', ['arc'], {
+  'lightning-bolt': defineScene('azure/umber', 'crypt', 'power-lightning', 'energy', ['arc', 'arc'], {
     caster: 'sorceress',
-    rotation: -65,
-    fade: true,
-    size: 380,
+    rotation: -58,
+    size: 270,
   }),
   'magic-circle': defineScene('holy/violet', 'henge', 'imp', 'solid', ['circle'], { hue: 'blood', y: 290 }),
   'major-image': defineScene('rose/teal', 'castle', 'griffin-symbol', 'ghost', ['sparkles', 'tether'], {
@@ -79,8 +82,9 @@ export const LEVEL_3_SPECS: SpecsById = {
     fade: true,
     size: 440,
   }),
-  'protection-from-energy': defineScene('aqua/wine', 'volcano', 'energy-shield', 'solid', ['meteors', 'sphere'], {
+  'protection-from-energy': defineScene('fire/teal', 'volcano', 'energy-shield', 'solid', ['meteors', 'sphere'], {
     size: 290,
+    hue: 'aqua',
   }),
   'remove-curse': defineScene('holy/plum', 'temple', 'breaking-chain', 'solid', ['burst', 'shards'], { hue: 'silver' }),
   revivify: defineScene('gold/navy', 'battlefield', 'heart-organ', 'solid', ['sparks'], {
@@ -89,13 +93,17 @@ export const LEVEL_3_SPECS: SpecsById = {
     y: 220,
     supports: [placeMotif('sleeper', 'shadow', [450, 385, 290])],
   }),
-  sending: defineScene('azure/dusk', 'mountains', 'envelope', 'solid', ['trail', 'runes'], {
+  sending: defineScene('azure/dusk', 'mountains', 'tied-scroll', 'solid', ['trail', 'runes'], {
     caster: 'mage',
     hue: 'holy',
-    size: 250,
+    size: 260,
     mirror: true,
   }),
-  'sleet-storm': defineScene('ice/slate', 'lake', 'snowing', 'solid', ['storm', 'rain', 'snow', 'spikes'], { y: 230 }),
+  'sleet-storm': defineScene('ice/slate', 'lake', 'icicles', 'solid', ['storm', 'rain', 'snow', 'pool'], {
+    y: 270,
+    rotation: 40,
+    supports: [placeMotif('leaper', 'shadow', [690, 410, 190], { rotation: -60 })],
+  }),
   slow: defineScene('copper/violet', 'desert', 'snail', 'solid', ['vortex'], { y: 300 }),
   'speak-with-dead': defineScene('jade/slate', 'crypt', 'candle-skull', 'solid', ['ripples', 'altar'], {
     y: 265,
@@ -107,30 +115,33 @@ export const LEVEL_3_SPECS: SpecsById = {
     hue: 'gold',
     size: 270,
   }),
-  'spirit-guardians': defineScene('holy/navy', 'ruins', 'angel-wings', 'ghost', ['helix'], {
+  'spirit-guardians': defineScene('holy/navy', 'ruins', 'angel', 'ghost', ['helix', 'circle'], {
     formation: 'swarm',
-    size: 300,
+    size: 340,
+    y: 280,
   }),
-  'stinking-cloud': defineScene('acid/umber', 'city', 'bad-breath', 'shadow', ['cloud', 'bubbles'], { size: 300 }),
+  'stinking-cloud': defineScene('acid/umber', 'city', 'fly', 'shadow', ['cloud', 'fog'], {
+    size: 170,
+    formation: 'swarm',
+    supports: [placeMotif('victim', 'shadow', [640, 400, 220], { flip: true })],
+  }),
   'tiny-hut': defineScene('gold/navy', 'forest', 'camping-tent', 'solid', ['dome', 'snow'], {
     grounded: true,
     size: 300,
     hue: 'copper',
   }),
-  tongues: defineScene('rose/dawn', 'city', 'parrot-head', 'solid', ['runes', 'ripples'], { size: 310, hue: 'jade' }),
-  'vampiric-touch': defineScene('blood/violet', 'graveyard', 'pretty-fangs', 'solid', ['tether'], {
-    caster: 'mage',
-    hue: 'silver',
+  tongues: defineScene('rose/dawn', 'city', 'tongue', 'solid', ['runes', 'ripples'], { size: 310 }),
+  'vampiric-touch': defineScene('blood/violet', 'graveyard', 'monster-grasp', 'shadow', ['aura', 'tether'], {
+    caster: 'victim',
+    size: 300,
+    flip: true,
   }),
   'water-breathing': defineScene('aqua/navy', 'seabed', 'mermaid', 'solid', ['bubbles'], { size: 390 }),
-  'water-walk': defineScene('ice/dawn', 'sea', 'barefoot', 'solid', ['pool'], {
-    grounded: true,
-    size: 330,
-    hue: 'holy',
-  }),
-  'wind-wall': defineScene('silver/day', 'meadow', 'arrow-flights', 'solid', ['updraft', 'updraft', 'leaves'], {
+  'water-walk': defineScene('ice/dawn', 'sea', 'wanderer', 'shadow', ['pool', 'aura'], { grounded: true, size: 410 }),
+  'wind-wall': defineScene('silver/day', 'meadow', 'broken-arrow', 'solid', ['updraft', 'updraft', 'leaves'], {
     size: 250,
     caster: 'wizard',
     hue: 'copper',
+    rotation: 100,
   }),
 };

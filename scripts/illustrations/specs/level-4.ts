@@ -18,9 +18,11 @@ export const LEVEL_4_SPECS: SpecsById = {
     grounded: true,
     size: 420,
   }),
-  'charm-monster': defineScene('rose/teal', 'cavern', 'ogre', 'solid', ['hearts'], {
+  'charm-monster': defineScene('rose/teal', 'cavern', 'sasquatch', 'shadow', ['hearts', 'aura'], {
     caster: 'sorceress',
-    hue: 'leaf',
+    grounded: true,
+    size: 410,
+    flip: true,
   }),
   compulsion: defineScene('gold/plum', 'city', 'pan-flute', 'solid', ['notes', 'crowd', 'helix'], { size: 290 }),
   confusion: defineScene('fey/slate', 'hall', 'knocked-out-stars', 'energy', ['vortex', 'colors'], {
@@ -35,13 +37,15 @@ export const LEVEL_4_SPECS: SpecsById = {
     grounded: true,
     size: 390,
   }),
-  'control-water': defineScene('aqua/dusk', 'sea', 'wave-crest', 'solid', ['tornado'], {
+  'control-water': defineScene('aqua/dusk', 'sea', 'water-splash', 'solid', ['tornado', 'pool'], {
     caster: 'mage',
-    fade: true,
-    size: 380,
-    y: 290,
+    grounded: true,
+    size: 300,
   }),
-  'death-ward': defineScene('gold/slate', 'graveyard', 'ankh', 'solid', ['sphere', 'rays'], { size: 320 }),
+  'death-ward': defineScene('gold/slate', 'graveyard', 'ankh', 'solid', ['sphere', 'rays'], {
+    size: 300,
+    rotation: 45,
+  }),
   'dimension-door': defineScene('azure/wine', 'castle', 'magic-portal', 'energy', ['cracks'], {
     grounded: true,
     caster: 'traveler',
@@ -49,9 +53,9 @@ export const LEVEL_4_SPECS: SpecsById = {
     x: 510,
   }),
   divination: defineScene('gold/violet', 'temple', 'eye-of-horus', 'solid', ['shaft', 'runes']),
-  'dominate-beast': defineScene('blood/moss', 'forest', 'bear-head', 'solid', ['strings', 'aura'], {
-    hue: 'copper',
-    y: 290,
+  'dominate-beast': defineScene('blood/moss', 'forest', 'boar', 'shadow', ['strings', 'aura'], {
+    grounded: true,
+    size: 360,
   }),
   fabricate: defineScene('copper/navy', 'library', 'spinning-wheel', 'solid', ['helix', 'sparkles'], {
     grounded: true,
@@ -75,13 +79,13 @@ export const LEVEL_4_SPECS: SpecsById = {
     grounded: true,
     size: 400,
   }),
-  'ice-storm': defineScene('ice/navy', 'mountains', 'frozen-arrow', 'solid', ['storm', 'meteors', 'spikes'], {
-    size: 280,
+  'ice-storm': defineScene('ice/navy', 'mountains', 'crumbling-ball', 'solid', ['storm', 'meteors', 'spikes'], {
+    size: 240,
   }),
-  'locate-creature': defineScene('gold/moss', 'forest', 'sniffing-dog', 'solid', ['path', 'ripples'], {
-    fade: true,
-    size: 390,
-    hue: 'copper',
+  'locate-creature': defineScene('gold/moss', 'forest', 'boot-prints', 'energy', ['path', 'ripples'], {
+    size: 250,
+    caster: 'traveler',
+    x: 490,
   }),
   'phantasmal-killer': defineScene('blood/slate', 'crypt', 'grim-reaper', 'shadow', ['aura', 'fog'], {
     caster: 'victim',
@@ -100,9 +104,10 @@ export const LEVEL_4_SPECS: SpecsById = {
     size: 310,
     hue: 'silver',
   }),
-  'resilient-sphere': defineScene('aqua/wine', 'volcano', 'cloak-dagger', 'shadow', ['sphere', 'aura', 'meteors'], {
-    size: 320,
-    y: 270,
+  'resilient-sphere': defineScene('aqua/wine', 'cavern', 'cloak-dagger', 'solid', ['sphere', 'aura'], {
+    size: 300,
+    hue: 'silver',
+    supports: [placeMotif('werewolf', 'shadow', [760, 400, 220], { flip: true })],
   }),
   'secret-chest': defineScene('arcane/teal', 'astral', 'locked-chest', 'solid', ['portal'], { size: 260, hue: 'gold' }),
   'stone-shape': defineScene('copper/slate', 'cavern', 'stone-crafting', 'solid', ['debris', 'helix'], {
@@ -116,8 +121,9 @@ export const LEVEL_4_SPECS: SpecsById = {
     caster: 'mage',
     mirror: true,
   }),
-  'wall-of-fire': defineScene('fire/navy', 'castle', 'wildfires', 'energy', ['flameWall'], {
+  'wall-of-fire': defineScene('fire/navy', 'castle', 'celebration-fire', 'energy', ['flameWall'], {
     caster: 'wizard',
-    y: 250,
+    grounded: true,
+    size: 400,
   }),
 };

@@ -39,9 +39,9 @@ export const LEVEL_5_SPECS: SpecsById = {
     caster: 'wizard',
     size: 200,
   }),
-  'conjure-elemental': defineScene('fire/violet', 'volcano', 'ifrit', 'energy', ['circle'], {
+  'conjure-elemental': defineScene('fire/violet', 'volcano', 'elemental', 'energy', ['circle', 'updraft'], {
     grounded: true,
-    size: 400,
+    size: 450,
   }),
   'contact-other-plane': defineScene('fey/teal', 'astral', 'tentacles-skull', 'ghost', ['portal'], {
     caster: 'kneeler',
@@ -55,7 +55,12 @@ export const LEVEL_5_SPECS: SpecsById = {
   'dispel-evil-and-good': defineScene('holy/wine', 'temple', 'daemon-skull', 'shadow', ['burst', 'shards'], {
     caster: 'priest',
   }),
-  'dominate-person': defineScene('blood/violet', 'hall', 'puppet', 'solid', ['strings'], { y: 300, hue: 'copper' }),
+  'dominate-person': defineScene('blood/violet', 'hall', 'sharp-crown', 'solid', ['strings', 'aura'], {
+    y: 130,
+    size: 210,
+    hue: 'gold',
+    supports: [placeMotif('victim', 'shadow', [460, 350, 320])],
+  }),
   dream: defineScene('arcane/navy', 'clouds', 'dream-catcher', 'solid', ['sparkles', 'aura'], {
     hue: 'holy',
     size: 400,
@@ -79,14 +84,10 @@ export const LEVEL_5_SPECS: SpecsById = {
     fade: true,
     size: 420,
   }),
-  'mass-cure-wounds': defineScene(
-    'jade/violet',
-    'battlefield',
-    'glowing-hands',
-    'solid',
-    ['crowd', 'rays', 'sparkles'],
-    { y: 230, size: 310 },
-  ),
+  'mass-cure-wounds': defineScene('jade/violet', 'battlefield', 'cherish', 'solid', ['crowd', 'rays', 'sparkles'], {
+    y: 230,
+    size: 320,
+  }),
   mislead: defineScene('aqua/plum', 'city', 'domino-mask', 'solid', ['sparkles'], {
     y: 190,
     size: 280,
@@ -96,11 +97,12 @@ export const LEVEL_5_SPECS: SpecsById = {
     ],
   }),
   'modify-memory': defineScene('fey/navy', 'astral', 'brain-leak', 'solid', ['vortex', 'shards'], { hue: 'rose' }),
-  passwall: defineScene('copper/teal', 'dungeon', 'arabic-door', 'energy', ['stoneWall'], {
+  passwall: defineScene('gold/teal', 'dungeon', 'dungeon-gate', 'solid', ['path', 'aura'], {
     grounded: true,
     caster: 'traveler',
-    size: 300,
-    x: 500,
+    size: 390,
+    x: 510,
+    hue: 'stone',
   }),
   'planar-binding': defineScene('blood/navy', 'crypt', 'gargoyle', 'solid', ['chains', 'circle'], {
     grounded: true,
@@ -137,16 +139,17 @@ export const LEVEL_5_SPECS: SpecsById = {
   'teleportation-circle': defineScene('azure/slate', 'temple', 'star-gate', 'energy', ['circle', 'updraft'], {
     grounded: true,
   }),
-  'tree-stride': defineScene('leaf/violet', 'forest', 'tree-door', 'solid', ['orbs', 'path'], {
+  'tree-stride': defineScene('leaf/violet', 'forest', 'beech', 'shadow', ['aura', 'orbs', 'path'], {
     grounded: true,
-    size: 400,
-    caster: 'traveler',
-    x: 510,
+    size: 440,
+    x: 500,
+    supports: [placeMotif('wanderer', 'ghost', [380, 385, 240])],
   }),
-  'wall-of-force': defineScene('arcane/navy', 'desert', 'shieldcomb', 'ghost', ['forceWall'], {
+  'wall-of-force': defineScene('arcane/dusk', 'desert', 'shieldcomb', 'energy', ['forceWall', 'sparkles'], {
     caster: 'sorceress',
     size: 240,
     x: 520,
+    y: 290,
   }),
   'wall-of-stone': defineScene('stone/dusk', 'mountains', 'stone-tower', 'solid', ['stoneWall', 'debris'], {
     grounded: true,

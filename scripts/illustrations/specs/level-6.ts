@@ -26,12 +26,11 @@ export const LEVEL_6_SPECS: SpecsById = {
     hue: 'holy',
   }),
   eyebite: defineScene('blood/navy', 'swamp', 'evil-eyes', 'energy', ['vortex'], { size: 440 }),
-  'find-the-path': defineScene('gold/teal', 'mountains', 'direction-signs', 'solid', ['path', 'sparkles'], {
-    grounded: true,
-    size: 320,
+  'find-the-path': defineScene('gold/teal', 'mountains', 'astrolabe', 'solid', ['path', 'sparkles'], {
+    size: 270,
     caster: 'traveler',
     x: 500,
-    hue: 'copper',
+    y: 220,
   }),
   'flesh-to-stone': defineScene('jade/umber', 'ruins', 'medusa-head', 'solid', ['aura', 'debris'], {
     hue: 'stone',
@@ -60,11 +59,7 @@ export const LEVEL_6_SPECS: SpecsById = {
     caster: 'mage',
     mirror: true,
   }),
-  heal: defineScene('holy/teal', 'meadow', 'shining-heart', 'energy', ['rays', 'helix'], {
-    fade: true,
-    size: 400,
-    hue: 'rose',
-  }),
+  heal: defineScene('holy/teal', 'meadow', 'health-potion', 'solid', ['rays', 'helix'], { hue: 'rose' }),
   'heroes-feast': defineScene('gold/wine', 'hall', 'jeweled-chalice', 'solid', ['altar', 'rays'], {
     y: 280,
     size: 300,
@@ -82,16 +77,15 @@ export const LEVEL_6_SPECS: SpecsById = {
     grounded: true,
     size: 410,
   }),
-  'magic-jar': defineScene('aqua/plum', 'crypt', 'skull-in-jar', 'ghost', ['tether'], { caster: 'victim' }),
-  'mass-suggestion': defineScene('fey/dusk', 'city', 'old-king', 'solid', ['vortex', 'crowd'], {
-    size: 300,
+  'magic-jar': defineScene('aqua/plum', 'crypt', 'bottled-shadow', 'solid', ['tether'], { caster: 'victim' }),
+  'mass-suggestion': defineScene('fey/dusk', 'city', 'snake-spiral', 'solid', ['vortex', 'crowd'], {
+    size: 280,
     hue: 'gold',
   }),
-  'move-earth': defineScene('copper/day', 'mountains', 'earth-spit', 'solid', ['debris', 'cracks'], {
+  'move-earth': defineScene('stone/dusk', 'desert', 'peaks', 'solid', ['debris', 'cracks'], {
     grounded: true,
-    size: 440,
+    size: 420,
     caster: 'mage',
-    fade: true,
   }),
   'planar-ally': defineScene('gold/navy', 'astral', 'djinn', 'solid', ['portal'], { hue: 'azure', size: 310 }),
   'programmed-illusion': defineScene('arcane/wine', 'dungeon', 'theater-curtains', 'solid', ['sparkles'], {
@@ -109,19 +103,19 @@ export const LEVEL_6_SPECS: SpecsById = {
     size: 320,
   }),
   'true-seeing': defineScene('gold/violet', 'temple', 'all-seeing-eye', 'solid', ['rays'], { fade: true, size: 440 }),
-  'wall-of-ice': defineScene('ice/plum', 'cavern', 'icicles-fence', 'solid', ['crystalWall', 'snow'], {
+  'wall-of-ice': defineScene('ice/plum', 'cavern', 'crystal-growth', 'solid', ['crystalWall', 'snow'], {
     caster: 'mage',
     grounded: true,
-    size: 220,
-    fade: true,
+    size: 360,
   }),
-  'wall-of-thorns': defineScene('leaf/dusk', 'meadow', 'crown-of-thorns', 'solid', ['thornWall'], {
+  'wall-of-thorns': defineScene('leaf/dusk', 'meadow', 'light-thorny-triskelion', 'shadow', ['thornWall', 'aura'], {
+    size: 300,
+    y: 310,
+  }),
+  'wind-walk': defineScene('silver/navy', 'clouds', 'fluffy-wing', 'ghost', ['wind'], {
     size: 280,
-    hue: 'copper',
-  }),
-  'wind-walk': defineScene('silver/day', 'clouds', 'fluffy-swirl', 'ghost', ['wind'], {
-    size: 330,
-    supports: [placeMotif('flyer', 'ghost', [680, 170, 220]), placeMotif('flyer', 'ghost', [220, 350, 190])],
+    y: 290,
+    supports: [placeMotif('flyer', 'ghost', [680, 170, 250]), placeMotif('flyer', 'ghost', [230, 220, 210])],
   }),
   'word-of-recall': defineScene('holy/navy', 'clouds', 'greek-temple', 'solid', ['shaft', 'runes'], { y: 290 }),
 };

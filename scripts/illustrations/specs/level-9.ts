@@ -12,8 +12,11 @@ export const LEVEL_9_SPECS: SpecsById = {
     x: 520,
     hue: 'stone',
   }),
-  imprisonment: defineScene('azure/slate', 'cavern', 'imprisoned', 'shadow', ['chains', 'sphere', 'aura'], {
-    size: 300,
+  imprisonment: defineScene('azure/slate', 'cavern', 'bird-cage', 'solid', ['chains', 'aura'], {
+    size: 400,
+    hue: 'silver',
+    y: 280,
+    supports: [placeMotif('kneeler', 'shadow', [450, 340, 200])],
   }),
   'mass-heal': defineScene('jade/dawn', 'battlefield', 'hand-of-god', 'solid', ['shaft', 'crowd', 'sparkles'], {
     y: 170,
@@ -31,9 +34,10 @@ export const LEVEL_9_SPECS: SpecsById = {
     hue: 'silver',
     mirror: true,
   }),
-  'prismatic-wall': defineScene('silver/navy', 'desert', 'beveled-star', 'energy', ['prismWall'], {
+  'prismatic-wall': defineScene('silver/navy', 'desert', 'seven-pointed-star', 'ghost', ['prismWall', 'colors'], {
     caster: 'wizard',
-    size: 200,
+    size: 150,
+    y: 290,
   }),
   shapechange: defineScene('jade/dusk', 'mountains', 'spiked-dragon-head', 'solid', ['helix'], {
     caster: 'sorceress',
@@ -48,10 +52,12 @@ export const LEVEL_9_SPECS: SpecsById = {
     grounded: true,
     hue: 'leaf',
   }),
-  'true-resurrection': defineScene('holy/day', 'clouds', 'heaven-gate', 'solid', ['rays', 'shaft'], {
+  'true-resurrection': defineScene('holy/dusk', 'clouds', 'angel-wings', 'solid', ['rays', 'shaft'], {
     hue: 'gold',
-    size: 390,
+    size: 330,
+    y: 220,
+    supports: [placeMotif('sleeper', 'shadow', [450, 335, 380])],
   }),
-  weird: defineScene('fey/wine', 'astral', 'gooey-daemon', 'shadow', ['vortex', 'tentacles', 'crowd']),
+  weird: defineScene('fey/wine', 'astral', 'gooey-daemon', 'shadow', ['vortex', 'crowd', 'aura']),
   wish: defineScene('gold/navy', 'desert', 'magic-lamp', 'solid', ['aura', 'sparkles', 'helix'], { y: 300, size: 380 }),
 };
