@@ -7,6 +7,13 @@ import { createStorageEntries, type StoredData } from '@/dev/stored-data';
 const STARTUP_TIMEOUT_MS = 240_000;
 const ACTION_TIMEOUT_MS = 20_000;
 
+/** Playwright scrolls a clipping view to reach a sheet that is still sliding in. A phone cannot, so this undoes it. */
+const KEEP_CLIPPED_VIEWS_SCRIPT = `
+  document.addEventListener('scroll', ({ target }) => {
+    if (target instanceof Element && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+  }, true);
+`;
+
 export interface DeviceOptions {
   data?: StoredData;
   /** Raw storage entries, written after `data`. */
@@ -47,6 +54,7 @@ export async function createDevice(browser: Browser, url: string, options: Devic
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // A dev server's Fast Refresh would reload the page in the middle of a run.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
+  await context.addInitScript(KEEP_CLIPPED_VIEWS_SCRIPT);
   return context.newPage();
 }
 
