@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { RosterCard, type RosterEntryProps } from '@/components/characters/roster-card';
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { IconAction } from '@/components/ui/icon-action';
+import { Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import type { ColorName } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAppSelector } from '@/hooks/use-store';
+import { getMaxHp } from '@/rules';
+import { selectPlaySnapshot } from '@/store/play/selectors';
+import { selectIsReadOnly } from '@/store/sheet/selectors';
+import { formatClassLevels, formatCount } from '@/utils/format';
+
+function renderStat(icon: IconName, color: ColorName, text: string): ReactElement {
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={15} color={color} />
+      <AppText variant="caption" maxFontSizeMultiplier={1.5}>
+        {text}
+      </AppText>
+    </Row>
+  );
+}
+
+/** Only mounted cards derive a sheet, so the cost of the list does not grow with its length. */
+export function CharacterCard(props: RosterEntryProps): ReactElement | null {
+  const { id: characterId, name } = props.character;
+  const navigation = useAppNavigation();
+  const snapshot = useAppSelector((state) => selectPlaySnapshot(state, characterId));
+  const isReadOnly = useAppSelector((state) => selectIsReadOnly(state, characterId));
+  if (!snapshot) return null;
+
+  const { sheet, playState } = snapshot;
+  const classLevels = formatClassLevels(sheet.classes);
+  const maxHp = getMaxHp(sheet);
+  const armorClass = sheet.computedValues.ac.total;
+  const choicesText = sheet.openItems.length > 0 ? `${formatCount(sheet.openItems.length, 'choice')} open` : undefined;
+  const status = isReadOnly ? 'Read-only' : choicesText;
+  const label = [name, classLevels, `${playState.hp} of ${maxHp} Hit Points`, `Armor Class ${armorClass}`, status]
+    .filter(Boolean)
+    .join(', ');
+  const openPlay = (): void => navigation.navigate('Play', { characterId });
+  const playButton = props.isCompact ? (
+    <IconAction icon="sword-cross" label={`Play ${name}`} color="goldText" onPress={openPlay} />
+  ) : (
+    <AppButton label="Play" accessibilityLabel={`Play ${name}`} isCompact onPress={openPlay} />
+  );
+
+  return (
+    <RosterCard
+      {...props}
+      title={name}
+      subtitle={classLevels}
+      label={label}
+      accessory={isReadOnly ? <Icon name="lock-outline" color="secondaryText" /> : playButton}
+    >
+      <Row isWrapping gap="md" style={{ rowGap: 2 }}>
+        {renderStat('heart', 'danger', `${playState.hp}/${maxHp} HP`)}
+        {renderStat('shield', 'goldText', `AC ${armorClass}`)}
+        {status ? <Tag label={status} tone={isReadOnly ? 'neutral' : 'gold'} /> : null}
+      </Row>
+    </RosterCard>
+  );
+}

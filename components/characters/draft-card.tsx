@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { joinFacts } from '@/components/breakdown/join-facts';
+import { RosterCard, type RosterEntryProps } from '@/components/characters/roster-card';
+import { AppText } from '@/components/ui/app-text';
+import { IconAction } from '@/components/ui/icon-action';
+import { Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import { useAppSelector } from '@/hooks/use-store';
+import { getContentIndex } from '@/rules';
+import { selectContent } from '@/store/content';
+
+export function DraftCard(props: RosterEntryProps): ReactElement {
+  const { character, onDelete } = props;
+  const index = getContentIndex(useAppSelector(selectContent));
+  const title = character.name.trim() || 'Unnamed hero';
+  const subtitle =
+    joinFacts([
+      index.classes.get(character.levels[0]?.classId)?.name,
+      index.species.get(character.speciesId)?.name,
+      index.backgrounds.get(character.backgroundId)?.name,
+    ]) || 'Nothing chosen yet';
+
+  return (
+    <RosterCard
+      {...props}
+      title={title}
+      subtitle={subtitle}
+      label={`Draft: ${title}, ${subtitle}`}
+      accessory={
+        <IconAction
+          icon="trash-can-outline"
+          label="Delete draft"
+          color="secondaryText"
+          onPress={() => onDelete(character)}
+        />
+      }
+    >
+      <Row isWrapping>
+        <Tag label="Draft" tone="info" />
+        <AppText variant="caption" color="goldText" maxFontSizeMultiplier={1.5}>
+          Tap to continue
+        </AppText>
+      </Row>
+    </RosterCard>
+  );
+}

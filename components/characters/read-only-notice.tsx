@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/ui/notice';
+import { usePaywall } from '@/hooks/use-paywall';
+
+interface ReadOnlyNoticeProps {
+  title?: string;
+}
+
+export function ReadOnlyNotice({ title = 'This character is read-only' }: ReadOnlyNoticeProps): ReactElement {
+  const openPaywall = usePaywall();
+  return (
+    <Notice
+      icon="lock-outline"
+      tone="info"
+      title={title}
+      message="The free plan plays your first character. Subscribe to edit and play the rest. Nothing has been deleted."
+      onPress={() => openPaywall('characters')}
+    />
+  );
+}

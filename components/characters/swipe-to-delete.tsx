@@ -1,0 +1,57 @@
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+interface SwipeToDeleteProps {
+  /** Asks for confirmation. The row has closed again by then, so a recycled row is never left open. */
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const palette = usePalette();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function closeAndDelete(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  function renderAction(): ReactElement {
+    return (
+      <View aria-hidden style={[styles.action, { backgroundColor: palette.dangerTint }]}>
+        <Icon name="trash-can-outline" color="danger" />
+        <AppText variant="label" color="danger" maxFontSizeMultiplier={1.3}>
+          Delete
+        </AppText>
+      </View>
+    );
+  }
+
+  return (
+    <ReanimatedSwipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderAction}
+      onSwipeableWillOpen={closeAndDelete}
+    >
+      {children}
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    width: 104,
+    marginLeft: SPACING.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+});

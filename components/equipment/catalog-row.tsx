@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { formatCost, formatItemHighlight, formatItemType } from '@/components/equipment/item-format';
+import { ItemIcon } from '@/components/equipment/item-icon';
+import { Card } from '@/components/ui/card';
+import { IconAction } from '@/components/ui/icon-action';
+import { ListRow } from '@/components/ui/list-row';
+import { Tag } from '@/components/ui/tag';
+import type { Item } from '@/types/item';
+
+interface CatalogRowProps {
+  item: Item;
+  ownedCount: number;
+  onOpen: () => void;
+  onAdd: () => void;
+}
+
+export function CatalogRow({ item, ownedCount, onOpen, onAdd }: CatalogRowProps): ReactElement {
+  return (
+    <Card isFlush>
+      <ListRow
+        title={item.name}
+        subtitle={`${formatItemHighlight(item) ?? formatItemType(item)} · ${formatCost(item.costGp)}`}
+        leading={<ItemIcon item={item} isActive={ownedCount > 0} />}
+        trailing={ownedCount > 0 && <Tag label={`Have ${ownedCount}`} />}
+        accessory={
+          <IconAction icon="plus-circle-outline" label={`Add ${item.name}`} color="goldText" onPress={onAdd} />
+        }
+        onPress={onOpen}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CoinForm } from '@/components/equipment/coin-form';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { COIN_KINDS } from '@/constants/game';
+import { SPACING } from '@/constants/theme';
+import { useAppDispatch } from '@/hooks/use-store';
+import { setCoinCount } from '@/store/sheet/inventory';
+import type { CharacterView } from '@/store/sheet/selectors';
+import type { CoinKind } from '@/types/game';
+
+const COIN_NAMES: Record<CoinKind, string> = { cp: 'Copper', sp: 'Silver', ep: 'Electrum', gp: 'Gold', pp: 'Platinum' };
+const COIN_KINDS_BY_VALUE = [...COIN_KINDS].reverse();
+
+export function CoinPurse({ view: { character, isReadOnly } }: { view: CharacterView }): ReactElement {
+  const dispatch = useAppDispatch();
+  const [openKind, setOpenKind] = useState<CoinKind>();
+  const { coins } = character;
+
+  function saveCount(kind: CoinKind, count: number): void {
+    dispatch(setCoinCount(character.id, kind, count));
+    setOpenKind(undefined);
+  }
+
+  return (
+    <Section title="Coins">
+      <Row isWrapping>
+        {COIN_KINDS_BY_VALUE.map((kind) => (
+          <Card
+            key={kind}
+            isFlush
+            accessible
+            aria-label={`${COIN_NAMES[kind]} pieces, ${coins[kind]}`}
+            onPress={isReadOnly ? undefined : () => setOpenKind(kind)}
+            style={styles.coin}
+          >
+            <AppText variant="value" color={coins[kind] > 0 ? 'text' : 'secondaryText'}>
+              {coins[kind]}
+            </AppText>
+            <AppText variant="label" color={kind === 'gp' ? 'goldText' : 'secondaryText'}>
+              {kind}
+            </AppText>
+          </Card>
+        ))}
+      </Row>
+      {openKind && (
+        <ModalSheet
+          title={`${COIN_NAMES[openKind]} pieces`}
+          subtitle={`You have ${coins[openKind]} ${openKind.toUpperCase()}`}
+          onClose={() => setOpenKind(undefined)}
+        >
+          <CoinForm count={coins[openKind]} onSave={(count) => saveCount(openKind, count)} />
+        </ModalSheet>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  coin: { flexGrow: 1, minWidth: 48, alignItems: 'center', padding: SPACING.sm },
+});

@@ -1,0 +1,125 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+
+import { BaseItemField } from '@/components/equipment/base-item-field';
+import { BonusFields } from '@/components/equipment/bonus-fields';
+import {
+  applyFormValues,
+  createFormValues,
+  customItemSchema,
+  type CustomItemValues,
+  MAX_ITEM_NAME_LENGTH,
+  MAX_ITEM_NOTES_LENGTH,
+} from '@/components/equipment/custom-item-schema';
+import { UsageFields } from '@/components/equipment/usage-fields';
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { useInventory } from '@/hooks/sheet/use-inventory';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch } from '@/hooks/use-store';
+import { saveCustomItem } from '@/store/sheet/inventory';
+import type { CharacterView } from '@/store/sheet/selectors';
+
+interface CustomItemFormProps {
+  view: CharacterView;
+  /** The entry to edit. Omit it for a new item. */
+  inventoryId?: string;
+}
+
+function renderTextField(name: 'name' | 'weight' | 'notes', props: TextFieldProps): ReactElement {
+  return (
+    <Controller<CustomItemValues, typeof name>
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField {...props} value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} />
+      )}
+    />
+  );
+}
+
+export function CustomItemForm({ view, inventoryId }: CustomItemFormProps): ReactElement {
+  const { character } = view;
+  const line = useInventory(view).find(({ entry }) => entry.id === inventoryId);
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { createId } = useServices();
+  const form = useForm({
+    resolver: zodResolver(customItemSchema),
+    defaultValues: createFormValues(line?.entry, line?.name),
+  });
+  const { isDirty, errors } = form.formState;
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const errorMessage = errors.root?.message ?? errors.name?.message ?? errors.weight?.message;
+
+  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  function saveItem(values: CustomItemValues): void {
+    const original = line?.entry ?? { id: createId(), quantity: 1, isEquipped: false };
+    const refusalReason = dispatch(saveCustomItem(character.id, applyFormValues(original, values)));
+    if (refusalReason) form.setError('root', { message: refusalReason });
+    else setIsSaved(true);
+  }
+
+  const footer = (
+    <>
+      {errorMessage ? (
+        <AppText variant="caption" color="danger" aria-live="polite" isCentered>
+          {`Not saved. ${errorMessage}`}
+        </AppText>
+      ) : null}
+      <AppButton label="Save item" isDisabled={isSaved} onPress={() => void form.handleSubmit(saveItem)()} />
+    </>
+  );
+  return (
+    <FormProvider {...form}>
+      <Screen
+        header={<ScreenHeader title={line ? 'Edit item' : 'Custom item'} subtitle={character.name} leading="close" />}
+        footer={footer}
+      >
+        {renderTextField('name', {
+          label: 'Name',
+          placeholder: 'Cloak of Protection',
+          maxLength: MAX_ITEM_NAME_LENGTH,
+          autoCapitalize: 'words',
+        })}
+        <BaseItemField />
+        <BonusFields />
+        <UsageFields />
+        {renderTextField('weight', {
+          label: 'Weight in pounds',
+          hint: 'Leave it empty to use the weight of the base item.',
+          keyboardType: 'decimal-pad',
+          maxLength: 7,
+        })}
+        {renderTextField('notes', {
+          label: 'Notes',
+          placeholder: 'What it does, and where you found it',
+          multiline: true,
+          maxLength: MAX_ITEM_NOTES_LENGTH,
+        })}
+      </Screen>
+      {blockedAction && (
+        <ConfirmDialog
+          title="Discard your changes?"
+          message="This item hasn't been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onCancel={() => setBlockedAction(undefined)}
+        />
+      )}
+    </FormProvider>
+  );
+}

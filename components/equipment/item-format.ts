@@ -1,0 +1,72 @@
+import capitalize from 'lodash/capitalize';
+
+import type { IconName } from '@/components/ui/icon';
+import type { Armor, Item, Tool, Weapon } from '@/types/item';
+import { formatDice } from '@/utils/format';
+
+const DEXTERITY_SUFFIXES = { light: ' + Dex', medium: ' + Dex (max 2)', heavy: '' };
+const TOOL_CATEGORY_NAMES: Record<Tool['category'], string> = {
+  artisan: "Artisan's Tools",
+  instrument: 'Musical Instrument',
+  gaming: 'Gaming Set',
+  other: 'Tool',
+};
+
+export function formatWeight(weightLb: number): string {
+  return `${Math.round(weightLb * 100) / 100} lb.`;
+}
+
+/** Uses the largest coin that gives a whole number: "15 GP", "5 SP", "4 CP". */
+export function formatCost(costGp: number): string {
+  const copperCount = Math.round(costGp * 1000) / 10;
+  if (copperCount % 100 === 0) return `${copperCount / 100} GP`;
+  return copperCount % 10 === 0 ? `${copperCount / 10} SP` : `${copperCount} CP`;
+}
+
+export function formatWeaponDamage({ damage, damageType }: Weapon): string {
+  return `${formatDice(damage)} ${capitalize(damageType)}`;
+}
+
+export function formatArmorClass({ category, armorClass }: Armor): string {
+  return category === 'shield' ? `+${armorClass} AC` : `AC ${armorClass}${DEXTERITY_SUFFIXES[category]}`;
+}
+
+export function getPackContents(item: Item | undefined): { itemId: string; quantity: number }[] | undefined {
+  return item?.kind === 'gear' ? item.contents : undefined;
+}
+
+export function formatItemType(item: Item): string {
+  switch (item.kind) {
+    case 'weapon':
+      return `${capitalize(item.category)} ${item.isRanged ? 'Ranged' : 'Melee'} weapon`;
+    case 'armor':
+      return item.category === 'shield' ? 'Shield' : `${capitalize(item.category)} armor`;
+    case 'tool':
+      return TOOL_CATEGORY_NAMES[item.category];
+    case 'gear':
+      return item.contents ? 'Pack' : 'Gear';
+  }
+}
+
+/** The fact that matters most in a list. Plain gear has none. */
+export function formatItemHighlight(item: Item): string | undefined {
+  if (item.kind === 'weapon') return formatWeaponDamage(item);
+  if (item.kind === 'armor') return formatArmorClass(item);
+  return item.kind === 'gear' && item.contents ? `${item.contents.length} kinds of gear` : undefined;
+}
+
+/** An entry without a bundled item is a custom one. */
+export function getItemIcon(item: Item | undefined): IconName {
+  switch (item?.kind) {
+    case 'weapon':
+      return item.isRanged ? 'bow-arrow' : 'sword';
+    case 'armor':
+      return item.category === 'shield' ? 'shield-outline' : 'tshirt-crew-outline';
+    case 'tool':
+      return item.category === 'instrument' ? 'music-clef-treble' : 'hammer-wrench';
+    case 'gear':
+      return item.contents ? 'bag-personal-outline' : 'sack-outline';
+    default:
+      return 'shimmer';
+  }
+}

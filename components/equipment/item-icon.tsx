@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { getItemIcon } from '@/components/equipment/item-format';
+import { Icon } from '@/components/ui/icon';
+import { RADIUS } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import type { Item } from '@/types/item';
+
+interface ItemIconProps {
+  item?: Item;
+  isActive?: boolean;
+}
+
+export function ItemIcon({ item, isActive }: ItemIconProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <View style={[styles.tile, { backgroundColor: isActive ? palette.goldTint : palette.surfaceRaised }]}>
+      <Icon name={getItemIcon(item)} color={isActive ? 'goldText' : 'secondaryText'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.control },
+});

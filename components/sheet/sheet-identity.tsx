@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { joinFacts } from '@/components/breakdown/join-facts';
+import { CharacterPortrait } from '@/components/characters/character-portrait';
+import { AppText } from '@/components/ui/app-text';
+import { HexagonBadge } from '@/components/ui/hexagon-badge';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/stack';
+import { RADIUS } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+import type { CharacterView } from '@/store/sheet/selectors';
+import { formatClassLevels } from '@/utils/format';
+
+/** A longer name is set smaller, so that it stays within two or three lines on a phone. */
+const MAX_DISPLAY_NAME_LENGTH = 9;
+const ROOMY_PANE_WIDTH = 560;
+
+interface SheetIdentityProps {
+  view: CharacterView;
+  width: number;
+  onEditPortrait: () => void;
+}
+
+export function SheetIdentity({
+  view: { character, sheet, isReadOnly },
+  width,
+  onEditPortrait,
+}: SheetIdentityProps): ReactElement {
+  const palette = usePalette();
+  const isRoomy = width >= ROOMY_PANE_WIDTH;
+  const portrait = <CharacterPortrait character={character} size={isRoomy ? 96 : 76} />;
+  return (
+    <Row gap="md">
+      {isReadOnly ? (
+        portrait
+      ) : (
+        <Pressable
+          role="button"
+          aria-label="Change portrait"
+          onPress={onEditPortrait}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          {portrait}
+          <View style={[styles.camera, { backgroundColor: palette.background, borderColor: palette.gold }]}>
+            <Icon name="camera-outline" size={14} />
+          </View>
+        </Pressable>
+      )}
+      <Column isFlexible>
+        <AppText
+          variant={isRoomy || character.name.length <= MAX_DISPLAY_NAME_LENGTH ? 'display' : 'title'}
+          role="heading"
+        >
+          {character.name}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {joinFacts([sheet.species?.name, sheet.background?.name])}
+        </AppText>
+        <AppText variant="caption" color="secondaryText">
+          {formatClassLevels(sheet.classes)}
+        </AppText>
+      </Column>
+      <Column accessible gap="xs" style={styles.level}>
+        <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.3}>
+          Level
+        </AppText>
+        <HexagonBadge text={String(sheet.level)} width={52} />
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  camera: { position: 'absolute', right: -4, bottom: -4, padding: 4, borderWidth: 1, borderRadius: RADIUS.pill },
+  level: { alignItems: 'center' },
+});

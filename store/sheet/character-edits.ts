@@ -1,0 +1,58 @@
+import { MAX_CHARACTER_NAME_LENGTH } from '@/constants/game';
+import type { EditResult } from '@/rules';
+import type { AppThunk } from '@/store';
+import { selectCharacter, storeCharacter } from '@/store/characters';
+import { selectContent } from '@/store/content';
+import { selectAccess } from '@/store/entitlement/access';
+import { saveRecords } from '@/store/records/thunks';
+import { selectCharacterView } from '@/store/sheet/selectors';
+import type { Character } from '@/types/character';
+import type { Content } from '@/types/content';
+import type { StoryField } from '@/types/routes/sheet';
+import type { Sheet } from '@/types/sheet';
+
+const COPY_SUFFIX = ' (copy)';
+
+type RefusableEdit = (character: Character, sheet: Sheet, content: Content) => EditResult;
+
+/** Saves the result of `edit` on the latest version of the character. Returns the reason if the rules refuse it. */
+export function applyCharacterEdit(characterId: string, edit: RefusableEdit): AppThunk<string | undefined> {
+  return (dispatch, getState) => {
+    const view = selectCharacterView(getState(), characterId);
+    if (!view) return undefined;
+    const result = edit(view.character, view.sheet, selectContent(getState()));
+    if (!result.isAllowed) return result.reason;
+    dispatch(storeCharacter(result.character));
+    return undefined;
+  };
+}
+
+/** Runs on every keystroke. The text changes no number, so it skips the sheet derivations of `storeCharacter`. */
+export function saveStoryText(characterId: string, field: StoryField, text: string): AppThunk {
+  return (dispatch, getState) => {
+    const character = selectCharacter(getState(), characterId);
+    if (character) dispatch(saveRecords([{ kind: 'character', record: { ...character, [field]: text } }]));
+  };
+}
+
+function createCopyName(name: string): string {
+  const truncatedName = name.slice(0, MAX_CHARACTER_NAME_LENGTH - COPY_SUFFIX.length);
+  const withoutSplitSurrogate = truncatedName.replace(/[\uD800-\uDBFF]$/, '');
+  return withoutSplitSurrogate.trimEnd() + COPY_SUFFIX;
+}
+
+/** Saves a fully rested copy and returns it. Returns `undefined` when the tier allows no further character. */
+export function duplicateCharacter(characterId: string): AppThunk<Character | undefined> {
+  return (dispatch, getState, { createId, getTime }) => {
+    const original = selectCharacter(getState(), characterId);
+    if (!original || !selectAccess(getState()).canAddCharacter) return undefined;
+    const copy = {
+      ...original,
+      id: createId(),
+      name: createCopyName(original.name),
+      createdAt: new Date(getTime()).toISOString(),
+    };
+    dispatch(storeCharacter(copy));
+    return copy;
+  };
+}
