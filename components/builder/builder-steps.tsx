@@ -1,0 +1,112 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { ScoresEditor } from '@/components/builder/scores-editor';
+import { StepFooter } from '@/components/builder/step-footer';
+import { StepHeader } from '@/components/builder/step-header';
+import { SummaryStep } from '@/components/builder/summary-step';
+import { OptionPicker } from '@/components/options/option-picker';
+import type { AppButtonProps } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { Screen } from '@/components/ui/screen';
+import { SPACING } from '@/constants/theme';
+import { useSaveDraft } from '@/hooks/builder/use-save-draft';
+import { useBackButton } from '@/hooks/use-back-button';
+import { useServices } from '@/hooks/use-services';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { setDraftBackground, setDraftClass, updateBuilderState } from '@/store/builder/draft-edits';
+import { BUILDER_STEPS, listStepProblems } from '@/store/builder/steps';
+import { storeCharacter } from '@/store/characters';
+import { selectContent } from '@/store/content';
+import type { Character } from '@/types/character';
+
+const LAST_STEP_INDEX = BUILDER_STEPS.length - 1;
+const NAME_ERROR = 'Give your character a name.';
+
+interface BuilderStepsProps {
+  draft: Character;
+  isStored: boolean;
+}
+
+export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { Pager } = useServices();
+  const content = useAppSelector(selectContent);
+  const saveDraft = useSaveDraft(draft);
+  const [hasTriedSave, setHasTriedSave] = useState(false);
+  const stepIndex = Math.min(draft.builder?.stepIndex ?? 0, LAST_STEP_INDEX);
+  const problems = listStepProblems(draft, content);
+  const hasName = draft.name.trim() !== '';
+  const nameError = hasTriedSave && !hasName ? NAME_ERROR : undefined;
+  const classId = draft.levels[0]?.classId;
+  const storeDraft = (next: Character): void => dispatch(storeCharacter(next));
+
+  function openStep(nextIndex: number): void {
+    Keyboard.dismiss();
+    if (nextIndex !== stepIndex) storeDraft(updateBuilderState(draft, { stepIndex: nextIndex }));
+  }
+  useBackButton(() => openStep(stepIndex - 1), useIsFocused() && stepIndex > 0);
+
+  function getAction(): AppButtonProps {
+    if (stepIndex < LAST_STEP_INDEX) {
+      const label = `Next: ${BUILDER_STEPS[stepIndex + 1].name}`;
+      return { label, isDisabled: problems[stepIndex] !== undefined, onPress: () => openStep(stepIndex + 1) };
+    }
+    // A swipe can pass a step that is not complete.
+    const openIndex = problems.findIndex(Boolean);
+    if (openIndex >= 0) return { label: `Go to ${BUILDER_STEPS[openIndex].name}`, onPress: () => openStep(openIndex) };
+    return { label: 'Save character', onPress: hasName ? saveDraft : () => setHasTriedSave(true) };
+  }
+
+  function getStatus(): string | undefined {
+    if (stepIndex === LAST_STEP_INDEX) return problems.find(Boolean) ?? nameError;
+    return BUILDER_STEPS[stepIndex].id === 'scores' ? problems[stepIndex] : undefined;
+  }
+
+  const header = (
+    <StepHeader stepIndex={stepIndex} stepCount={BUILDER_STEPS.length} title={BUILDER_STEPS[stepIndex].title}>
+      {isStored && (
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.saved}>
+          Draft saved
+        </AppText>
+      )}
+    </StepHeader>
+  );
+  const onBack = stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined;
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={<StepFooter status={getStatus()} action={getAction()} onBack={onBack} />}
+    >
+      <Pager pageIndex={stepIndex} onPageChange={openStep}>
+        <OptionPicker
+          key="class"
+          kind="class"
+          selectedId={classId}
+          onSelect={(optionId) => storeDraft(setDraftClass(draft, optionId, content))}
+        />
+        <OptionPicker
+          key="species"
+          kind="species"
+          selectedId={draft.speciesId}
+          onSelect={(speciesId) => storeDraft({ ...draft, speciesId })}
+        />
+        <OptionPicker
+          key="background"
+          kind="background"
+          selectedId={draft.backgroundId}
+          classId={classId}
+          onSelect={(optionId) => storeDraft(setDraftBackground(draft, optionId, content))}
+        />
+        <ScoresEditor key="scores" character={draft} onChange={storeDraft} />
+        <SummaryStep key="summary" character={draft} nameError={nameError} onChange={storeDraft} />
+      </Pager>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  saved: { paddingRight: SPACING.sm },
+});

@@ -1,0 +1,64 @@
+import times from 'lodash/times';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Column, Row } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+import { usePalette } from '@/hooks/use-palette';
+
+interface StepHeaderProps {
+  stepIndex: number;
+  stepCount: number;
+  title: string;
+  /** Follows "Step 2 of 5". */
+  detail?: string;
+  /** Replaces going back. */
+  onClose?: () => void;
+  /** A status or controls at the end of the top row. */
+  children?: ReactNode;
+}
+
+/** A progress bar and a step's title. Where height is scarce, the title moves into the top row. */
+export function StepHeader({ stepIndex, stepCount, title, detail, onClose, children }: StepHeaderProps): ReactElement {
+  const palette = usePalette();
+  const { isShort, fontScale } = useLayout();
+  const isCompact = isShort || fontScale > 1.5;
+  const progressText = `Step ${stepIndex + 1} of ${stepCount}`;
+  const caption = detail ? `${progressText} · ${detail}` : progressText;
+  return (
+    <Column style={styles.header}>
+      <ScreenHeader leading="close" onLeave={onClose} {...(isCompact && { title, subtitle: caption })}>
+        {children}
+      </ScreenHeader>
+      <Column gap="sm" style={styles.body}>
+        <Row gap="xs" aria-hidden>
+          {times(stepCount, (index) => (
+            <View
+              key={index}
+              style={[styles.segment, { backgroundColor: index <= stepIndex ? palette.gold : palette.outline }]}
+            />
+          ))}
+        </Row>
+        {!isCompact && (
+          <Column aria-live="polite">
+            <AppText variant="label" color="goldText">
+              {caption}
+            </AppText>
+            <AppText variant={title.length > 19 ? 'title' : 'display'} role="heading">
+              {title}
+            </AppText>
+          </Column>
+        )}
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.xs },
+  body: { paddingHorizontal: SPACING.lg },
+  segment: { flex: 1, height: 4, borderRadius: 2 },
+});

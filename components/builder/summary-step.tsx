@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { EditorProps } from '@/components/builder/editor-props';
+import { PackagePicker } from '@/components/builder/package-picker';
+import { ResultingNumbers } from '@/components/builder/resulting-numbers';
+import { TwoColumns } from '@/components/builder/two-columns';
+import { Emblem } from '@/components/ui/emblem';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Stepper } from '@/components/ui/stepper';
+import { TextField } from '@/components/ui/text-field';
+import { MAX_CHARACTER_LEVEL, MAX_CHARACTER_NAME_LENGTH } from '@/constants/game';
+import { RADIUS } from '@/constants/theme';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useAppSelector } from '@/hooks/use-store';
+import { addStartingEquipment, deriveSheet, getContentIndex, setStartingClass } from '@/rules';
+import { updateBuilderState } from '@/store/builder/draft-edits';
+import { selectContent } from '@/store/content';
+import { formatCount } from '@/utils/format';
+
+interface SummaryStepProps extends EditorProps {
+  nameError?: string;
+}
+
+export function SummaryStep({ character: draft, nameError, onChange }: SummaryStepProps): ReactElement {
+  const navigation = useAppNavigation();
+  const content = useAppSelector(selectContent);
+  const startingClass = getContentIndex(content).classes.get(draft.levels[0]?.classId);
+  const sheet = deriveSheet(addStartingEquipment(draft, content), content);
+  const { species, background, openItems } = sheet;
+
+  const identity = (
+    <>
+      <TextField
+        label="Name"
+        placeholder="What are you called?"
+        value={draft.name}
+        error={nameError}
+        maxLength={MAX_CHARACTER_NAME_LENGTH}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="done"
+        onChangeText={(name) => onChange({ ...draft, name })}
+      />
+      {startingClass && (
+        <RowGroup>
+          <ListRow
+            leading={<Emblem id={startingClass.id} style={styles.emblem} />}
+            title={[species?.name, startingClass.name].filter(Boolean).join(' ')}
+            subtitle={background && `${background.name} background`}
+          />
+          <ListRow
+            title="Starting level"
+            subtitle="To multiclass, use Level up after saving."
+            accessory={
+              <Stepper
+                label="starting level"
+                value={draft.levels.length}
+                min={1}
+                max={MAX_CHARACTER_LEVEL}
+                onChange={(level) => onChange(setStartingClass(draft, startingClass.id, level))}
+              />
+            }
+          />
+        </RowGroup>
+      )}
+      <ResultingNumbers sheet={sheet} />
+      {startingClass && openItems.length > 0 && (
+        <Notice
+          icon="clipboard-list-outline"
+          title={`${formatCount(openItems.length, 'choice')} to make`}
+          message="Skills, languages and the like. Make them now, or after you save."
+          onPress={() => navigation.navigate('Choices', { characterId: draft.id })}
+        />
+      )}
+    </>
+  );
+  const equipment = (
+    <>
+      <PackagePicker
+        owner={startingClass}
+        selectedId={draft.builder?.classPackageId}
+        onSelect={(classPackageId) => onChange(updateBuilderState(draft, { classPackageId }))}
+      />
+      <PackagePicker
+        owner={background}
+        selectedId={draft.builder?.backgroundPackageId}
+        onSelect={(backgroundPackageId) => onChange(updateBuilderState(draft, { backgroundPackageId }))}
+      />
+    </>
+  );
+  return <TwoColumns primary={identity} secondary={equipment} />;
+}
+
+const styles = StyleSheet.create({
+  emblem: { width: 56, height: 56, borderRadius: RADIUS.control },
+});

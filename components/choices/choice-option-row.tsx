@@ -1,0 +1,48 @@
+import truncate from 'lodash/truncate';
+import type { ReactElement } from 'react';
+
+import { SelectableRow } from '@/components/choices/selectable-row';
+import { IconAction } from '@/components/ui/icon-action';
+import { Tag } from '@/components/ui/tag';
+import type { ChoiceOption } from '@/rules';
+import type { SheetChoice } from '@/types/sheet';
+import { convertToPlainText } from '@/utils/markdown';
+
+const MAX_EXCERPT_LENGTH = 120;
+
+interface ChoiceOptionRowProps {
+  choice: SheetChoice;
+  option: ChoiceOption;
+  onToggle: () => void;
+  onAddAgain: () => void;
+  onOpenDetail?: () => void;
+}
+
+export function ChoiceOptionRow({
+  choice,
+  option,
+  onToggle,
+  onAddAgain,
+  onOpenDetail,
+}: ChoiceOptionRowProps): ReactElement {
+  const { name, summary, text = '', selectedCount, canSelectAgain, unavailableReason, isHomebrew } = option;
+  const excerpt = truncate(convertToPlainText(text), { length: MAX_EXCERPT_LENGTH, separator: ' ', omission: '…' });
+  const canAddAgain = canSelectAgain && choice.selectedIds.length < choice.count;
+  return (
+    <SelectableRow
+      role={choice.count === 1 ? 'radio' : 'checkbox'}
+      title={selectedCount > 1 ? `${name} ×${selectedCount}` : name}
+      subtitle={unavailableReason ?? summary ?? excerpt}
+      isSelected={selectedCount > 0}
+      isDisabled={unavailableReason !== undefined}
+      trailing={isHomebrew && <Tag label="Homebrew" />}
+      accessory={
+        canAddAgain && (
+          <IconAction icon="plus-circle-outline" label={`Take ${name} again`} color="goldText" onPress={onAddAgain} />
+        )
+      }
+      onPress={onToggle}
+      onOpenDetail={onOpenDetail}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { getItemIcon } from '@/components/choices/choice-format';
+import { ValueChanges } from '@/components/level-up/value-changes';
+import { FeatureRow } from '@/components/options/feature-row';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { compareSheets } from '@/rules';
+import type { Sheet, SheetFeature } from '@/types/sheet';
+
+interface GrantSectionProps {
+  title: string;
+  features: SheetFeature[];
+  names: string[];
+}
+
+function GrantSection({ title, features, names }: GrantSectionProps): ReactElement | null {
+  if (features.length === 0 && names.length === 0) return null;
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {features.map((feature) => (
+          <FeatureRow key={feature.id} feature={feature} subtitle={feature.sourceLabel} />
+        ))}
+        {names.length > 0 && <ListRow title={names.join(', ')} />}
+      </RowGroup>
+    </Section>
+  );
+}
+
+interface ChangePreviewProps {
+  before: Sheet;
+  after: Sheet;
+}
+
+/** Everything that differs between two sheets. */
+export function ChangePreview({ before, after }: ChangePreviewProps): ReactElement {
+  const comparison = compareSheets(before, after);
+  const { changedValues, gainedFeatures, gainedNames, lostFeatures, lostNames, openedItems, newWarnings } = comparison;
+  if (Object.values(comparison).every((entries) => entries.length === 0)) {
+    return <Notice icon="equal" tone="neutral" title="No number or feature on your sheet changes." />;
+  }
+  return (
+    <>
+      {newWarnings.map((warning) => (
+        <Notice key={warning} icon="alert-outline" tone="danger" title={warning} />
+      ))}
+      {changedValues.length > 0 && (
+        <Section title="Before and after">
+          <ValueChanges changes={changedValues} />
+        </Section>
+      )}
+      <GrantSection title="You gain" features={gainedFeatures} names={gainedNames} />
+      <GrantSection title="You lose" features={lostFeatures} names={lostNames} />
+      {openedItems.length > 0 && (
+        <Section title="To choose next">
+          <RowGroup>
+            {openedItems.map((item) => (
+              <ListRow key={item.id} icon={getItemIcon(item, after)} title={item.title} subtitle={item.detail} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

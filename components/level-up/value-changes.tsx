@@ -1,0 +1,58 @@
+import partition from 'lodash/partition';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Row } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
+import type { ValueChange } from '@/rules';
+import { formatCount } from '@/utils/format';
+
+function renderChange({ key, label, before, after }: ValueChange): ReactElement {
+  return (
+    <Row
+      key={key}
+      accessible
+      role="img"
+      aria-label={`${label}: from ${before} to ${after}`}
+      isWrapping
+      style={styles.row}
+    >
+      <AppText style={styles.label}>{label}</AppText>
+      <AppText color="secondaryText">{before}</AppText>
+      <Icon name="arrow-right" size={16} color="secondaryText" />
+      <AppText variant="strong" color="goldText">
+        {after}
+      </AppText>
+    </Row>
+  );
+}
+
+/** Numbers before and after. Those that follow from others are folded away. */
+export function ValueChanges({ changes }: { changes: ValueChange[] }): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [secondaryChanges, primaryChanges] = partition(changes, 'isSecondary');
+  return (
+    <RowGroup>
+      {primaryChanges.map(renderChange)}
+      {secondaryChanges.length > 0 && (
+        <ListRow
+          title={formatCount(secondaryChanges.length, 'related number')}
+          subtitle="Skills, saves, attacks and the like"
+          aria-expanded={isExpanded}
+          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {isExpanded && secondaryChanges.map(renderChange)}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});
