@@ -16,7 +16,7 @@ class Account(AbstractBaseUser):
     # authorizing a sync request needs no query of its own.
     subscribed_until = models.DateTimeField(null=True)
 
-    # Sync counters. They change only under this row's lock; see sync.push.
+    # Sync counters. They change only under this row's lock; see sync.changed_at.
     last_changed_at = models.DateTimeField(null=True)
     record_count = models.PositiveIntegerField(default=0)
 

@@ -1,16 +1,13 @@
 """Applies a batch of versions in one transaction, with a constant number of queries."""
 
 from dataclasses import dataclass
-from datetime import datetime, timedelta
 from uuid import UUID
 
 from django.db import transaction
-from django.utils import timezone
 
-from accounts.locking import lock_account
-from accounts.models import Account
 from common.errors import ApiError, ErrorCode
 from live.notifications import announce_records_changed
+from sync.changed_at import reserve_changed_at
 from sync.limits import MAX_RECORDS_PER_ACCOUNT
 from sync.merge import PushStatus, decide_merge
 from sync.models import Conflict, Record, RecordKind
@@ -29,16 +26,15 @@ class PushResult:
 
 
 class PushBatch:
-    """Merges versions in memory, then writes them. `account` must be locked.
+    """Locks the account, merges versions in memory, then writes them. Needs a transaction."""
 
-    The lock is held until commit, so an account's changed_at values become visible in increasing
-    order and a reader's cursor never passes a change that is still uncommitted.
-    """
-
-    def __init__(self, account: Account, record_ids: list[str]) -> None:
-        self.account = account
+    def __init__(self, account_id: UUID, record_ids: list[str]) -> None:
+        # Each pushed version yields at most one winner and one loser.
+        self.account, self.changed_at_values = reserve_changed_at(account_id, 2 * len(record_ids))
+        self.record_count = self.account.record_count
+        # Naming every kind lets PostgreSQL look each id up in the record_identity index.
         stored_records = Record.objects.filter(
-            account=account, kind__in=RecordKind.values, record_id__in=record_ids
+            account_id=account_id, kind__in=RecordKind.values, record_id__in=record_ids
         )
         self.records = {(record.kind, record.record_id): record for record in stored_records}
         self.winners: dict[tuple[str, str], Record] = {}
@@ -47,7 +43,7 @@ class PushBatch:
     def merge_version(self, pushed: PushedVersion) -> PushResult:
         key = (pushed.record.kind, pushed.record.record_id)
         stored = self.records.get(key)
-        if stored is None and self.account.record_count >= MAX_RECORDS_PER_ACCOUNT:
+        if stored is None and self.record_count >= MAX_RECORDS_PER_ACCOUNT:
             message = f"The account has reached its limit of {MAX_RECORDS_PER_ACCOUNT} records."
             error = ApiError(ErrorCode.RECORD_LIMIT_REACHED, message)
             return PushResult(PushStatus.REJECTED, error=error)
@@ -59,7 +55,7 @@ class PushBatch:
             return PushResult(decision.status, record=stored)
         if decision.status == PushStatus.APPLIED:
             if stored is None:
-                self.account.record_count += 1
+                self.record_count += 1
             else:
                 digests = [*stored.replaced_digests, stored.digest]
                 pushed.record.replaced_digests = digests[-MAX_REPLACED_DIGESTS:]
@@ -68,15 +64,15 @@ class PushBatch:
 
     def save_changes(self) -> bool:
         """Write the merged versions, and return whether anything changed."""
-        saved_count = self.save_winners() + self.save_losers()
-        if saved_count:
-            self.account.save(update_fields=["last_changed_at", "record_count"])
-        return saved_count > 0
+        if self.record_count != self.account.record_count:
+            self.account.record_count = self.record_count
+            self.account.save(update_fields=["record_count"])
+        return self.save_winners() + self.save_losers() > 0
 
     def save_winners(self) -> int:
         for record in self.winners.values():
             record.account = self.account
-            record.changed_at = self.allocate_changed_at()
+            record.changed_at = next(self.changed_at_values)
         Record.objects.bulk_create(
             self.winners.values(),
             update_conflicts=True,
@@ -95,21 +91,13 @@ class PushBatch:
                 account=self.account,
                 kind=loser.kind,
                 record_id=loser.record_id,
-                changed_at=self.allocate_changed_at(),
+                changed_at=next(self.changed_at_values),
                 **{name: getattr(loser, name) for name in CONTENT_FIELDS},
             )
             for loser in self.losers.values()
             if loser.digest not in saved_digests
         ]
         return len(Conflict.objects.bulk_create(conflicts))
-
-    def allocate_changed_at(self) -> datetime:
-        """Return a value above every earlier one, even if this host's clock is behind."""
-        changed_at = timezone.now()
-        if self.account.last_changed_at:
-            changed_at = max(changed_at, self.account.last_changed_at + timedelta(microseconds=1))
-        self.account.last_changed_at = changed_at
-        return changed_at
 
 
 def push_versions(
@@ -118,7 +106,7 @@ def push_versions(
     """Return one result for each of `items`, in order. An ApiError item is a rejected record."""
     record_ids = [item.record.record_id for item in items if isinstance(item, PushedVersion)]
     with transaction.atomic():
-        batch = PushBatch(lock_account(account_id), record_ids)
+        batch = PushBatch(account_id, record_ids)
         results = [
             batch.merge_version(item)
             if isinstance(item, PushedVersion)
@@ -126,6 +114,9 @@ def push_versions(
             for item in items
         ]
         has_changes = batch.save_changes()
+        if not has_changes:
+            # Undo the reservation, so that a repeated push changes nothing.
+            transaction.set_rollback(True)
     if has_changes:
         announce_records_changed(account_id, session_id)
     return results
