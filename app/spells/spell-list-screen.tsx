@@ -25,7 +25,7 @@ export function SpellListScreen(): ReactElement {
 
   return (
     <Screen isScrollable={false}>
-      <SplitView listWidth={listWidth} detail={isWide && <SpellPage spell={selectedSpell} />}>
+      <SplitView listWidth={listWidth} detail={isWide && <SpellPage key={selectedSpell.id} spell={selectedSpell} />}>
         <SpellBrowser
           width={listWidth}
           selectedSpellId={isWide ? selectedSpell.id : undefined}

@@ -27,7 +27,7 @@ export function SpellScreen({ route }: ScreenProps<'SpellDetail'>): ReactElement
   }
   return (
     <Screen isScrollable={false}>
-      <SpellPage spell={spell} onBack={goBack} />
+      <SpellPage key={spell.id} spell={spell} onBack={goBack} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import type { Spell } from '@/types/spell';
 import { convertToPlainText } from '@/utils/markdown';
 import { formatCastingTime, formatComponents } from '@/utils/spell-format';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
 
 interface FactProps {
   icon: IconName;
@@ -27,22 +27,20 @@ interface FactProps {
 
 function Fact({ icon, label, value, isSentence, tags = [] }: FactProps): ReactElement {
   return (
-    <Row accessible style={styles.fact}>
-      <Icon name={icon} size={20} />
-      <Column isFlexible>
-        <Row isWrapping>
-          <AppText variant="label" color="secondaryText">
-            {label}
-          </AppText>
-          {tags.map((tag) => (
-            <Tag key={tag} label={tag} />
-          ))}
-        </Row>
-        <AppText variant={isSentence ? 'body' : 'strong'}>
-          {isSentence ? upperFirst(convertToPlainText(value)) : value}
+    <Column accessible style={styles.fact}>
+      <Row isWrapping style={styles.label}>
+        <Icon name={icon} size={16} />
+        <AppText variant="label" color="secondaryText">
+          {label}
         </AppText>
-      </Column>
-    </Row>
+        {tags.map((tag) => (
+          <Tag key={tag} label={tag} />
+        ))}
+      </Row>
+      <AppText variant={isSentence ? 'body' : 'strong'}>
+        {isSentence ? upperFirst(convertToPlainText(value)) : value}
+      </AppText>
+    </Column>
   );
 }
 
@@ -69,5 +67,6 @@ export function SpellFacts({ spell }: { spell: Spell }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  fact: { gap: 10 },
+  fact: { gap: 2 },
+  label: { gap: 6 },
 });

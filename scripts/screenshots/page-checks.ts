@@ -29,6 +29,11 @@ const LARGE_TEXT_SCRIPT = `
 
 export async function enlargeText(page: Page): Promise<void> {
   await page.addInitScript(LARGE_TEXT_SCRIPT);
+  // React Native for Web always reports a `fontScale` of 1, which would skip the layouts for large text.
+  await page.route(/\.(js|bundle)(\?|$)/, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, body: (await response.text()).replace(/fontScale: ?1\b/g, 'fontScale:2') });
+  });
 }
 
 /**
