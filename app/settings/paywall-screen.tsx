@@ -1,8 +1,77 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { BenefitList } from '@/components/account/benefit-list';
+import { TIER_NAME } from '@/components/account/labels';
+import { LegalLinks } from '@/components/account/legal-links';
+import { PaywallHero } from '@/components/account/paywall-hero';
+import { PlanOffer } from '@/components/account/plan-offer';
+import { TextLink } from '@/components/account/text-link';
+import { IconAction } from '@/components/ui/icon-action';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import { Column } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
+import { useCheckout } from '@/hooks/account/use-checkout';
+import { useLeaveWhen } from '@/hooks/account/use-leave-when';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLayout } from '@/hooks/use-layout';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectAccess } from '@/store/entitlement/access';
+import type { ScreenProps } from '@/types/routes';
+import type { PaywallReason } from '@/types/routes/account';
 
-export function PaywallScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Paywall" leading="close" />}>{null}</Screen>;
+const HEADLINES: Record<PaywallReason, string> = {
+  characters: 'Gather your party',
+  homebrew: 'Write your own magic',
+  sync: 'Play on any device',
+};
+
+export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
+  const { reason } = route.params;
+  const navigation = useAppNavigation();
+  const { isWide } = useLayout();
+  const checkout = useCheckout();
+  const isPaid = useAppSelector((state) => selectAccess(state).isPaid);
+  const isSignedIn = useAppSelector((state) => state.account.session?.isExpired === false);
+  useLeaveWhen(isPaid, `${TIER_NAME} is unlocked.`);
+
+  return (
+    <Screen isScrollable={false}>
+      <View style={styles.panes}>
+        {isWide && <PaywallHero headline={HEADLINES[reason]} style={styles.pane} />}
+        <ScrollView style={styles.pane} contentContainerStyle={styles.scrollContent}>
+          {!isWide && <PaywallHero headline={HEADLINES[reason]} style={styles.topHero} />}
+          <Column gap="lg" style={styles.body}>
+            <BenefitList reason={reason} />
+            <Column>
+              <PlanOffer checkout={checkout} />
+              <LegalLinks>
+                <TextLink
+                  label="Restore"
+                  role="button"
+                  isDisabled={checkout.isBusy}
+                  onPress={() => void checkout.restore()}
+                />
+                {!isSignedIn && (
+                  <TextLink label="Sign in" role="button" onPress={() => navigation.navigate('SignIn')} />
+                )}
+              </LegalLinks>
+            </Column>
+          </Column>
+        </ScrollView>
+        <View style={styles.closeAction}>
+          <IconAction icon="close" label="Close" isOnArt onPress={() => navigation.goBack()} />
+        </View>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  scrollContent: { flexGrow: 1, justifyContent: 'center' },
+  topHero: { flexGrow: 1, minHeight: 190 },
+  body: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: SPACING.lg, paddingBottom: SPACING.xs },
+  closeAction: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+});

@@ -1,0 +1,70 @@
+import { ApiError, hasErrorCode } from '@/services/api/api-error';
+import type { AppThunk } from '@/store';
+import { expireSession, setSession } from '@/store/account/slice';
+import { storeEntitlement } from '@/store/entitlement/thunks';
+import { assignRecordsToAccount, selectHasLiveRecords } from '@/store/sync/ownership';
+
+/** Rejects with an `ApiError` when the code is refused or the server is unreachable. */
+export function signIn(email: string, code: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, billing, tokenStore }) => {
+    const { token, accountId, entitlement: accountEntitlement } = await api.verifyCode(email, code);
+    // A sync of the previous session must stop before it can read the new token.
+    dispatch(expireSession());
+    await tokenStore.write(token);
+    // Verifying again attaches a purchase made while signed out. If that fails, the account can only add access.
+    const entitlement = await billing
+      .getEntitlement()
+      .catch(() => (accountEntitlement.plan === 'none' ? undefined : accountEntitlement));
+    if (entitlement) dispatch(storeEntitlement(entitlement));
+
+    const { ownerAccountId } = getState().sync;
+    const hasOtherOwner = ownerAccountId !== null && ownerAccountId !== accountId;
+    if (hasOtherOwner && !selectHasLiveRecords(getState())) dispatch(assignRecordsToAccount(accountId));
+    dispatch(setSession({ accountId, email, isExpired: false }));
+  };
+}
+
+/** Every record stays. A subscription that came from the account alone leaves with it. */
+function endSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { billing, tokenStore }) => {
+    dispatch(setSession(null));
+    await tokenStore.remove();
+    const entitlement = await billing.getEntitlement().catch(() => getState().entitlement);
+    if (getState().account.session) return;
+    dispatch(storeEntitlement(entitlement ?? { plan: 'none', expiresAt: null, lastVerifiedAt: null }));
+  };
+}
+
+/** Works offline. A token that could not be revoked is no longer stored anywhere, and lapses on the server. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { api, tokenStore }) => {
+    const token = await tokenStore.read();
+    await Promise.all([dispatch(endSession()), token && api.signOut(token).catch(() => undefined)]);
+  };
+}
+
+/** Deletes the account and the server's copy. Rejects with an `ApiError`, in which case nothing has changed. */
+export function deleteAccount(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, tokenStore }) => {
+    const { session } = getState().account;
+    const token = await tokenStore.read();
+    try {
+      if (!session || !token) throw new ApiError('unauthenticated');
+      await api.deleteAccount(token);
+    } catch (error) {
+      if (hasErrorCode(error, 'unauthenticated')) dispatch(expireSession());
+      throw error;
+    }
+    const sessionEnd = dispatch(endSession());
+    // This device now holds the only copy, so every record counts as unsynced.
+    if (getState().sync.ownerAccountId === session.accountId) dispatch(assignRecordsToAccount(session.accountId));
+    await sessionEnd;
+  };
+}
+
+/** The iOS keychain outlives an uninstall, so a fresh install may find a token that has no session. */
+export function removeOrphanedToken(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { tokenStore }) => {
+    if (!getState().account.session) await tokenStore.remove();
+  };
+}

@@ -1,0 +1,65 @@
+import type { Entitlement } from '@/services/api/types';
+import type { PlanId, PurchaseResult } from '@/services/billing/types';
+import type { AppThunk, RootState } from '@/store';
+import { selectCorrectedTime } from '@/store/clock';
+import { selectAccess } from '@/store/entitlement/access';
+import { type EntitlementState, setEntitlement } from '@/store/entitlement/slice';
+
+export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
+export type RestoreOutcome = 'verified' | 'nothingToRestore' | 'restoreFailed';
+
+/** Milliseconds until `expiresAt`, by the server's clock where it is known. */
+export function getTimeUntilExpiry(state: RootState, expiresAt: string, deviceTime: number): number {
+  return Date.parse(expiresAt) - selectCorrectedTime(state, deviceTime);
+}
+
+export function storeEntitlement({ plan, expiresAt, lastVerifiedAt }: Omit<EntitlementState, 'isExpired'>): AppThunk {
+  return (dispatch, getState, { getTime }) => {
+    const isExpired = expiresAt !== null && getTimeUntilExpiry(getState(), expiresAt, getTime()) <= 0;
+    dispatch(setEntitlement({ plan, expiresAt, lastVerifiedAt, isExpired }));
+  };
+}
+
+/** Ends the last verified entitlement once its `expiresAt` has passed. */
+export function checkExpiry(): AppThunk {
+  return (dispatch, getState, { getTime }) => {
+    const { entitlement } = getState();
+    if (entitlement.expiresAt === null) return;
+    const isExpired = getTimeUntilExpiry(getState(), entitlement.expiresAt, getTime()) <= 0;
+    if (isExpired !== entitlement.isExpired) dispatch(setEntitlement({ ...entitlement, isExpired }));
+  };
+}
+
+/** Verifies the subscription again. When that fails, or there is nothing to verify, the last result holds. */
+export function refreshEntitlement(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { billing }) => {
+    dispatch(checkExpiry());
+    const { account, entitlement: previous } = getState();
+    const entitlement: Entitlement | undefined = await billing.getEntitlement().catch(() => undefined);
+    // A purchase, a sign-in or a sign-out during the request has the newer answer.
+    const isStale =
+      getState().account.session?.accountId !== account.session?.accountId ||
+      (getState().entitlement.expiresAt !== previous.expiresAt && entitlement?.plan === 'none');
+    if (entitlement && !isStale) dispatch(storeEntitlement(entitlement));
+  };
+}
+
+export function purchasePlan(planId: PlanId): AppThunk<Promise<PurchaseOutcome>> {
+  return async (dispatch, _getState, { billing }) => {
+    const result = await billing.purchase(planId).catch(() => ({ status: 'failed' as const }));
+    if (result.status === 'verified') dispatch(storeEntitlement(result.entitlement));
+    return result.status;
+  };
+}
+
+export function restorePurchases(): AppThunk<Promise<RestoreOutcome>> {
+  return async (dispatch, getState, { billing }) => {
+    try {
+      const entitlement = await billing.restore();
+      if (entitlement) dispatch(storeEntitlement(entitlement));
+      return selectAccess(getState()).isPaid ? 'verified' : 'nothingToRestore';
+    } catch {
+      return 'restoreFailed';
+    }
+  };
+}

@@ -1,0 +1,75 @@
+import attempt from 'lodash/attempt';
+
+import type { SyncConflict } from '@/services/api/types';
+import type { AppThunk } from '@/store';
+import { storeCharacter } from '@/store/characters';
+import { selectContent } from '@/store/content';
+import { serializeEntry } from '@/store/persistence/format';
+import { selectRecord } from '@/store/records/selectors';
+import { saveRecords } from '@/store/records/thunks';
+import { parseRecord } from '@/store/schemas/record';
+import { getRecordName, type RecoverableRecord, summarizeRecord } from '@/store/sync/record-labels';
+import { parseServerRecord } from '@/store/sync/server-records';
+import {
+  addRecoverableVersion,
+  type RecoverableVersion,
+  removeRecoverableVersion,
+  setPortraitUploaded,
+} from '@/store/sync/slice';
+
+export function getVersionKey(versionId: string): string {
+  return `version/${versionId}`;
+}
+
+/** Writes the data before listing it, so that a listed version can always be read. */
+function keepVersion(versionId: string, record: RecoverableRecord, isSeen: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage }) => {
+    await storage.multiSet([[getVersionKey(versionId), serializeEntry({ data: record })]]);
+    dispatch(
+      addRecoverableVersion({
+        id: versionId,
+        ...('entry' in record ? { kind: 'homebrew' } : { kind: 'character', portraitId: record.portraitId }),
+        recordId: record.id,
+        name: getRecordName(record),
+        summary: summarizeRecord(record, selectContent(getState())),
+        updatedAt: record.updatedAt,
+        isSeen,
+      }),
+    );
+  };
+}
+
+/** Keeps the losing versions on this device until the player restores or discards them. */
+export function keepConflicts(conflicts: SyncConflict[]): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    for (const { id, record } of conflicts) {
+      const result = parseServerRecord(record);
+      if (result.isValid) await dispatch(keepVersion(id, result.data as RecoverableRecord, false));
+    }
+  };
+}
+
+export function discardVersion(versionId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { storage, flushWrites }) => {
+    dispatch(removeRecoverableVersion(versionId));
+    if (await flushWrites()) await storage.multiRemove([getVersionKey(versionId)]);
+  };
+}
+
+/** Makes `version` current. The version that it replaces becomes recoverable in turn. Rejects if storage fails. */
+export function restoreVersion(version: RecoverableVersion): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { storage, createId }) => {
+    const [[, rawValue]] = await storage.multiGet([getVersionKey(version.id)]);
+    const envelope = attempt(JSON.parse, rawValue);
+    const result = parseRecord(version.kind, envelope?.schemaVersion, envelope?.data);
+    if (!result.isValid) throw new Error(`The stored data of version ${version.id} is ${result.reason}`);
+
+    const current = selectRecord(getState(), version.kind, version.recordId);
+    if (current) await dispatch(keepVersion(createId(), current, true));
+    const record = result.data;
+    dispatch('entry' in record ? saveRecords([{ kind: 'homebrew', record }]) : storeCharacter(record));
+    // A device that discarded this version may have deleted its portrait from the server.
+    if (version.portraitId) dispatch(setPortraitUploaded({ portraitId: version.portraitId, isUploaded: false }));
+    await dispatch(discardVersion(version.id));
+  };
+}
