@@ -105,6 +105,12 @@ describe('spell text', () => {
 });
 
 describe('spell data', () => {
+  it('says in the material text that a consumed material is consumed', () => {
+    expect(
+      listSpellIds(({ components }) => components.isConsumed && !hasTerm(components.material, 'consumed')),
+    ).toEqual([]);
+  });
+
   it('has a roll when the text deals damage dice', () => {
     expect(listSpellIds(({ rolls, text }) => hasTerm(text, '\\d+d\\d+ \\w+ damage') && !rolls?.length)).toEqual([]);
   });

@@ -127,7 +127,7 @@ An illusion that occupies space has no substance or weight. Unless its effect sa
 - **Armor:** you can't cast in armor that you lack [training](rule:armor-training) with.
 - **Range:** how far away the effect can start. An effect that can move may then go beyond it, unless the spell says otherwise.
 - **Targets:** you need a clear path, so nothing behind Total [Cover](rule:cover). You can pick yourself, unless the spell needs a [Hostile](rule:hostile) creature or someone else. A target doesn't notice a spell with no perceptible effect.
-- **Invalid targets:** nothing happens to them, and the slot is still spent.
+- **Invalid targets:** nothing happens to them, and the slot is still spent. If a successful save would negate the spell, such a target seems to have made that save. Otherwise, you can tell that the spell did nothing.
 - **Ending early:** you can dismiss your own spell that lasts a set time, with no action, unless you are [Incapacitated](rule:incapacitated). Others last while you keep [Concentration](rule:concentration), or are instantaneous.
 - **Overlap:** different spells combine. Castings of the same spell don't: the strongest applies, or the latest if they are equal.
 - **Identifying one:** the [Study](rule:study) action and a DC 15 Intelligence ([Arcana](rule:arcana)) check name an ongoing spell from its observable effects.`,

@@ -254,7 +254,7 @@ On your next turn after Read Thoughts, you can take a Magic action to dig furthe
 
 - **Look:** a Large, rideable animal you pick, like a horse, camel, dire wolf, or elk.
 - **[Creature type](rule:creature-type):** pick Celestial, Fey, or Fiend with each casting. Parts of the stat block depend on it.
-- **In combat:** it is an ally of you and your allies, and uses your [Initiative](rule:initiative) count. While you ride it, it is a controlled mount under the mounted combat rules.
+- **In combat:** it is an ally of you and your allies, and uses your [Initiative](rule:initiative) count. While you ride it, it is a controlled mount: it moves on your turn as you direct, and its only actions are [Dash](rule:dash), [Disengage](rule:disengage) and [Dodge](rule:dodge).
 - **While you are [Incapacitated](rule:incapacitated):** its turn comes right after yours, and it acts on its own, intent on protecting you.
 - **It vanishes:** at 0 Hit Points or when you die, and whatever it wore or carried stays behind. Your next casting can bring back that steed or a different one.
 

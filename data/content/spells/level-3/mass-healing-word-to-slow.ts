@@ -49,7 +49,10 @@ export const massHealingWordToSlow: SpellEntry[] = [
 - **Partly destroyed, or reshaped so that you no longer fit:** you are expelled and take 6d6 Force damage.
 - **Wholly destroyed, or transmuted into another substance:** you are expelled and take 50 Force damage.
 - **When expelled:** you land [Prone](rule:prone) in the unoccupied space nearest to where you went in.`,
-    rolls: [{ kind: 'damage', label: 'Stone partly destroyed', dice: { count: 6, size: 6 }, damageTypes: ['force'] }],
+    rolls: [
+      { kind: 'damage', label: 'Stone partly destroyed', dice: { count: 6, size: 6 }, damageTypes: ['force'] },
+      { kind: 'damage', label: 'Stone wholly destroyed', bonus: 50, damageTypes: ['force'] },
+    ],
     activeEffect: {
       effects: [{ op: 'disadvantage', target: 'skill.perception', circumstance: 'to hear sounds outside the stone' }],
       endsOn: 'long',
@@ -75,7 +78,7 @@ export const massHealingWordToSlow: SpellEntry[] = [
     concentration: false,
     ritual: false,
     classes: ['bard', 'ranger', 'wizard'],
-    text: `Your touch shields one target from Divination spells for the duration.
+    text: `Your touch shields one target from [Divination](rule:schools-of-magic) spells for the duration.
 
 - **Target:** a willing creature, or a place or object that measures at most 10 feet in any dimension.
 - **Protection:** no Divination spell can target it, and no magical scrying sensor can perceive it.`,

@@ -131,7 +131,7 @@ export const polymorphToWallOfFire: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'diamond dust worth at least 100 GP',
+      material: 'diamond dust worth at least 100 GP, consumed by the casting',
       costGp: 100,
       isConsumed: true,
     },

@@ -167,7 +167,7 @@ You have Half [Cover](rule:cover) from attacks and other effects that come from 
       v: true,
       s: true,
       m: true,
-      material: 'an agate worth at least 1,000 GP',
+      material: 'an agate worth at least 1,000 GP, consumed by the casting',
       costGp: 1000,
       isConsumed: true,
     },

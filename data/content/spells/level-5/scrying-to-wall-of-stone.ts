@@ -169,7 +169,7 @@ As you cast, and as a [Magic](rule:magic) action on later turns, act on one Huge
 
 - **Not worn or carried:** You move it up to 30 feet in any direction within the spell's range, with no save.
 - **Worn or carried:** Its bearer makes a Strength save. On a failure, you tear it away and move it in the same way.
-- **Fine control:** Your grip can work a simple tool, open a door or container, put an item in an open container or take one out, pour from a vial, and the like.`,
+- **Fine control:** Your grip is precise enough for delicate work on an object, such as using a simple tool.`,
     save: 'str',
   },
   {
@@ -203,7 +203,7 @@ As you cast, and as a [Magic](rule:magic) action on later turns, act on one Huge
       v: true,
       s: false,
       m: true,
-      material: 'rare inks worth at least 50 GP',
+      material: 'rare inks worth at least 50 GP, consumed by the casting',
       costGp: 50,
       isConsumed: true,
     },

@@ -13,7 +13,7 @@ export const heroesFeastToPlanarAlly: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'a bowl set with gems, worth at least 1,000 GP',
+      material: 'a bowl set with gems, worth at least 1,000 GP, consumed by the casting',
       costGp: 1000,
       isConsumed: true,
     },

@@ -75,7 +75,7 @@ export const programmedIllusionToWordOfRecall: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'mushroom powder worth at least 25 GP',
+      material: 'mushroom powder worth at least 25 GP, consumed by the casting',
       costGp: 25,
       isConsumed: true,
     },

@@ -206,7 +206,7 @@ A creature that touches it before the spell ends makes a Dexterity save.
       v: true,
       s: true,
       m: true,
-      material: 'ruby dust worth at least 1,500 GP',
+      material: 'ruby dust worth at least 1,500 GP, consumed by the casting',
       costGp: 1500,
       isConsumed: true,
     },

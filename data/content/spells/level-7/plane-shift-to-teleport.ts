@@ -118,7 +118,7 @@ export const planeShiftToTeleport: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'a diamond worth at least 1,000 GP',
+      material: 'a diamond worth at least 1,000 GP, consumed by the casting',
       costGp: 1000,
       isConsumed: true,
     },
@@ -186,7 +186,7 @@ export const planeShiftToTeleport: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'gem dust worth at least 5,000 GP',
+      material: 'gem dust worth at least 5,000 GP, consumed by the casting',
       costGp: 5000,
       isConsumed: true,
     },
@@ -214,7 +214,7 @@ export const planeShiftToTeleport: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'ruby powder worth at least 1,500 GP',
+      material: 'ruby powder worth at least 1,500 GP, consumed by the casting',
       costGp: 1500,
       isConsumed: true,
     },
@@ -243,7 +243,7 @@ export const planeShiftToTeleport: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'diamond powder worth at least 1,000 GP',
+      material: 'diamond powder worth at least 1,000 GP, consumed by the casting',
       costGp: 1000,
       isConsumed: true,
     },
@@ -274,7 +274,7 @@ The trigger is your choice.
 
 - **Death (Constitution save):** 10d10 Necrotic damage, or half on a success.
 - **Discord (Wisdom save):** On a failure, the target quarrels with other creatures for 1 minute. Meanwhile it can't communicate meaningfully and has [Disadvantage](rule:disadvantage) on attack rolls and ability checks.
-- **Fear (Wisdom save):** On a failure, it is [Frightened](rule:frightened) for 1 minute. While Frightened, it must get at least 30 feet farther from the glyph on each of its turns, if it can.
+- **Fear (Wisdom save):** On a failure, it is [Frightened](rule:frightened) for 1 minute. While Frightened, it has to move 30 feet or more away from the glyph on each of its turns, if it can.
 - **Pain (Constitution save):** On a failure, it is [Incapacitated](rule:incapacitated) for 1 minute.
 - **Sleep (Wisdom save):** On a failure, it is [Unconscious](rule:unconscious) for 10 minutes. Damage wakes it, as does someone using an action to shake it.
 - **Stunning (Wisdom save):** On a failure, it is [Stunned](rule:stunned) for 1 minute.`,

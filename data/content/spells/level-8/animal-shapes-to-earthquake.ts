@@ -109,7 +109,7 @@ export const animalShapesToEarthquake: SpellEntry[] = [
       s: true,
       m: true,
       material:
-        'a diamond worth at least 1,000 GP, plus a sealable vessel worth at least 2,000 GP and big enough for the creature; only the diamond is used up',
+        'a diamond worth at least 1,000 GP, plus a sealable vessel worth at least 2,000 GP and big enough for the creature; only the diamond is consumed',
       costGp: 3000,
       isConsumed: true,
     },

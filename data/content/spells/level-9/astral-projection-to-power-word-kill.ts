@@ -13,7 +13,8 @@ export const astralProjectionToPowerWordKill: SpellEntry[] = [
       v: true,
       s: true,
       m: true,
-      material: 'for each target, a jacinth worth at least 1,000 GP and a silver bar worth at least 100 GP',
+      material:
+        'for each target, a jacinth worth at least 1,000 GP and a silver bar worth at least 100 GP, all consumed by the casting',
       costGp: 1100,
       isConsumed: true,
     },

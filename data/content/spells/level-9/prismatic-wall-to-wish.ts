@@ -197,7 +197,7 @@ The spell ends early if:
       v: true,
       s: true,
       m: true,
-      material: 'diamonds worth at least 25,000 GP',
+      material: 'diamonds worth at least 25,000 GP, consumed by the casting',
       costGp: 25000,
       isConsumed: true,
     },
