@@ -193,7 +193,7 @@ Once per [Long Rest](rule:long-rest), you can cast [Water Breathing](spell:water
     text: `Your Book of Shadows has a page for names, with room for as many as your Charisma modifier (at least one).
 
 - **Signing:** a creature that you allow takes an action to write its name.
-- **Protection:** when a named creature falls to 0 Hit Points without dying outright, it is left at 1 instead. That works once, for anyone, until you finish a [Long Rest](rule:long-rest).
+- **Protection:** when a named creature falls to 0 Hit Points without dying outright, it is left at 1 instead. After that, the page protects nobody until you finish a [Long Rest](rule:long-rest).
 - **Erasing:** touch a name as a [Magic](rule:magic) action.`,
     resources: [GIFT_OF_THE_PROTECTORS],
     actions: [
@@ -273,8 +273,15 @@ Once per [Long Rest](rule:long-rest), you can cast [Water Breathing](spell:water
         name: 'Lifedrinker',
         actionType: 'free',
         isRider: true,
-        summary: 'Once per turn on a pact weapon hit. You can also spend a Hit Die to heal.',
+        summary: 'Once per turn on a pact weapon hit.',
         rolls: [{ kind: 'damage', dice: createDice(1, 6), damageTypes: ['necrotic', 'psychic', 'radiant'] }],
+      },
+      {
+        id: 'lifedrinker-heal',
+        name: 'Lifedrinker: Heal',
+        actionType: 'free',
+        summary: 'Once per turn on a pact weapon hit, spend a Hit Die to heal.',
+        costs: [{ kind: 'hitDie' }],
       },
     ],
   },
@@ -311,7 +318,7 @@ Once per [Long Rest](rule:long-rest), you can cast [Water Breathing](spell:water
     summary: 'Turn Invisible in the gloom, at will.',
     minLevel: 5,
     prerequisite: 'Warlock level 5',
-    text: '[Invisibility](spell:invisibility) costs no slot when you cast it on yourself while standing in [Dim Light](rule:dim-light) or [Darkness](rule:darkness).',
+    text: '[Invisibility](spell:invisibility) costs no slot when you cast it on yourself while you are in [Dim Light](rule:dim-light) or [Darkness](rule:darkness).',
     grantedSpells: grantAtWill('invisibility'),
   },
   {
@@ -339,7 +346,7 @@ While the bond lasts:
 - Its attack and damage rolls can use Charisma in place of Strength or Dexterity.
 - Each attack can deal Necrotic, Psychic or Radiant damage in place of the usual type.
 
-**The bond ends** when you take this Bonus Action again, when you die, or after the weapon spends 1 minute more than 5 feet from you. A conjured weapon then vanishes.`,
+**The bond ends** when you take this Bonus Action again, when you die, or once the weapon has been over 5 feet from you for 1 minute. A conjured weapon then vanishes.`,
     choices: [
       {
         kind: 'weapon',

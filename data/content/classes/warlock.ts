@@ -147,7 +147,7 @@ export const warlock: ClassDef = {
 - **Cantrips:** you know 2 from the Warlock list, and learn one more at Warlock levels 4 and 10. Each time you gain a Warlock level, you can swap one of these for another from that list.
 - **Slots:** all your pact slots share one level, which rises from 1 to 5 with the class table. A lower-level spell is cast at the slot's level. A [Short Rest](rule:short-rest) or [Long Rest](rule:long-rest) restores them all.
 - **Prepared spells:** you start with 2 level 1 Warlock spells [prepared](rule:prepared-spells), and the number grows with the class table. None can be above your pact slot level.
-- **Changing them:** Each time you gain a Warlock level, you can swap one of them for another that qualifies.
+- **Changing them:** each time you gain a Warlock level, you can swap one of them for another that qualifies.
 - **Always prepared:** spells that other Warlock features keep prepared are Warlock spells for you, and don't use up that number.`,
     },
     {

@@ -126,7 +126,7 @@ export const wizard: ClassDef = {
 - **Cantrips:** you know 3 from the Wizard list, and learn one more at Wizard levels 4 and 10. After a [Long Rest](rule:long-rest), you can swap one of these for another Wizard cantrip.
 - **Slots:** your Wizard level sets your [spell slots](rule:spell-slots). A Long Rest restores them all.
 - **Prepared spells:** you start with 4 spells [prepared](rule:prepared-spells), and the number grows with the class table. Each must be in your spellbook and of a level that you have slots for.
-- **Changing them:** After a Long Rest, you can swap any number of them for others in the book.
+- **Changing them:** after a Long Rest, you can swap any number of them for others in the book.
 - **Always prepared:** spells that other Wizard features keep prepared are Wizard spells for you, and don't use up that number.
 
 ### Your spellbook

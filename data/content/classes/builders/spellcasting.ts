@@ -14,9 +14,9 @@ export const NO_SPELLCASTING: SpellcastingDef = {
 };
 
 const SWAP_RULES = {
-  oneOnLevelUp: 'Each time you gain a level in this class, you can swap one of them for another that qualifies.',
-  oneOnLongRest: 'After a Long Rest, you can swap one of them for another that qualifies.',
-  anyOnLongRest: 'After a Long Rest, you can swap any number of them for others that qualify.',
+  oneOnLevelUp: 'each time you gain a level in this class, you can swap one of them for another that qualifies.',
+  oneOnLongRest: 'after a Long Rest, you can swap one of them for another that qualifies.',
+  anyOnLongRest: 'after a Long Rest, you can swap any number of them for others that qualify.',
 };
 
 interface SpellcastingTextOptions {

@@ -52,6 +52,7 @@ export const champion: Subclass = {
           name: 'Heroic Warrior',
           actionType: 'free',
           summary: 'Gain Heroic Inspiration when you start a combat turn without it.',
+          gains: [{ kind: 'heroicInspiration' }],
         },
       ],
     },

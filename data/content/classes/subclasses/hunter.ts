@@ -39,7 +39,7 @@ const TACTICS_OPTIONS: ChoiceOptionDef[] = [
   {
     id: 'escape-the-horde',
     name: 'Escape the Horde',
-    text: 'Enemies make [Opportunity Attacks](rule:opportunity-attacks) on you with [Disadvantage](rule:disadvantage).',
+    text: 'Every [Opportunity Attack](rule:opportunity-attacks) on you is rolled with [Disadvantage](rule:disadvantage).',
   },
   {
     id: 'multiattack-defense',
