@@ -1,10 +1,11 @@
-import type { Gear } from '@/types/item';
+import { quarterstaff } from '@/data/content/equipment/simple-weapons';
+import type { Gear, Weapon } from '@/types/item';
 
 const ARCANE_FOCUS_TEXT = 'A [Spellcasting Focus](rule:spellcasting-focus) for a Sorcerer, Warlock or Wizard.';
 const DRUIDIC_FOCUS_TEXT = 'A [Spellcasting Focus](rule:spellcasting-focus) for a Druid or Ranger.';
 const HOLY_SYMBOL_TEXT = 'A [Spellcasting Focus](rule:spellcasting-focus) for a Cleric or Paladin.';
 
-export const focuses: Gear[] = [
+export const focuses: (Gear | Weapon)[] = [
   {
     kind: 'gear',
     id: 'arcane-focus-crystal',
@@ -30,11 +31,10 @@ export const focuses: Gear[] = [
     text: ARCANE_FOCUS_TEXT,
   },
   {
-    kind: 'gear',
+    ...quarterstaff,
     id: 'arcane-focus-staff',
     name: 'Arcane Focus (Staff)',
     costGp: 5,
-    weightLb: 4,
     text: `${ARCANE_FOCUS_TEXT} It is also a Quarterstaff.`,
   },
   {
@@ -54,11 +54,10 @@ export const focuses: Gear[] = [
     text: DRUIDIC_FOCUS_TEXT,
   },
   {
-    kind: 'gear',
+    ...quarterstaff,
     id: 'druidic-focus-staff',
     name: 'Druidic Focus (Wooden Staff)',
     costGp: 5,
-    weightLb: 4,
     text: `${DRUIDIC_FOCUS_TEXT} It is also a Quarterstaff.`,
   },
   {

@@ -1,5 +1,20 @@
 import type { Weapon } from '@/types/item';
 
+export const quarterstaff: Weapon = {
+  kind: 'weapon',
+  id: 'quarterstaff',
+  name: 'Quarterstaff',
+  category: 'simple',
+  isRanged: false,
+  damage: { count: 1, size: 6 },
+  versatileDamage: { count: 1, size: 8 },
+  damageType: 'bludgeoning',
+  properties: ['versatile'],
+  mastery: 'topple',
+  costGp: 0.2,
+  weightLb: 4,
+};
+
 export const simpleWeapons: Weapon[] = [
   {
     kind: 'weapon',
@@ -96,20 +111,7 @@ export const simpleWeapons: Weapon[] = [
     costGp: 5,
     weightLb: 4,
   },
-  {
-    kind: 'weapon',
-    id: 'quarterstaff',
-    name: 'Quarterstaff',
-    category: 'simple',
-    isRanged: false,
-    damage: { count: 1, size: 6 },
-    versatileDamage: { count: 1, size: 8 },
-    damageType: 'bludgeoning',
-    properties: ['versatile'],
-    mastery: 'topple',
-    costGp: 0.2,
-    weightLb: 4,
-  },
+  quarterstaff,
   {
     kind: 'weapon',
     id: 'sickle',

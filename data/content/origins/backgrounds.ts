@@ -94,7 +94,7 @@ export const backgrounds: Background[] = [
           { itemId: 'spear', quantity: 1 },
           { itemId: 'shortbow', quantity: 1 },
           { itemId: 'arrows', quantity: 20 },
-          { itemId: 'dice', quantity: 1 },
+          { itemId: 'dice', quantity: 1, choiceId: 'background/tool' },
           { itemId: 'healers-kit', quantity: 1 },
           { itemId: 'quiver', quantity: 1 },
           { itemId: 'travelers-clothes', quantity: 1 },

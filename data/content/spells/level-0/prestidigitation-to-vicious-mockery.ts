@@ -172,7 +172,11 @@ With repeated castings, at most three of the effects that aren't instantaneous c
                 count: { from: 'levelTable', steps: { 1: 1, 17: 2 } },
                 size: { from: 'levelTable', steps: { 1: 8, 5: 10, 11: 12, 17: 6 } },
               },
-              attackTags: [['melee', 'item:quarterstaff']],
+              attackTags: [
+                ['melee', 'item:quarterstaff'],
+                ['melee', 'item:arcane-focus-staff'],
+                ['melee', 'item:druidic-focus-staff'],
+              ],
             },
           ],
         },
