@@ -4,24 +4,28 @@ import { CONDITION_IDS, DAMAGE_TYPES } from '@/constants/game';
 import {
   abilityOrSpellcastingSchema,
   abilitySchema,
+  conditionIdSchema,
   damageTypeSchema,
   diceSchema,
   restKindSchema,
 } from '@/store/schemas/common';
-import type { Amount, Effect } from '@/types/effect';
+import type { ActiveEffectDef, Amount, Effect } from '@/types/effect';
 import type { ResourceDef } from '@/types/feature';
 
-const stepsSchema = z.record(z.string(), z.number());
+const MAX_MAGNITUDE = 100_000;
+
+const numberSchema = z.number().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE);
+const stepsSchema = z.record(z.string(), numberSchema);
 
 const formulaBase = z.object({
-  multiplier: z.number().optional(),
+  multiplier: numberSchema.optional(),
   roundsUp: z.boolean().optional(),
-  offset: z.number().optional(),
-  minimum: z.number().optional(),
+  offset: numberSchema.optional(),
+  minimum: numberSchema.optional(),
 });
 
 export const amountSchema: z.ZodType<Amount, Amount> = z.union([
-  z.number(),
+  numberSchema,
   z.discriminatedUnion('from', [
     formulaBase.extend({ from: z.literal(['proficiency', 'characterLevel', 'slotLevel', 'spentAmount']) }),
     formulaBase.extend({ from: z.literal('abilityModifier'), ability: abilityOrSpellcastingSchema }),
@@ -35,7 +39,7 @@ export const amountSchema: z.ZodType<Amount, Amount> = z.union([
 
 export const diceFormulaSchema = z.object({ count: amountSchema, size: amountSchema });
 
-const stateRequirementSchema = z.union([
+export const stateRequirementSchema = z.union([
   z.enum(['unarmored', 'armored', 'noShield', 'noHeavyArmor', 'notIncapacitated']),
   z.templateLiteral(['active:', z.string()]),
 ]);
@@ -123,6 +127,15 @@ export const effectSchema: z.ZodType<Effect, Effect> = z.discriminatedUnion('op'
     ]),
   }),
 ]);
+
+export const activeEffectDefSchema: z.ZodType<ActiveEffectDef, ActiveEffectDef> = z.object({
+  effects: z.array(effectSchema),
+  variants: z.array(z.object({ id: z.string(), name: z.string(), effects: z.array(effectSchema) })).optional(),
+  conditions: z.array(conditionIdSchema).optional(),
+  endsOn: z.enum(['short', 'long', 'manual']),
+  endsWhenIncapacitated: z.boolean().optional(),
+  endsWhenUnconscious: z.boolean().optional(),
+});
 
 export const resourceSchema = z.object({
   id: z.string(),

@@ -1,0 +1,30 @@
+import type { ContentIndex } from '@/rules/content-index';
+import type { Content } from '@/types/content';
+import type { HomebrewEntries, HomebrewKind } from '@/types/record';
+
+export type HomebrewEntry = HomebrewEntries[HomebrewKind];
+
+/** An entry with its kind, for code that switches on the kind. */
+export type TaggedEntry = { [Kind in HomebrewKind]: { kind: Kind; entry: HomebrewEntries[Kind] } }[HomebrewKind];
+
+export const HOMEBREW_KINDS: readonly HomebrewKind[] = ['spell', 'subclass', 'background', 'feat', 'species'];
+
+const CONTENT_KEYS = {
+  spell: 'spells',
+  subclass: 'subclasses',
+  background: 'backgrounds',
+  feat: 'feats',
+  species: 'species',
+} as const;
+
+export function tagEntry(kind: HomebrewKind, entry: HomebrewEntry): TaggedEntry {
+  return { kind, entry } as TaggedEntry;
+}
+
+export function listEntries(kind: HomebrewKind, content: Content): HomebrewEntry[] {
+  return content[CONTENT_KEYS[kind]];
+}
+
+export function findEntry(kind: HomebrewKind, id: string, index: ContentIndex): HomebrewEntry | undefined {
+  return index[CONTENT_KEYS[kind]].get(id);
+}
