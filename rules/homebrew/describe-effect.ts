@@ -5,8 +5,9 @@ import type { ContentIndex } from '@/rules/content-index';
 import { describeDiceFormula, describeFormula, getAbilityName } from '@/rules/homebrew/describe-formula';
 import { getTargetName } from '@/rules/homebrew/targets';
 import { getProficiencyName } from '@/rules/proficiency-targets';
-import { formatBonus, formatDice, joinNames } from '@/rules/text';
+import { joinNames } from '@/rules/text';
 import type { AttackTag, Effect, FlagEffect, NumericEffect, SpellMatch, StateRequirement } from '@/types/effect';
+import { formatDice, formatSigned } from '@/utils/format';
 
 const FLAG_DESCRIPTIONS: Record<FlagEffect['target'], string> = {
   noSpellcasting: "Can't cast spells",
@@ -61,7 +62,7 @@ function describeNumericEffect({ op, target, value, cap }: NumericEffect): strin
   switch (op) {
     case 'add':
     case 'extend': {
-      const bonus = describeFormula(value, (number) => `${formatBonus(number)}${unit}`);
+      const bonus = describeFormula(value, (number) => `${formatSigned(number)}${unit}`);
       return `${name} ${/^[+−]/.test(bonus) ? bonus : `+ ${bonus}`}${cap === undefined ? '' : `, up to ${cap}`}`;
     }
     case 'set':

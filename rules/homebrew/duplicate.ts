@@ -1,5 +1,5 @@
 import { getContentIndex } from '@/rules/content-index';
-import { type HomebrewEntry, listEntries, type TaggedEntry } from '@/rules/homebrew/kinds';
+import { type HomebrewEntry, listEntries, listFeatures, type TaggedEntry } from '@/rules/homebrew/kinds';
 import { collectNameKeys, createCopyName } from '@/rules/homebrew/names';
 import { listInheritedBenefits } from '@/rules/homebrew/resources';
 import { listEntryNodes, mapStrings } from '@/rules/homebrew/traverse';
@@ -25,13 +25,11 @@ function listDefinedIds({ resources = [], actions = [], choices = [] }: Benefits
  * of the class, and a feat's choice ids, which the engine scopes itself.
  */
 function collectScopedIds(original: TaggedEntry, content: Content): Set<string> {
-  const { kind, entry } = original;
   const inheritedIds = new Set(listInheritedBenefits(original, getContentIndex(content)).flatMap(listDefinedIds));
-  const features = kind === 'subclass' ? entry.features : kind === 'species' ? entry.traits : [];
   const definedIds = listEntryNodes(original).flatMap(({ benefits }) =>
-    listDefinedIds(kind === 'feat' ? { ...benefits, choices: [] } : benefits),
+    listDefinedIds(original.kind === 'feat' ? { ...benefits, choices: [] } : benefits),
   );
-  return new Set([...features.map(({ id }) => id), ...definedIds].filter((id) => !inheritedIds.has(id)));
+  return new Set([...listFeatures(original).map(({ id }) => id), ...definedIds].filter((id) => !inheritedIds.has(id)));
 }
 
 /** Returns a homebrew copy of `original` with all of its mechanics, an unused name, and ids scoped by `copyId`. */

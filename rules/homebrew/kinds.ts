@@ -1,5 +1,6 @@
 import type { ContentIndex } from '@/rules/content-index';
 import type { Content } from '@/types/content';
+import type { FeatureDef } from '@/types/feature';
 import type { HomebrewEntries, HomebrewKind } from '@/types/record';
 
 export type HomebrewEntry = HomebrewEntries[HomebrewKind];
@@ -19,6 +20,12 @@ const CONTENT_KEYS = {
 
 export function tagEntry(kind: HomebrewKind, entry: HomebrewEntry): TaggedEntry {
   return { kind, entry } as TaggedEntry;
+}
+
+/** Returns a subclass's features or a species' traits. Empty for other kinds. */
+export function listFeatures({ kind, entry }: TaggedEntry): FeatureDef[] {
+  if (kind === 'subclass') return entry.features;
+  return kind === 'species' ? entry.traits : [];
 }
 
 export function listEntries(kind: HomebrewKind, content: Content): HomebrewEntry[] {

@@ -9,6 +9,7 @@ import {
   diceSchema,
   restKindSchema,
 } from '@/store/schemas/common';
+import { sentenceSchema } from '@/store/schemas/content-text';
 import type { ActiveEffectDef, Amount, Effect } from '@/types/effect';
 import type { ResourceDef } from '@/types/feature';
 
@@ -65,7 +66,7 @@ const effectBase = z.object({
   requires: z.array(stateRequirementSchema).optional(),
   minLevel: z.int().optional(),
   sourceLabel: z.string().optional(),
-  circumstance: z.string().optional(),
+  circumstance: sentenceSchema.optional(),
   attackTags: z.array(z.array(attackTagSchema)).optional(),
   spellMatch: z
     .object({

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { FormPreview } from '@/components/homebrew/editor/form-preview';
+import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { SplitView } from '@/components/ui/split-view';
+import { EditorSessionContext } from '@/hooks/homebrew/use-editor-session';
+import { useEntryForm } from '@/hooks/homebrew/use-entry-form';
+import { useLayout } from '@/hooks/use-layout';
+import { useServices } from '@/hooks/use-services';
+import type { HomebrewEntry } from '@/rules/homebrew/kinds';
+import type { HomebrewKind } from '@/types/record';
+
+const FORM_WIDTH_SHARE = 0.55;
+
+interface EntryEditorProps {
+  kind: HomebrewKind;
+  initialEntry: HomebrewEntry;
+  isNew: boolean;
+  /** The pages that edit the form. */
+  children: ReactNode;
+}
+
+/** Holds the form that the editor's pages share, with a live preview beside them in a wide window. */
+export function EntryEditor({ kind, initialEntry, isNew, children }: EntryEditorProps): ReactElement {
+  const { createId } = useServices();
+  const { isWide, contentWidth } = useLayout();
+  const { form, save, discardPrompt } = useEntryForm(kind, initialEntry);
+  const session = { kind, isNew, save, createScopedId: () => `${initialEntry.id}/${createId()}` };
+  const preview = isWide && (
+    <Screen header={<ScreenHeader leading="none" subtitle="Live preview" />}>
+      <FormPreview kind={kind} control={form.control} />
+    </Screen>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <EditorSessionContext value={session}>
+        <SplitView listWidth={Math.round(contentWidth * FORM_WIDTH_SHARE)} detail={preview}>
+          {children}
+        </SplitView>
+      </EditorSessionContext>
+      {discardPrompt && (
+        <ConfirmDialog
+          {...discardPrompt}
+          title="Discard your changes?"
+          message={`What you changed in this ${kind} hasn't been saved.`}
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+        />
+      )}
+    </FormProvider>
+  );
+}

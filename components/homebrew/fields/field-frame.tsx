@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { AppText } from '@/components/ui/app-text';
+import { Column } from '@/components/ui/stack';
+
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <AppText variant="caption" color="danger" role="alert">
+      {message}
+    </AppText>
+  );
+}
+
+export function FieldHint({ children }: { children: string }): ReactElement {
+  return (
+    <AppText variant="caption" color="secondaryText">
+      {children}
+    </AppText>
+  );
+}
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  /** Shown in place of `hint`. */
+  error?: string;
+}
+
+/** The label, hint and error around a control that is not a text field. */
+export function FieldFrame({ label, hint, error, children }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs">
+      <AppText variant="label" color="secondaryText">
+        {label}
+      </AppText>
+      {children}
+      {hint && !error ? <FieldHint>{hint}</FieldHint> : <FieldError message={error} />}
+    </Column>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { KIND_LABELS } from '@/components/homebrew/kind-labels';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { Grid } from '@/components/ui/grid';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Column } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
+import { useOpenEditor } from '@/hooks/homebrew/use-open-editor';
+import { useLayout } from '@/hooks/use-layout';
+import { HOMEBREW_KINDS } from '@/rules/homebrew/kinds';
+
+/** What the tab offers, shown until the first entry exists. */
+export function HomebrewIntro({ isPaid }: { isPaid: boolean }): ReactElement {
+  const openEditor = useOpenEditor();
+  const { isWide, isShort } = useLayout();
+  const isRoomy = isWide && !isShort;
+  return (
+    <View style={isRoomy && styles.centered}>
+      <Grid columnCount={isWide ? 2 : 1} gap="lg">
+        <Card isFlush isHighlighted style={styles.heroCard}>
+          <Emblem id="homebrew-hero" style={[styles.hero, isRoomy && styles.largeHero]} />
+          <Column gap="xs" style={styles.heroText}>
+            <AppText variant="title" role="heading">
+              Bring your own magic
+            </AppText>
+            <AppText color="secondaryText">
+              Add what your table plays with. It shows up in the spell list and the builder, and Play does its math.
+            </AppText>
+          </Column>
+        </Card>
+        <Column gap="md" style={styles.offers}>
+          <RowGroup>
+            {HOMEBREW_KINDS.map((kind) => (
+              <ListRow
+                key={kind}
+                icon={KIND_LABELS[kind].icon}
+                title={isPaid ? `Create a ${kind}` : KIND_LABELS[kind].plural}
+                subtitle={KIND_LABELS[kind].offer}
+                trailing={<Icon name={isPaid ? 'plus' : 'lock-outline'} size={20} color="secondaryText" />}
+                onPress={() => openEditor({ kind })}
+              />
+            ))}
+          </RowGroup>
+          <AppText variant="caption" color="secondaryText" isCentered>
+            Or open any official entry and tap Duplicate as homebrew.
+          </AppText>
+        </Column>
+      </Grid>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  heroCard: { flexGrow: 1 },
+  hero: { minHeight: 160, flexGrow: 1 },
+  largeHero: { minHeight: 340 },
+  heroText: { padding: SPACING.md },
+  offers: { flexGrow: 1, justifyContent: 'center' },
+});

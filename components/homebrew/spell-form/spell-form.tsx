@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { FormDropdown, FormMultiChips } from '@/components/homebrew/fields/form-controls';
+import { FormSection } from '@/components/homebrew/fields/form-section';
+import { MarkdownField } from '@/components/homebrew/fields/markdown-field';
+import {
+  CASTER_CLASS_OPTIONS,
+  createCapitalizedOptions,
+  SAVE_OPTIONS,
+  SPELL_LEVEL_OPTIONS,
+} from '@/components/homebrew/fields/options';
+import { NameField } from '@/components/homebrew/fields/text-fields';
+import { ActiveEffectFields } from '@/components/homebrew/spell-form/active-effect-fields';
+import { ArtField } from '@/components/homebrew/spell-form/art-field';
+import { CastingFields } from '@/components/homebrew/spell-form/casting-fields';
+import { SpellRollList } from '@/components/homebrew/spell-form/spell-roll-list';
+import { Grid } from '@/components/ui/grid';
+import { SPELL_SCHOOLS } from '@/constants/game';
+
+const SCHOOL_OPTIONS = createCapitalizedOptions(SPELL_SCHOOLS);
+const ATTACK_OPTIONS = [{ value: undefined, label: 'None' }, ...createCapitalizedOptions(['melee', 'ranged'])];
+
+export function SpellForm(): ReactElement {
+  const isCantrip = useWatch({ name: 'level' }) === 0;
+  return (
+    <>
+      <ArtField />
+      <NameField />
+      <Grid columnCount={2}>
+        <FormDropdown path="level" label="Level" options={SPELL_LEVEL_OPTIONS} />
+        <FormDropdown path="school" label="School" options={SCHOOL_OPTIONS} />
+      </Grid>
+      <FormMultiChips path="classes" label="Classes" options={CASTER_CLASS_OPTIONS} />
+      <MarkdownField path="text" label="What it does" placeholder="Dice such as 3d8 become buttons that roll." />
+      <FormSection title="Casting">
+        <CastingFields />
+      </FormSection>
+      <FormSection title="Dice and scaling" hint="Play rolls these with the caster's own numbers.">
+        <Grid columnCount={2}>
+          <FormDropdown path="attack" label="Attack roll" options={ATTACK_OPTIONS} />
+          <FormDropdown path="save" label="Saving throw" options={SAVE_OPTIONS} />
+        </Grid>
+        <SpellRollList isCantrip={isCantrip} />
+        {isCantrip ? (
+          <MarkdownField key="cantrip" path="cantripUpgrade" label="Cantrip upgrade" placeholder="Optional" />
+        ) : (
+          <MarkdownField key="slot" path="higherLevels" label="At higher levels" placeholder="Optional" />
+        )}
+      </FormSection>
+      <FormSection title="While it lasts">
+        <ActiveEffectFields />
+      </FormSection>
+    </>
+  );
+}
