@@ -43,6 +43,7 @@ export function AppButton({
     danger: palette.danger,
   };
   const borderColor = variant === 'danger' ? palette.danger : palette.gold;
+  const borderStyle = variant !== 'text' && { borderWidth: 1, borderColor: isDisabled ? palette.outline : borderColor };
   return (
     <Button
       mode={PAPER_MODES[variant]}
@@ -55,7 +56,7 @@ export function AppButton({
       textColor={textColors[variant]}
       accessibilityLabel={accessibilityLabel ?? label}
       maxFontSizeMultiplier={1.4}
-      style={[styles.button, { borderColor: isDisabled ? palette.outline : borderColor }, style]}
+      style={[styles.button, borderStyle, style]}
       contentStyle={[styles.content, isCompact && styles.compactContent]}
       labelStyle={TEXT_STYLES.strong}
     >
