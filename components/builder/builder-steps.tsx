@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { ScoresEditor } from '@/components/builder/scores-editor';
 import { StepFooter } from '@/components/builder/step-footer';
 import { StepHeader } from '@/components/builder/step-header';
-import { SummaryStep } from '@/components/builder/summary-step';
-import { OptionPicker } from '@/components/options/option-picker';
+import { StepPage } from '@/components/builder/step-page';
 import type { AppButtonProps } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Screen } from '@/components/ui/screen';
@@ -15,7 +13,7 @@ import { useSaveDraft } from '@/hooks/builder/use-save-draft';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { setDraftBackground, setDraftClass, updateBuilderState } from '@/store/builder/draft-edits';
+import { updateBuilderState } from '@/store/builder/draft-edits';
 import { BUILDER_STEPS, listStepProblems } from '@/store/builder/steps';
 import { storeCharacter } from '@/store/characters';
 import { selectContent } from '@/store/content';
@@ -39,7 +37,6 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
   const problems = listStepProblems(draft, content);
   const hasName = draft.name.trim() !== '';
   const nameError = hasTriedSave && !hasName ? NAME_ERROR : undefined;
-  const classId = draft.levels[0]?.classId;
   const storeDraft = (next: Character): void => dispatch(storeCharacter(next));
 
   function openStep(nextIndex: number): void {
@@ -81,27 +78,14 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
       footer={<StepFooter status={getStatus()} action={getAction()} onBack={onBack} />}
     >
       <Pager pageIndex={stepIndex} onPageChange={openStep}>
-        <OptionPicker
-          key="class"
-          kind="class"
-          selectedId={classId}
-          onSelect={(optionId) => storeDraft(setDraftClass(draft, optionId, content))}
-        />
-        <OptionPicker
-          key="species"
-          kind="species"
-          selectedId={draft.speciesId}
-          onSelect={(speciesId) => storeDraft({ ...draft, speciesId })}
-        />
-        <OptionPicker
-          key="background"
-          kind="background"
-          selectedId={draft.backgroundId}
-          classId={classId}
-          onSelect={(optionId) => storeDraft(setDraftBackground(draft, optionId, content))}
-        />
-        <ScoresEditor key="scores" character={draft} onChange={storeDraft} />
-        <SummaryStep key="summary" character={draft} nameError={nameError} onChange={storeDraft} />
+        {BUILDER_STEPS.map(({ id }, index) => (
+          <Fragment key={id}>
+            {/* Only pages that a swipe can reveal are mounted, which keeps each tap and keystroke cheap. */}
+            {Math.abs(index - stepIndex) <= 1 && (
+              <StepPage stepId={id} character={draft} nameError={nameError} onChange={storeDraft} />
+            )}
+          </Fragment>
+        ))}
       </Pager>
     </Screen>
   );

@@ -10,7 +10,10 @@ import { Column } from '@/components/ui/stack';
 import { ABILITIES } from '@/constants/game';
 import { ABILITY_NAMES } from '@/constants/labels';
 import { SPACING } from '@/constants/theme';
-import { calculateModifier, formatTotal } from '@/rules';
+import { useAppSelector } from '@/hooks/use-store';
+import { addStartingEquipment, calculateModifier, deriveSheet, formatTotal } from '@/rules';
+import { selectContent } from '@/store/content';
+import type { Character } from '@/types/character';
 import type { Sheet } from '@/types/sheet';
 import { formatSigned } from '@/utils/format';
 
@@ -24,11 +27,14 @@ function listKeyValues({ spellcasting }: Sheet): [label: string, valueKey: strin
     ['Speed', 'speed.walk'],
     ['Initiative', 'initiative'],
     classId ? ['Spell DC', `save.dc.${classId}`] : ['Proficiency', 'proficiency'],
-    classId ? ['Spell hit', `spell.attack.${classId}`] : ['Perception', 'passive.perception'],
+    classId ? ['Spell attack', `spell.attack.${classId}`] : ['Perception', 'passive.perception'],
   ];
 }
 
-export function ResultingNumbers({ sheet }: { sheet: Sheet }): ReactElement {
+/** The key numbers of `character`. A draft's include the starting equipment that Save will add. */
+export function ResultingNumbers({ character }: { character: Character }): ReactElement {
+  const content = useAppSelector(selectContent);
+  const sheet = deriveSheet(character.draft ? addStartingEquipment(character, content) : character, content);
   const { computedValues } = sheet;
   return (
     <Section title="Your numbers">
@@ -38,7 +44,7 @@ export function ResultingNumbers({ sheet }: { sheet: Sheet }): ReactElement {
             <AppText variant="value" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {formatTotal(computedValues[valueKey])}
             </AppText>
-            <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
+            <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
               {label}
             </AppText>
           </Card>

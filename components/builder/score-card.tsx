@@ -11,6 +11,15 @@ import { calculateModifier } from '@/rules';
 import type { Ability } from '@/types/game';
 import { formatSigned } from '@/utils/format';
 
+const ABILITY_HINTS: Record<Ability, string> = {
+  str: 'Physical might',
+  dex: 'Agility and aim',
+  con: 'Health',
+  int: 'Reason and lore',
+  wis: 'Awareness',
+  cha: 'Presence',
+};
+
 interface ScoreCardProps {
   ability: Ability;
   baseScore: number;
@@ -24,7 +33,7 @@ interface ScoreCardProps {
 export function ScoreCard({ ability, baseScore, total, isPrimary, children }: ScoreCardProps): ReactElement {
   const name = ABILITY_NAMES[ability];
   const modifier = formatSigned(calculateModifier(total));
-  const caption = [isPrimary && 'Primary', total !== baseScore && `${total} with increases`].filter(Boolean);
+  const isRaised = total !== baseScore;
   return (
     <View style={styles.container}>
       <Card isHighlighted={isPrimary} style={styles.card}>
@@ -34,8 +43,8 @@ export function ScoreCard({ ability, baseScore, total, isPrimary, children }: Sc
           </AppText>
         </Column>
         {children}
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {caption.at(-1) ?? ' '}
+        <AppText variant="caption" color={isRaised ? 'goldText' : 'secondaryText'} isCentered>
+          {isRaised ? `${total} with increases` : ABILITY_HINTS[ability]}
         </AppText>
       </Card>
       <View aria-hidden style={styles.badge}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BaseScoreControl } from '@/components/builder/base-score-control';
 import type { EditorProps } from '@/components/builder/editor-props';
+import { ResultingNumbers } from '@/components/builder/resulting-numbers';
 import { ScoreCard } from '@/components/builder/score-card';
 import { TwoColumns } from '@/components/builder/two-columns';
 import { AbilityIncreaseList } from '@/components/choices/ability-increase-list';
@@ -90,7 +91,7 @@ export function ScoresEditor({ character, onChange }: EditorProps): ReactElement
         <AppButton
           variant="text"
           icon="auto-fix"
-          label={`Suggested for a ${startingClass.name}`}
+          label="Use suggested scores"
           onPress={() => onChange(applySuggestedScores(character, content))}
         />
       )}
@@ -107,5 +108,15 @@ export function ScoresEditor({ character, onChange }: EditorProps): ReactElement
       <AbilityIncreaseList character={character} sheet={sheet} choice={increaseChoice} onChange={onChange} />
     </Section>
   );
-  return <TwoColumns primary={baseScores} secondary={increases} />;
+  return (
+    <TwoColumns
+      primary={baseScores}
+      secondary={
+        <>
+          {increases}
+          <ResultingNumbers character={character} />
+        </>
+      }
+    />
+  );
 }

@@ -15,7 +15,7 @@ import { MAX_CHARACTER_LEVEL, MAX_CHARACTER_NAME_LENGTH } from '@/constants/game
 import { RADIUS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
-import { addStartingEquipment, deriveSheet, getContentIndex, setStartingClass } from '@/rules';
+import { deriveSheet, getContentIndex, setStartingClass } from '@/rules';
 import { updateBuilderState } from '@/store/builder/draft-edits';
 import { selectContent } from '@/store/content';
 import { formatCount } from '@/utils/format';
@@ -28,8 +28,7 @@ export function SummaryStep({ character: draft, nameError, onChange }: SummarySt
   const navigation = useAppNavigation();
   const content = useAppSelector(selectContent);
   const startingClass = getContentIndex(content).classes.get(draft.levels[0]?.classId);
-  const sheet = deriveSheet(addStartingEquipment(draft, content), content);
-  const { species, background, openItems } = sheet;
+  const { species, background, openItems } = deriveSheet(draft, content);
 
   const identity = (
     <>
@@ -66,7 +65,7 @@ export function SummaryStep({ character: draft, nameError, onChange }: SummarySt
           />
         </RowGroup>
       )}
-      <ResultingNumbers sheet={sheet} />
+      <ResultingNumbers character={draft} />
       {startingClass && openItems.length > 0 && (
         <Notice
           icon="clipboard-list-outline"

@@ -40,6 +40,10 @@ export function formatSelections({ definition, selectedIds }: SheetChoice, index
     .join(', ');
 }
 
+export function formatChoiceProgress({ selectedIds, count }: SheetChoice): string {
+  return `${selectedIds.length} of ${count} chosen`;
+}
+
 export function formatPreparedSpells(sheet: Sheet, classId: string, index: ContentIndex): string {
   const spellIds = sheet.spellcasting.find((casting) => casting.classId === classId)?.preparedSpellIds ?? [];
   return spellIds.flatMap((spellId) => index.spells.get(spellId)?.name ?? []).join(', ');

@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
@@ -34,6 +35,8 @@ export function ChoiceOptionList(props: ChoiceEditorProps): ReactElement {
   const openDetail = useOptionDetail(detailKind, addOption);
   const [openOption, setOpenOption] = useState<ChoiceOption>();
   const [availableOptions, unavailableOptions] = partition(options, (option) => !option.unavailableReason);
+  const availableIds = availableOptions.map(({ id }) => id);
+  const suggestedIds = intersection(choice.definition.suggested, availableIds).slice(0, choice.count);
 
   function getDetailHandler(option: ChoiceOption): (() => void) | undefined {
     if (option.contentKind === detailKind) return () => openDetail(option.id, getPickStatus(option));
@@ -48,6 +51,7 @@ export function ChoiceOptionList(props: ChoiceEditorProps): ReactElement {
         key={option.id}
         choice={choice}
         option={option}
+        isSuggested={suggestedIds.includes(option.id)}
         onToggle={() => toggleOption(option.id)}
         onAddAgain={() => addOption(option.id)}
         onOpenDetail={getDetailHandler(option)}

@@ -13,6 +13,7 @@ const MAX_EXCERPT_LENGTH = 120;
 interface ChoiceOptionRowProps {
   choice: SheetChoice;
   option: ChoiceOption;
+  isSuggested: boolean;
   onToggle: () => void;
   onAddAgain: () => void;
   onOpenDetail?: () => void;
@@ -21,6 +22,7 @@ interface ChoiceOptionRowProps {
 export function ChoiceOptionRow({
   choice,
   option,
+  isSuggested,
   onToggle,
   onAddAgain,
   onOpenDetail,
@@ -35,7 +37,7 @@ export function ChoiceOptionRow({
       subtitle={unavailableReason ?? summary ?? excerpt}
       isSelected={selectedCount > 0}
       isDisabled={unavailableReason !== undefined}
-      trailing={isHomebrew && <Tag label="Homebrew" />}
+      trailing={isHomebrew ? <Tag label="Homebrew" /> : isSuggested && <Tag label="Suggested" tone="success" />}
       accessory={
         canAddAgain && (
           <IconAction icon="plus-circle-outline" label={`Take ${name} again`} color="goldText" onPress={onAddAgain} />

@@ -5,7 +5,7 @@ import type { EditorProps } from '@/components/builder/editor-props';
 import { StepFooter } from '@/components/builder/step-footer';
 import { StepHeader } from '@/components/builder/step-header';
 import { ChoiceEditor } from '@/components/choices/choice-editor';
-import { findChoice } from '@/components/choices/choice-format';
+import { findChoice, formatChoiceProgress } from '@/components/choices/choice-format';
 import { MissingContentStep } from '@/components/choices/missing-content-step';
 import { PreparedSpellsStep } from '@/components/choices/prepared-spells-step';
 import { AppButton } from '@/components/ui/app-button';
@@ -36,7 +36,7 @@ export function ChoiceStep(props: ChoiceStepProps): ReactElement {
   const choice = choiceId === undefined ? undefined : findChoice(sheet, choiceId);
   const openItem = sheet.openItems.find(({ id }) => id === item.id || id === choiceId);
   const isLast = stepIndex === stepCount - 1;
-  const nextLabel = isLast ? 'Review' : 'Next';
+  const nextLabel = isLast ? 'Finish' : 'Next';
   // Any sentence after the first says why an earlier selection no longer counts.
   const explanation =
     openItem?.kind === 'missingContent' || openItem?.detail.includes('. ') ? openItem.detail : undefined;
@@ -69,7 +69,7 @@ export function ChoiceStep(props: ChoiceStepProps): ReactElement {
   );
   const footer = (
     <StepFooter
-      status={choice && `${choice.selectedIds.length} of ${choice.count} chosen`}
+      status={choice && formatChoiceProgress(choice)}
       action={
         openItem
           ? { label: 'Skip for now', variant: 'outlined', onPress: onNext }

@@ -4,6 +4,7 @@ import { findChoice, formatPreparedSpells, formatSelections, getItemIcon } from 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Grid } from '@/components/ui/grid';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
@@ -13,6 +14,7 @@ import { Section } from '@/components/ui/section';
 import type { ChoiceRun } from '@/hooks/builder/use-choice-run';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLayout } from '@/hooks/use-layout';
 import type { OpenItem, Sheet } from '@/types/sheet';
 
 interface ChoicesOverviewProps {
@@ -25,6 +27,7 @@ interface ChoicesOverviewProps {
 export function ChoicesOverview({ characterName, sheet, run }: ChoicesOverviewProps): ReactElement {
   const navigation = useAppNavigation();
   const index = useContentIndex();
+  const { isWide, isShort } = useLayout();
   const { openItems } = sheet;
   const { decidedItems, openItem, suggestPicks, undoSuggestion } = run;
   const canSuggest = openItems.some((item) => item.kind !== 'missingContent' || item.choiceId);
@@ -51,12 +54,12 @@ export function ChoicesOverview({ characterName, sheet, run }: ChoicesOverviewPr
     openItems.length === 0 ? (
       <AppButton label="Done" onPress={() => navigation.goBack()} />
     ) : (
-      <>
+      <Grid columnCount={canSuggest && (isWide || isShort) ? 2 : 1} gap="sm">
         {canSuggest && (
           <AppButton label="Use suggested picks" icon="auto-fix" variant="outlined" onPress={suggestPicks} />
         )}
         <AppButton label="Choose one by one" onPress={() => openItem(openItems[0])} />
-      </>
+      </Grid>
     );
   return (
     <Screen header={<ScreenHeader title="Choices to make" subtitle={characterName} leading="close" />} footer={footer}>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -32,7 +33,7 @@ export function HitPointsPicker({ hitDie, roll, onChange }: HitPointsPickerProps
       />
       {roll !== undefined && (
         <Card>
-          <Row isWrapping style={{ justifyContent: 'space-between' }}>
+          <Row isWrapping style={styles.roll}>
             <Stepper label="Hit Die roll" value={roll} min={1} max={hitDie} onChange={onChange} />
             <AppButton
               label="Roll again"
@@ -51,3 +52,7 @@ export function HitPointsPicker({ hitDie, roll, onChange }: HitPointsPickerProps
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  roll: { justifyContent: 'space-between' },
+});

@@ -7,7 +7,7 @@ export function formatPackage({ items, gp }: EquipmentPackage, index: ContentInd
     const name = index.items.get(itemId)?.name ?? 'Unknown item';
     return quantity > 1 ? `${name} ×${quantity}` : name;
   });
-  return [...names, ...(gp > 0 ? [`${gp} GP`] : [])].join(', ');
+  return [...names, ...(gp > 0 ? [`${gp}\u00A0GP`] : [])].join(', ');
 }
 
 export function formatPackageLetter(packageIndex: number): string {

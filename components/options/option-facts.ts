@@ -25,7 +25,7 @@ function formatTraining({ effects, choices }: TrainingDef, prefix: string, index
   const offers = choices.flatMap((choice) => {
     if (choice.kind !== 'proficiency' || !choice.targets[0]?.startsWith(prefix)) return [];
     const { count, targets, name } = choice;
-    if (targets[0].startsWith('skill.') && targets.length === SKILL_IDS.length) return `Any ${count} of the skills`;
+    if (targets[0].startsWith('skill.') && targets.length === SKILL_IDS.length) return `Choose any ${count}`;
     if (targets.length > MAX_LISTED_TARGET_COUNT) return `${name}: choose ${count}`;
     return `Choose ${count}: ${formatTargets(targets)}`;
   });

@@ -1,40 +1,45 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatOptionCaption, getEmblemId, type TaggedOption } from '@/components/options/option-entries';
 import { listOptionFacts } from '@/components/options/option-facts';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
+import { GradientFill } from '@/components/ui/gradient-fill';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { ART_COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
+import { useLayout } from '@/hooks/use-layout';
+
+const HERO_HEIGHT = 236;
+const SHORT_HERO_HEIGHT = 150;
 
 /** An option's emblem, name, summary and key facts. */
 export function OptionOverview({ option }: { option: TaggedOption }): ReactElement {
   const index = useContentIndex();
+  const { isShort } = useLayout();
   const { name, summary, source } = option.entry;
   const facts = listOptionFacts(option, index).filter(({ value }) => value !== '');
   return (
     <>
-      <Row gap="lg">
-        <Emblem id={getEmblemId(option)} style={styles.emblem} />
-        <Column isFlexible gap="xs">
-          <AppText variant="label" color="goldText">
-            {formatOptionCaption(option, index)}
-          </AppText>
-          <AppText variant={name.length > 10 ? 'title' : 'display'} role="heading">
+      <View style={[styles.hero, { minHeight: isShort ? SHORT_HERO_HEIGHT : HERO_HEIGHT }]}>
+        <Emblem id={getEmblemId(option)} style={StyleSheet.absoluteFill} />
+        <View style={styles.titleArea}>
+          <GradientFill colors={[ART_COLORS.shade, ART_COLORS.shade]} opacities={[0, 0.95]} />
+          <AppText variant="display" role="heading" style={styles.title}>
             {name}
           </AppText>
-          {source === 'homebrew' && (
-            <Row>
-              <Tag label="Homebrew" />
-            </Row>
-          )}
-        </Column>
-      </Row>
+          <Row isWrapping>
+            <AppText variant="strong" style={styles.caption}>
+              {formatOptionCaption(option, index)}
+            </AppText>
+            {source === 'homebrew' && <Tag label="Homebrew" />}
+          </Row>
+        </View>
+      </View>
       {summary ? <AppText variant="rules">{summary}</AppText> : null}
       {facts.length > 0 && (
         <Card style={styles.facts}>
@@ -56,6 +61,14 @@ export function OptionOverview({ option }: { option: TaggedOption }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  emblem: { width: 104, height: 104, borderRadius: RADIUS.card },
+  hero: {
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: ART_COLORS.shade,
+  },
+  titleArea: { padding: SPACING.md, paddingTop: 40 },
+  title: { color: ART_COLORS.text },
+  caption: { flexShrink: 1, color: ART_COLORS.gold },
   facts: { gap: SPACING.md },
 });

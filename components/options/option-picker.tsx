@@ -23,7 +23,7 @@ const LIST_WIDTH_SHARE = 0.54;
 const INTRODUCTIONS = {
   class: 'Your class is what you do best: how you fight, and what magic you have.',
   species: 'Your species gives you a size, a speed and a few traits. Any species suits any class.',
-  background: 'Your background is your life so far. It raises three ability points and gives a feat and two skills.',
+  background: 'Your background is your life so far. It raises your ability scores, and gives a feat and two skills.',
 };
 
 interface OptionPickerProps {

@@ -71,6 +71,13 @@ export function useChoiceRun(character: Character, sheet: Sheet): ChoiceRun {
     setVisitedIds(union(visitedIds, [getSubjectId(item)]));
   }
 
+  function openNextStep(): void {
+    // A choice inside the option just selected has an id that extends the current one, and comes first.
+    const nextItem = remainingItems.find(({ id }) => id.startsWith(`${steps.at(-1)?.id}/`)) ?? remainingItems.at(0);
+    if (nextItem) openItem(nextItem);
+    else setSteps([]);
+  }
+
   function suggestPicks(): void {
     const result = applySuggestedPicks(character, content);
     dispatch(storeCharacter(result.character));
@@ -88,7 +95,7 @@ export function useChoiceRun(character: Character, sheet: Sheet): ChoiceRun {
     stepCount: steps.length + remainingItems.length,
     decidedItems: completeItems.filter(({ id }) => visitedIds.includes(id)),
     openItem,
-    openNextStep: () => (remainingItems.length > 0 ? openItem(remainingItems[0]) : setSteps([])),
+    openNextStep,
     openPreviousStep: () => setSteps(steps.slice(0, -1)),
     openOverview: () => setSteps([]),
     suggestPicks,

@@ -11,6 +11,8 @@ export const BUILDER_STEPS = [
   { id: 'summary', name: 'summary', title: 'Meet your hero' },
 ] as const;
 
+export type BuilderStepId = (typeof BUILDER_STEPS)[number]['id'];
+
 /** For each step before the summary, what it still needs in the player's words, or `undefined` when it is complete. */
 export function listStepProblems(draft: Character, content: Content): (string | undefined)[] {
   const index = getContentIndex(content);

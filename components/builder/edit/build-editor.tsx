@@ -2,7 +2,7 @@ import upperFirst from 'lodash/upperFirst';
 import { type ReactElement, useState } from 'react';
 
 import { LevelHistory } from '@/components/builder/edit/level-history';
-import { ReviewSheet } from '@/components/builder/edit/review-sheet';
+import { ReviewScreen } from '@/components/builder/edit/review-screen';
 import { TwoColumns } from '@/components/builder/two-columns';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -34,19 +34,19 @@ export function BuildEditor({ character, sheet }: BuildEditorProps): ReactElemen
   const [review, setReview] = useState<'levelDown' | 'tableRule'>();
   const { id: characterId, roundsHalfCastersDown } = character;
   const scores = ABILITIES.map(
-    (ability) => `${upperFirst(ability)} ${sheet.computedValues[`ability.${ability}`].total}`,
+    (ability) => `${upperFirst(ability)}\u00A0${sheet.computedValues[`ability.${ability}`].total}`,
   );
   const openDecision = (kind: 'species' | 'background' | 'scores'): void =>
     navigation.navigate('ChangeDecision', { characterId, target: { kind } });
 
-  function renderReview(): ReactElement {
+  if (review) {
     const isLevelDown = review === 'levelDown';
     const after = isLevelDown
       ? removeLastLevel(character, content)
       : { ...character, roundsHalfCastersDown: !roundsHalfCastersDown };
     return (
-      <ReviewSheet
-        title={isLevelDown ? `Back to level ${after.levels.length}` : 'What changes'}
+      <ReviewScreen
+        title={isLevelDown ? `Back to level ${after.levels.length}` : undefined}
         before={character}
         after={after}
         confirmLabel={isLevelDown ? `Remove level ${sheet.level}` : undefined}
@@ -55,7 +55,7 @@ export function BuildEditor({ character, sheet }: BuildEditorProps): ReactElemen
           setReview(undefined);
           dispatch(storeCharacter(after));
         }}
-        onClose={() => setReview(undefined)}
+        onCancel={() => setReview(undefined)}
       />
     );
   }
@@ -124,7 +124,6 @@ export function BuildEditor({ character, sheet }: BuildEditorProps): ReactElemen
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Edit build" subtitle={character.name} />}>
       <TwoColumns primary={basics} secondary={<LevelHistory character={character} sheet={sheet} />} />
-      {review && renderReview()}
     </Screen>
   );
 }

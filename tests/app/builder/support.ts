@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { createSampleCharacter, type SampleCharacterOptions } from '@/dev/sample-characters';
+import type { StoredData } from '@/dev/stored-data';
+import type { Services } from '@/services';
+import { openStore } from '@/store';
+import { selectCharacters } from '@/store/characters';
+import { flushUpdates, openTab, pressControl, renderApp } from '@/tests/support/render-app';
+import type { Character } from '@/types/character';
+
+export function createHero(options: Omit<SampleCharacterOptions, 'id' | 'name'>, changes: Partial<Character> = {}) {
+  return { ...createSampleCharacter({ id: 'hero', name: 'Hero', ...options }), ...changes };
+}
+
+export function clearChoice(character: Character, choiceId: string) {
+  return { ...character, selections: { ...character.selections, [choiceId]: [] } };
+}
+
+export async function openBuilder(data: StoredData = {}) {
+  const services = await renderApp(data);
+  await openTab('Characters');
+  await pressControl('New character');
+  return services;
+}
+
+/** Answers the first three steps, and ends on the ability scores. */
+export async function chooseOrigin(className: string, speciesName: string, backgroundName: string) {
+  await pressControl(className, 'radio');
+  await pressControl('Next: species');
+  await pressControl(speciesName, 'radio');
+  await pressControl('Next: background');
+  await pressControl(backgroundName, 'radio');
+  await pressControl('Next: ability scores');
+}
+
+export async function openSheet(character: Character, data: StoredData = {}, overrides: Partial<Services> = {}) {
+  const services = await renderApp({ characters: [character], ...data }, overrides);
+  await openTab('Characters');
+  await pressControl(/^Hero,/);
+  return services;
+}
+
+/** The characters that the next launch would load. */
+export async function loadCharacters(services: Services) {
+  await flushUpdates();
+  return selectCharacters((await openStore(services)).getState());
+}
+
+export function expectChange(label: string, before: string, after: string) {
+  expect(screen.getByLabelText(`${label}: from ${before} to ${after}`)).toBeOnTheScreen();
+}
