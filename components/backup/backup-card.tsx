@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Emblem } from '@/components/ui/emblem';
+import { Column, Row } from '@/components/ui/stack';
+import { RADIUS, SPACING } from '@/constants/theme';
+
+interface BackupCardProps {
+  emblemId: string;
+  title: string;
+  subtitle: string;
+  message: string;
+  children: ReactNode;
+}
+
+export function BackupCard({ emblemId, title, subtitle, message, children }: BackupCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <Emblem id={emblemId} style={styles.emblem} />
+        <Column isFlexible>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="goldText">
+            {subtitle}
+          </AppText>
+        </Column>
+      </Row>
+      <AppText color="secondaryText" style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: SPACING.md },
+  emblem: { width: 64, height: 64, borderRadius: RADIUS.control },
+  message: { flexGrow: 1 },
+});

@@ -1,0 +1,46 @@
+import capitalize from 'lodash/capitalize';
+import countBy from 'lodash/countBy';
+
+import { joinFacts } from '@/components/breakdown/join-facts';
+import { officialContent } from '@/data/content';
+import { getContentIndex } from '@/rules';
+import { getImportAction, type ImportChoices, type ImportPreview } from '@/store/backup/preview';
+import type { Character } from '@/types/character';
+import type { HomebrewRecord } from '@/types/record';
+import { formatClassLevels, formatCount } from '@/utils/format';
+import { formatLevelAndSchool } from '@/utils/spell-format';
+
+export interface RecordCounts {
+  characterCount: number;
+  homebrewCount: number;
+  favoriteCount: number;
+}
+
+/** "2 characters · 1 homebrew entry", or "" when every count is 0. */
+export function describeCounts({ characterCount, homebrewCount, favoriteCount }: RecordCounts): string {
+  return joinFacts([
+    characterCount > 0 && formatCount(characterCount, 'character'),
+    homebrewCount > 0 && formatCount(homebrewCount, 'homebrew entry', 'homebrew entries'),
+    favoriteCount > 0 && formatCount(favoriteCount, 'favorite'),
+  ]);
+}
+
+export function countImportedRecords(preview: ImportPreview, choices: ImportChoices): RecordCounts {
+  const [characterCount, homebrewCount] = [preview.characters, preview.homebrew].map(
+    (items) => items.filter((item) => getImportAction(item, choices) !== 'skip').length,
+  );
+  return { characterCount, homebrewCount, favoriteCount: preview.favorites.length };
+}
+
+export function describeCharacter({ levels, draft }: Character): string {
+  const { classes } = getContentIndex(officialContent);
+  const classLevels = Object.entries(countBy(levels, 'classId')).map(([classId, level]) => ({
+    name: classes.get(classId)?.name ?? 'Unknown class',
+    level,
+  }));
+  return joinFacts([draft && 'Draft', formatClassLevels(classLevels)]);
+}
+
+export function describeHomebrew({ kind, entry }: HomebrewRecord): string {
+  return kind === 'spell' ? formatLevelAndSchool(entry) : capitalize(kind);
+}

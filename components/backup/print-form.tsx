@@ -1,0 +1,134 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { listCardSpells } from '@/components/backup/print/card-layout';
+import { createPrintDocument, type PrintOptions } from '@/components/backup/print/create-document';
+import { PrintPreview } from '@/components/backup/print-preview';
+import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Grid } from '@/components/ui/grid';
+import { RowGroup } from '@/components/ui/row-group';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Column } from '@/components/ui/stack';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { SPACING } from '@/constants/theme';
+import { usePdfOutput } from '@/hooks/backup/use-pdf-output';
+import { useLayout } from '@/hooks/use-layout';
+import { useServices } from '@/hooks/use-services';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectContent } from '@/store/content';
+import type { Character } from '@/types/character';
+import type { Sheet } from '@/types/sheet';
+import { formatCount } from '@/utils/format';
+import { getDefaultPaperSize } from '@/utils/print/paper';
+
+const KIND_OPTIONS = [
+  { value: 'sheet', label: 'Sheet' },
+  { value: 'cards', label: 'Spell cards' },
+] as const;
+
+const PAPER_OPTIONS = [
+  { value: 'a4', label: 'A4' },
+  { value: 'letter', label: 'Letter' },
+] as const;
+
+function createDefaultOptions(): PrintOptions {
+  const paperSize = getDefaultPaperSize(Intl.DateTimeFormat().resolvedOptions().locale);
+  return { kind: 'sheet', paperSize, includesPictures: true, includesStory: true };
+}
+
+function describeDocument({ kind }: PrintOptions, cardCount: number): string {
+  if (kind === 'sheet') return 'Every number, feature and spell. Hit points and uses are left blank for a pencil.';
+  if (cardCount === 0) return 'No cantrips or prepared spells to print. Cards appear once this character has some.';
+  return `${formatCount(cardCount, 'card')} for cantrips and prepared spells. A long spell gets a wider card to fold.`;
+}
+
+interface PrintFormProps {
+  character: Character;
+  sheet: Sheet;
+}
+
+export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
+  const services = useServices();
+  const { isWide } = useLayout();
+  const content = useAppSelector(selectContent);
+  const [options, setOptions] = useState(createDefaultOptions);
+  const { activeOutput, sendPdf } = usePdfOutput(() =>
+    createPrintDocument(services, { character, sheet, content }, options),
+  );
+  const cardCount = listCardSpells(sheet).length;
+  const isSheet = options.kind === 'sheet';
+  const isDisabled = activeOutput !== undefined || (!isSheet && cardCount === 0);
+  const updateOptions = (changes: Partial<PrintOptions>): void => setOptions({ ...options, ...changes });
+
+  const footer = (
+    <Grid columnCount={2} gap="sm">
+      <AppButton
+        label="Share PDF"
+        variant="outlined"
+        isCompact
+        isDisabled={isDisabled}
+        isLoading={activeOutput === 'sharePdf'}
+        onPress={() => sendPdf('sharePdf')}
+      />
+      <AppButton
+        label="Print"
+        icon="printer-outline"
+        isCompact
+        isDisabled={isDisabled}
+        isLoading={activeOutput === 'printPdf'}
+        onPress={() => sendPdf('printPdf')}
+      />
+    </Grid>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Print" subtitle={character.name} />} footer={footer}>
+      <SegmentedControl options={KIND_OPTIONS} value={options.kind} onChange={(kind) => updateOptions({ kind })} />
+      <Grid columnCount={isWide ? 2 : 1} gap="lg">
+        <Card style={styles.previewCard}>
+          {(isSheet || cardCount > 0) && <PrintPreview character={character} sheet={sheet} options={options} />}
+          <AppText variant="caption" color="secondaryText" isCentered>
+            {describeDocument(options, cardCount)}
+          </AppText>
+        </Card>
+        <Column gap="lg">
+          <Section title="Paper">
+            <SegmentedControl
+              options={PAPER_OPTIONS}
+              value={options.paperSize}
+              onChange={(paperSize) => updateOptions({ paperSize })}
+            />
+          </Section>
+          <Section title="Include">
+            <RowGroup>
+              <SwitchRow
+                title={isSheet ? 'Portrait' : 'Illustrations'}
+                subtitle="Turn off to save ink"
+                icon="image-outline"
+                isOn={options.includesPictures}
+                onChange={(includesPictures) => updateOptions({ includesPictures })}
+              />
+              {isSheet && (
+                <SwitchRow
+                  title="Biography and notes"
+                  icon="feather"
+                  isOn={options.includesStory}
+                  onChange={(includesStory) => updateOptions({ includesStory })}
+                />
+              )}
+            </RowGroup>
+          </Section>
+        </Column>
+      </Grid>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  previewCard: { gap: SPACING.md },
+});
