@@ -1,4 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
+import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 
 import { findOption } from '@/components/options/option-entries';
@@ -36,7 +37,7 @@ export function OptionScreen({ route }: ScreenProps<'OptionDetail'>): ReactEleme
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title={`About this ${kind}`} />}
+      header={<ScreenHeader title={upperFirst(kind)} />}
       footer={picker && <PickButton name={option.entry.name} {...picker} onPick={pickOption} />}
     >
       <OptionPage option={option} />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { formatPointsLeft } from '@/components/builder/scores-editor';
 import { StepFooter } from '@/components/builder/step-footer';
 import { StepHeader } from '@/components/builder/step-header';
 import { StepPage } from '@/components/builder/step-page';
@@ -58,7 +59,7 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
 
   function getStatus(): string | undefined {
     if (stepIndex === LAST_STEP_INDEX) return problems.find(Boolean) ?? nameError;
-    return BUILDER_STEPS[stepIndex].id === 'scores' ? problems[stepIndex] : undefined;
+    return BUILDER_STEPS[stepIndex].id === 'scores' ? (problems[stepIndex] ?? formatPointsLeft(draft)) : undefined;
   }
 
   const header = (

@@ -37,12 +37,17 @@ const METHOD_OPTIONS = [
   { value: 'manual', label: 'Manual' },
 ] as const;
 
-function describeMethod({ scoreMethod, abilities }: Character): string {
+function describeMethod({ scoreMethod }: Character): string {
   const { min, max } = SCORE_RANGES[scoreMethod];
   if (scoreMethod === 'standardArray') return `Standard array: ${STANDARD_ARRAY.join(', ')}. Tap a score to swap it.`;
   if (scoreMethod === 'manual') return `Set the scores that you rolled, each from ${min} to ${max}.`;
-  const pointsLeft = POINT_BUY_BUDGET - calculatePointBuyCost(abilities);
-  return `${pointsLeft} of ${POINT_BUY_BUDGET} points left. Each step costs 1, or 2 above 13.`;
+  return `Spend ${POINT_BUY_BUDGET} points on scores from ${min} to ${max}. A step costs 1, or 2 above 13.`;
+}
+
+/** For the footer, where it stays in view while the scores scroll. */
+export function formatPointsLeft({ scoreMethod, abilities }: Character): string | undefined {
+  if (scoreMethod !== 'pointBuy') return undefined;
+  return `${POINT_BUY_BUDGET - calculatePointBuyCost(abilities)} of ${POINT_BUY_BUDGET} points left`;
 }
 
 /** The base scores by one of three methods, and the background's increases. */
@@ -62,11 +67,7 @@ export function ScoresEditor({ character, onChange }: EditorProps): ReactElement
         value={character.scoreMethod}
         onChange={(method) => onChange(setScoreMethod(character, method, content))}
       />
-      <AppText
-        variant="caption"
-        color={character.scoreMethod === 'pointBuy' ? 'goldText' : 'secondaryText'}
-        aria-live="polite"
-      >
+      <AppText variant="caption" color="secondaryText">
         {describeMethod(character)}
       </AppText>
       <Grid columnCount={columnCount}>

@@ -16,7 +16,7 @@ export function StepFooter({ status, action, onBack }: StepFooterProps): ReactEl
   return (
     <>
       {status ? (
-        <AppText variant="caption" color="secondaryText" isCentered aria-live="polite" maxFontSizeMultiplier={1.4}>
+        <AppText variant="strong" isCentered aria-live="polite" maxFontSizeMultiplier={1.4}>
           {status}
         </AppText>
       ) : null}

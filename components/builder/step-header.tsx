@@ -9,6 +9,9 @@ import { SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
 
+/** The average advance of a character in the display style, in points. */
+const DISPLAY_CHARACTER_WIDTH = 18;
+
 interface StepHeaderProps {
   stepIndex: number;
   stepCount: number;
@@ -24,8 +27,9 @@ interface StepHeaderProps {
 /** A progress bar and a step's title. Where height is scarce, the title moves into the top row. */
 export function StepHeader({ stepIndex, stepCount, title, detail, onClose, children }: StepHeaderProps): ReactElement {
   const palette = usePalette();
-  const { isShort, fontScale } = useLayout();
+  const { isShort, contentWidth, fontScale } = useLayout();
   const isCompact = isShort || fontScale > 1.5;
+  const fitsDisplaySize = title.length * DISPLAY_CHARACTER_WIDTH * fontScale <= contentWidth - 2 * SPACING.lg;
   const progressText = `Step ${stepIndex + 1} of ${stepCount}`;
   const caption = detail ? `${progressText} · ${detail}` : progressText;
   return (
@@ -47,7 +51,7 @@ export function StepHeader({ stepIndex, stepCount, title, detail, onClose, child
             <AppText variant="label" color="goldText">
               {caption}
             </AppText>
-            <AppText variant={title.length > 19 ? 'title' : 'display'} role="heading">
+            <AppText variant={fitsDisplaySize ? 'display' : 'title'} role="heading">
               {title}
             </AppText>
           </Column>

@@ -34,7 +34,7 @@ export function ChoiceOptionRow({
     <SelectableRow
       role={choice.count === 1 ? 'radio' : 'checkbox'}
       title={selectedCount > 1 ? `${name} ×${selectedCount}` : name}
-      subtitle={unavailableReason ?? summary ?? excerpt}
+      subtitle={unavailableReason ?? (summary || excerpt)}
       isSelected={selectedCount > 0}
       isDisabled={unavailableReason !== undefined}
       trailing={isHomebrew ? <Tag label="Homebrew" /> : isSuggested && <Tag label="Suggested" tone="success" />}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 
 import { getItemIcon } from '@/components/choices/choice-format';
+import { listSelectionChanges } from '@/components/level-up/selection-changes';
 import { ValueChanges } from '@/components/level-up/value-changes';
 import { FeatureRow } from '@/components/options/feature-row';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { useContentIndex } from '@/hooks/builder/use-content-index';
 import { compareSheets } from '@/rules';
 import type { Sheet, SheetFeature } from '@/types/sheet';
 
@@ -39,7 +41,8 @@ interface ChangePreviewProps {
 export function ChangePreview({ before, after }: ChangePreviewProps): ReactElement {
   const comparison = compareSheets(before, after);
   const { changedValues, gainedFeatures, gainedNames, lostFeatures, lostNames, openedItems, newWarnings } = comparison;
-  if (Object.values(comparison).every((entries) => entries.length === 0)) {
+  const selectionChanges = listSelectionChanges(before, after, useContentIndex());
+  if ([selectionChanges, ...Object.values(comparison)].every((entries) => entries.length === 0)) {
     return <Notice icon="equal" tone="neutral" title="No number or feature on your sheet changes." />;
   }
   return (
@@ -47,6 +50,15 @@ export function ChangePreview({ before, after }: ChangePreviewProps): ReactEleme
       {newWarnings.map((warning) => (
         <Notice key={warning} icon="alert-outline" tone="danger" title={warning} />
       ))}
+      {selectionChanges.length > 0 && (
+        <Section title="Choices">
+          <RowGroup>
+            {selectionChanges.map(({ id, name, description }) => (
+              <ListRow key={id} title={name} subtitle={description} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
       {changedValues.length > 0 && (
         <Section title="Before and after">
           <ValueChanges changes={changedValues} />

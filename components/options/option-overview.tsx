@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     backgroundColor: ART_COLORS.shade,
   },
-  titleArea: { padding: SPACING.md, paddingTop: 40 },
+  titleArea: { padding: SPACING.md, paddingTop: 72 },
   title: { color: ART_COLORS.text },
   caption: { flexShrink: 1, color: ART_COLORS.gold },
   facts: { gap: SPACING.md },

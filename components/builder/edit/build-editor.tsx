@@ -17,6 +17,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { removeLastLevel } from '@/rules';
 import { storeCharacter } from '@/store/characters';
 import { selectContent } from '@/store/content';
+import { showToast } from '@/store/overlays';
 import type { Character } from '@/types/character';
 import type { Sheet } from '@/types/sheet';
 import { formatCount } from '@/utils/format';
@@ -54,6 +55,7 @@ export function BuildEditor({ character, sheet }: BuildEditorProps): ReactElemen
         onConfirm={() => {
           setReview(undefined);
           dispatch(storeCharacter(after));
+          dispatch(showToast('Change saved.'));
         }}
         onCancel={() => setReview(undefined)}
       />

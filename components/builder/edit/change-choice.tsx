@@ -17,7 +17,7 @@ export function ChangeChoice({ character, choice }: ChangeChoiceProps): ReactEle
     <PendingEditScreen
       title={choice.definition.name}
       character={character}
-      getStatus={(sheet) => formatChoiceProgress(getEditedChoice(sheet))}
+      getStatus={(_character, sheet) => formatChoiceProgress(getEditedChoice(sheet))}
     >
       {(editorProps, sheet) => <ChoiceEditor {...editorProps} sheet={sheet} choice={getEditedChoice(sheet)} />}
     </PendingEditScreen>

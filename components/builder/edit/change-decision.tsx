@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PendingEditScreen } from '@/components/builder/edit/pending-edit-screen';
 import type { EditorProps } from '@/components/builder/editor-props';
-import { ScoresEditor } from '@/components/builder/scores-editor';
+import { formatPointsLeft, ScoresEditor } from '@/components/builder/scores-editor';
 import { LevelFields } from '@/components/level-up/level-fields';
 import { OptionPicker } from '@/components/options/option-picker';
 import { ScrollColumn } from '@/components/ui/screen';
@@ -70,6 +70,7 @@ export function ChangeDecision({ character, target }: ChangeDecisionProps): Reac
       title={target.kind === 'level' ? `Change level ${target.levelIndex + 1}` : TITLES[target.kind]}
       character={character}
       findProblem={target.kind === 'scores' ? (edited) => findScoresProblem(edited, content) : undefined}
+      getStatus={target.kind === 'scores' ? formatPointsLeft : undefined}
     >
       {(editorProps) => <DecisionEditor {...editorProps} target={target} />}
     </PendingEditScreen>

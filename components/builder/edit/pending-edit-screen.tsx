@@ -22,7 +22,7 @@ interface PendingEditScreenProps {
   character: Character;
   /** Returns why the edited character cannot be stored yet. */
   findProblem?: (editedCharacter: Character) => string | undefined;
-  getStatus?: (editedSheet: Sheet) => string | undefined;
+  getStatus?: (editedCharacter: Character, editedSheet: Sheet) => string | undefined;
   children: (editorProps: EditorProps, editedSheet: Sheet) => ReactElement | undefined;
 }
 
@@ -80,7 +80,7 @@ export function PendingEditScreen({
         <Screen
           isScrollable={false}
           header={<ScreenHeader title={title} subtitle={character.name} />}
-          footer={<StepFooter status={problem ?? getStatus?.(editedSheet)} action={action} />}
+          footer={<StepFooter status={problem ?? getStatus?.(editedCharacter, editedSheet)} action={action} />}
         >
           {children({ character: editedCharacter, onChange: setEditedCharacter }, editedSheet)}
         </Screen>

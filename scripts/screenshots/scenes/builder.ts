@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
   {
     name: 'builder-choices',
     data: { characters: [undecidedWarlock] },
-    async run({ page, isWide, capture }) {
+    async run({ page, capture }) {
       await openSheet(page, 'Vesper');
       await tapControl(page, /choices to make/);
       await capture('overview');
@@ -101,7 +101,7 @@ export const scenes: Scene[] = [
       await capture('spells');
       await tapControl(page, /^Chill Touch,/);
       await capture('spell-detail');
-      if (!isWide) await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+      if (await page.getByRole('dialog').isVisible()) await tapControl(page, 'Close');
       await tapControl(page, 'Close');
       await tapControl(page, /^Eldritch Invocations/);
       await capture('invocations');

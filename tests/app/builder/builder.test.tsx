@@ -79,7 +79,7 @@ test('point buy offers only the increases that the remaining points pay for', as
 
   await pressControl('Decrease Charisma');
 
-  expect(screen.getByText(/^1 of 27 points left/)).toBeOnTheScreen();
+  expect(screen.getByText('1 of 27 points left')).toBeOnTheScreen();
   expect(await findControl('Increase Strength')).toBeEnabled();
   expect(await findControl('Increase Constitution')).toBeDisabled();
 });
@@ -119,6 +119,19 @@ test('Save stores the name, the starting level and the chosen equipment', async 
   const [character] = await loadCharacters(services);
   expect(character).toMatchObject({ name: '鉄の拳', draft: false, coins: { gp: 155 + 14 } });
   expect(character.levels).toEqual([{ classId: 'fighter' }, { classId: 'fighter' }]);
+});
+
+test('choices can be made before saving', async () => {
+  await openBuilder();
+  await chooseOrigin('Cleric', 'Dwarf', 'Acolyte');
+  await pressControl('Next: summary');
+  await pressControl(/choices to make/);
+  await pressControl('Use suggested picks');
+
+  await pressControl('Done');
+
+  expect(await findControl('Save character')).toBeOnTheScreen();
+  expect(screen.queryByText(/choices? to make/)).toBeNull();
 });
 
 test('on the free tier a second character stays a draft when the Paywall is closed', async () => {

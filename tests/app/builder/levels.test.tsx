@@ -96,6 +96,7 @@ describe('Edit build', () => {
     await pressControl(/^Feat Ability Score Improvement/);
     await pressControl(/^Magic Initiate,/, 'radio');
     await pressControl('Review change');
+    expect(screen.getByText(/^Added: Magic Initiate\sRemoved: Ability Score Improvement$/)).toBeOnTheScreen();
 
     await pressControl('Apply change');
 
