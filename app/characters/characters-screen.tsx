@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { SyncBanner } from '@/components/account/sync-banner';
 import { FirstCharacterPrompt } from '@/components/characters/first-character-prompt';
+import { NewCharacterAction } from '@/components/characters/new-character-action';
 import { Roster } from '@/components/characters/roster';
 import { SheetPage } from '@/components/sheet/sheet-page';
 import { IconAction } from '@/components/ui/icon-action';
@@ -46,7 +47,7 @@ export function CharacterOverviewScreen(): ReactElement {
       >
         <ScreenHeader title="Characters" leading="none">
           <IconAction icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
-          <IconAction icon="plus-circle" label="New character" color="goldText" onPress={startBuilder} />
+          <NewCharacterAction onPress={startBuilder} />
         </ScreenHeader>
         <SyncBanner />
         {characters.length === 0 ? (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RosterCard, type RosterEntryProps } from '@/components/characters/roster-card';
 import { AppButton } from '@/components/ui/app-button';
@@ -11,7 +12,7 @@ import type { ColorName } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { getMaxHp } from '@/rules';
-import { selectPlaySnapshot } from '@/store/play/selectors';
+import { selectPlaySheet, selectPlayState } from '@/store/play/selectors';
 import { selectIsReadOnly } from '@/store/sheet/selectors';
 import { formatClassLevels, formatCount } from '@/utils/format';
 
@@ -30,17 +31,17 @@ function renderStat(icon: IconName, color: ColorName, text: string): ReactElemen
 export function CharacterCard(props: RosterEntryProps): ReactElement | null {
   const { id: characterId, name } = props.character;
   const navigation = useAppNavigation();
-  const snapshot = useAppSelector((state) => selectPlaySnapshot(state, characterId));
+  const sheet = useAppSelector((state) => selectPlaySheet(state, characterId));
+  const hp = useAppSelector((state) => selectPlayState(state, characterId)?.hp);
   const isReadOnly = useAppSelector((state) => selectIsReadOnly(state, characterId));
-  if (!snapshot) return null;
+  if (!sheet) return null;
 
-  const { sheet, playState } = snapshot;
   const classLevels = formatClassLevels(sheet.classes);
   const maxHp = getMaxHp(sheet);
   const armorClass = sheet.computedValues.ac.total;
   const choicesText = sheet.openItems.length > 0 ? `${formatCount(sheet.openItems.length, 'choice')} open` : undefined;
   const status = isReadOnly ? 'Read-only' : choicesText;
-  const label = [name, classLevels, `${playState.hp} of ${maxHp} Hit Points`, `Armor Class ${armorClass}`, status]
+  const label = [name, classLevels, `${hp} of ${maxHp} Hit Points`, `Armor Class ${armorClass}`, status]
     .filter(Boolean)
     .join(', ');
   const openPlay = (): void => navigation.navigate('Play', { characterId });
@@ -58,11 +59,15 @@ export function CharacterCard(props: RosterEntryProps): ReactElement | null {
       label={label}
       accessory={isReadOnly ? <Icon name="lock-outline" color="secondaryText" /> : playButton}
     >
-      <Row isWrapping gap="md" style={{ rowGap: 2 }}>
-        {renderStat('heart', 'danger', `${playState.hp}/${maxHp} HP`)}
+      <Row isWrapping gap="md" style={styles.stats}>
+        {renderStat('heart', 'danger', `${hp}/${maxHp} HP`)}
         {renderStat('shield', 'goldText', `AC ${armorClass}`)}
         {status ? <Tag label={status} tone={isReadOnly ? 'neutral' : 'gold'} /> : null}
       </Row>
     </RosterCard>
   );
 }
+
+const styles = StyleSheet.create({
+  stats: { rowGap: 2 },
+});

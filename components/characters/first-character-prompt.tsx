@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Emblem } from '@/components/ui/emblem';
 import { ScrollColumn } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -24,7 +24,7 @@ export function FirstCharacterPrompt({ onCreate }: { onCreate: () => void }): Re
             Your story starts here
           </AppText>
           <AppText color="secondaryText" isCentered style={styles.message}>
-            Five short steps, and no book needed. Castquill does the math from then on.
+            Five short steps, no book needed. Castquill does the math.
           </AppText>
           <AppButton label="Create your first character" isCompact onPress={onCreate} />
           <AppButton
@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, alignSelf: 'center', justifyContent: 'center', width: '100%', maxWidth: 520 },
   shortContainer: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   scene: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.card },
-  message: { marginBottom: 8 },
+  message: { marginBottom: SPACING.sm },
 });

@@ -9,7 +9,7 @@ import { ReadOnlyNotice } from '@/components/characters/read-only-notice';
 import { RosterFooter } from '@/components/characters/roster-footer';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
-import { SPACING } from '@/constants/theme';
+import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAccess } from '@/store/entitlement/access';
 import type { Character } from '@/types/character';
@@ -74,7 +74,7 @@ export function Roster({ characters, width, selectedId, onOpen, onCreate }: Rost
     />
   );
   return (
-    <>
+    <View style={styles.column}>
       {isSearchable && (
         <View style={styles.search}>
           <SearchField placeholder="Search by name or class" query={query} onChange={setQuery} />
@@ -96,11 +96,12 @@ export function Roster({ characters, width, selectedId, onOpen, onCreate }: Rost
       {deletionTarget && (
         <DeleteCharacterDialog character={deletionTarget} onClose={() => setDeletionTarget(undefined)} />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH },
   search: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   list: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
   item: { paddingBottom: SPACING.sm },

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -16,6 +16,8 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // Ignoring touches during a drag keeps its release from also pressing the row.
+  const [isDragging, setIsDragging] = useState(false);
 
   function closeAndDelete(): void {
     swipeableRef.current?.close();
@@ -38,14 +40,17 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsDragging(true)}
       onSwipeableWillOpen={closeAndDelete}
+      onSwipeableWillClose={() => setIsDragging(false)}
     >
-      {children}
+      <View style={isDragging && styles.dragging}>{children}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  dragging: { pointerEvents: 'none' },
   action: {
     width: 104,
     marginLeft: SPACING.sm,

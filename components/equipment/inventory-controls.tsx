@@ -37,7 +37,7 @@ export function InventoryControls({
         {entry.custom?.requiresAttunement && (
           <SwitchRow
             title="Attuned"
-            subtitle="Its bonuses count only while you are attuned."
+            subtitle="Its bonuses need attunement."
             isOn={entry.isAttuned ?? false}
             onChange={(isOn) => setRefusalReason(dispatch(attuneItem(characterId, entry.id, isOn)))}
           />

@@ -63,7 +63,7 @@ export function InventoryItemSheet({
       {charges && (
         <Notice
           icon="lightning-bolt-outline"
-          tone="neutral"
+          tone="gold"
           title={`${charges.remaining} of ${charges.max} charges left`}
           message="Spend and restore them in Play."
         />

@@ -28,7 +28,7 @@ function describeLine({ entry: { custom, isAttuned, quantity }, item, charges }:
   return joinFacts([
     item && formatItemHighlight(item),
     ...describeBonuses(custom?.effects ?? []),
-    charges && `${charges.remaining} of ${charges.max} charges`,
+    charges && `${charges.remaining}/${charges.max}\u00A0charges`,
     custom?.requiresAttunement && (isAttuned ? 'Attuned' : 'Not attuned'),
     weightLb > 0 && formatWeight(weightLb),
   ]);

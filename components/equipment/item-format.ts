@@ -1,6 +1,6 @@
 import capitalize from 'lodash/capitalize';
+import round from 'lodash/round';
 
-import type { IconName } from '@/components/ui/icon';
 import type { Armor, Item, Tool, Weapon } from '@/types/item';
 import { formatDice } from '@/utils/format';
 
@@ -12,8 +12,9 @@ const TOOL_CATEGORY_NAMES: Record<Tool['category'], string> = {
   other: 'Tool',
 };
 
+/** The space does not break, so that the unit stays on the number's line. */
 export function formatWeight(weightLb: number): string {
-  return `${Math.round(weightLb * 100) / 100} lb.`;
+  return `${round(weightLb, weightLb < 10 ? 2 : 1)}\u00A0lb.`;
 }
 
 /** Uses the largest coin that gives a whole number: "15 GP", "5 SP", "4 CP". */
@@ -53,20 +54,4 @@ export function formatItemHighlight(item: Item): string | undefined {
   if (item.kind === 'weapon') return formatWeaponDamage(item);
   if (item.kind === 'armor') return formatArmorClass(item);
   return item.kind === 'gear' && item.contents ? `${item.contents.length} kinds of gear` : undefined;
-}
-
-/** An entry without a bundled item is a custom one. */
-export function getItemIcon(item: Item | undefined): IconName {
-  switch (item?.kind) {
-    case 'weapon':
-      return item.isRanged ? 'bow-arrow' : 'sword';
-    case 'armor':
-      return item.category === 'shield' ? 'shield-outline' : 'tshirt-crew-outline';
-    case 'tool':
-      return item.category === 'instrument' ? 'music-clef-treble' : 'hammer-wrench';
-    case 'gear':
-      return item.contents ? 'bag-personal-outline' : 'sack-outline';
-    default:
-      return 'shimmer';
-  }
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getItemIcon } from '@/components/equipment/item-format';
+import { getItemIconName } from '@/components/equipment/item-icon-names';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -16,7 +16,7 @@ export function ItemIcon({ item, isActive }: ItemIconProps): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.tile, { backgroundColor: isActive ? palette.goldTint : palette.surfaceRaised }]}>
-      <Icon name={getItemIcon(item)} color={isActive ? 'goldText' : 'secondaryText'} />
+      <Icon name={getItemIconName(item)} color={isActive ? 'goldText' : 'secondaryText'} />
     </View>
   );
 }

@@ -19,6 +19,7 @@ import { type SpellSection, useSpellResults } from '@/hooks/use-spell-results';
 import type { ClassSpellcasting } from '@/types/sheet';
 import type { Spell } from '@/types/spell';
 import { EMPTY_SPELL_FILTERS } from '@/utils/spell-filters';
+import { formatLevelAndSchool } from '@/utils/spell-format';
 
 const CLASS_LIST_MODES = [
   { value: 'available', label: 'All spells' },
@@ -61,7 +62,11 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
     return (
       <SpellListItem
         spell={spell}
-        subtitle={alwaysPreparedSource && `Always prepared · ${alwaysPreparedSource}`}
+        subtitle={
+          alwaysPreparedSource
+            ? `Always prepared · ${alwaysPreparedSource}`
+            : `${formatLevelAndSchool(spell)} · ${spell.castingTime}`
+        }
         snippetQuery={snippetQuery}
         isSelected={isChecked}
         accessory={accessory}

@@ -1,9 +1,13 @@
+import capitalize from 'lodash/capitalize';
 import type { ReactElement } from 'react';
 
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { useAppSelector } from '@/hooks/use-store';
+import { getContentIndex } from '@/rules';
+import { selectContent } from '@/store/content';
 import type { Sheet } from '@/types/sheet';
 
 const PROFICIENCY_GROUPS: { title: string; targetPrefix: string; icon: IconName }[] = [
@@ -14,6 +18,11 @@ const PROFICIENCY_GROUPS: { title: string; targetPrefix: string; icon: IconName 
 ];
 
 export function ProficiencySection({ sheet }: { sheet: Sheet }): ReactElement {
+  const index = getContentIndex(useAppSelector(selectContent));
+  const masteries = sheet.choices
+    .filter(({ definition }) => definition.kind === 'weaponMastery')
+    .flatMap(({ selectedIds }) => selectedIds.map((itemId) => index.items.get(itemId)))
+    .flatMap((item) => (item?.kind === 'weapon' ? `${item.name} (${capitalize(item.mastery)})` : []));
   return (
     <Section title="Proficiencies">
       <RowGroup>
@@ -23,6 +32,9 @@ export function ProficiencySection({ sheet }: { sheet: Sheet }): ReactElement {
             .map(({ name }) => name);
           return <ListRow key={title} icon={icon} title={title} subtitle={names.join(', ') || 'None'} />;
         })}
+        {masteries.length > 0 && (
+          <ListRow icon="sword-cross" title="Weapon masteries" subtitle={masteries.join(', ')} />
+        )}
       </RowGroup>
     </Section>
   );

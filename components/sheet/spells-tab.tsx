@@ -71,10 +71,15 @@ export function SpellsTab({ view, width, onOpenValue }: SheetTabProps): ReactEle
   return (
     <ColumnPair
       width={width}
-      first={levelSections.length > 0 ? levelSections : emptyNotice}
-      second={
+      first={
         <>
           <SpellcastingSection view={view} onOpenValue={onOpenValue} />
+          {levelSections[0] ?? emptyNotice}
+        </>
+      }
+      second={
+        <>
+          {levelSections.slice(1)}
           <SpellChoiceSection view={view} />
         </>
       }

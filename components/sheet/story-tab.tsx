@@ -18,29 +18,22 @@ export function StoryTab({ view: { character, isReadOnly }, width }: SheetTabPro
     const { title, prompt } = STORY_FIELDS[field];
     const text = character[field].trim();
     const openEditor = (): void => navigation.navigate('EditStory', { characterId: character.id, field });
-    if (text === '' && !isReadOnly) {
-      return (
-        <Section title={title}>
+    const editAction = (
+      <IconAction icon="pencil-outline" label={`Edit ${field}`} color="goldText" onPress={openEditor} />
+    );
+    return (
+      <Section title={title} trailing={!isReadOnly && editAction}>
+        {text === '' && !isReadOnly ? (
           <Card isFlush>
             <ListRow icon="feather" title={`Write your ${field}`} subtitle={prompt} hasChevron onPress={openEditor} />
           </Card>
-        </Section>
-      );
-    }
-    return (
-      <Section
-        title={title}
-        trailing={
-          !isReadOnly && (
-            <IconAction icon="pencil-outline" label={`Edit ${field}`} color="goldText" onPress={openEditor} />
-          )
-        }
-      >
-        <Card>
-          <AppText variant="rules" color={text ? 'text' : 'secondaryText'} selectable>
-            {text || 'Nothing written.'}
-          </AppText>
-        </Card>
+        ) : (
+          <Card>
+            <AppText variant="rules" color={text ? 'text' : 'secondaryText'} selectable>
+              {text || 'Nothing written.'}
+            </AppText>
+          </Card>
+        )}
       </Section>
     );
   }

@@ -1,0 +1,122 @@
+import type { Page } from 'playwright-core';
+
+import { createSampleCharacters } from '@/dev/sample-characters';
+import { tapControl } from '@/scripts/browser/device';
+import type { Scene } from '@/scripts/screenshots/scene';
+import type { Character } from '@/types/character';
+
+const [maelis, , odette, vesper] = createSampleCharacters();
+const BIOGRAPHY =
+  'Raised in the stacks of the Lantern Archive, Maelis took her oath the night it burned.\n\nShe keeps the last catalogue card in her spellbook, and means to find every volume on it.';
+
+async function openSheet(page: Page, { name }: Character): Promise<void> {
+  await tapControl(page, 'Characters', 'tab');
+  await tapControl(page, new RegExp(`^${name},`));
+}
+
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  const heading = page.getByRole('heading', { name, exact: true }).last();
+  await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'sheet-tabs',
+    data: {
+      characters: [
+        { ...maelis, biography: BIOGRAPHY, preparedSpellIds: { ...maelis.preparedSpellIds, paladin: ['bless'] } },
+      ],
+    },
+    async run({ page, capture }) {
+      await openSheet(page, maelis);
+      await capture('stats');
+      await scrollToHeading(page, 'Gear and attacks');
+      await capture('spellcasting');
+      await tapControl(page, 'Spells');
+      await capture('spells');
+      await tapControl(page, 'Features');
+      await tapControl(page, /^Arcane Recovery,/);
+      await capture('features');
+      await scrollToHeading(page, 'Build');
+      await capture('build');
+      await tapControl(page, 'Story');
+      await capture('story');
+      await tapControl(page, 'More actions');
+      await capture('menu');
+      await tapControl(page, 'Rename');
+      await page.getByLabel('Name', { exact: true }).fill('');
+      await tapControl(page, 'Save');
+      await capture('rename');
+      await tapControl(page, 'Close');
+      await tapControl(page, 'Edit biography');
+      await capture('story-editor');
+    },
+  },
+  {
+    name: 'sheet-warlock',
+    data: { characters: [vesper] },
+    async run({ page, capture }) {
+      await openSheet(page, vesper);
+      await scrollToHeading(page, 'Spellcasting');
+      await capture('pact-slots');
+      await tapControl(page, 'Change portrait');
+      await capture('portrait');
+    },
+  },
+  {
+    name: 'sheet-prepare',
+    data: { isPaid: true, characters: [maelis, odette] },
+    async run({ page, isWide, capture }) {
+      await openSheet(page, odette);
+      await tapControl(page, 'Prepare Cleric spells');
+      await tapControl(page, 'Prepare Bane', 'checkbox');
+      await capture('limit');
+      await tapControl(page, 'Done');
+      if (!isWide) await tapControl(page, 'Back');
+      await tapControl(page, /^Maelis,/);
+      await tapControl(page, 'Prepare Wizard spells');
+      await capture('spellbook');
+      await tapControl(page, 'Copy spells');
+      await tapControl(page, 'Copy Alarm', 'checkbox');
+      await capture('copy');
+    },
+  },
+  {
+    name: 'sheet-equipment',
+    data: { characters: [maelis] },
+    async run({ page, capture }) {
+      await openSheet(page, maelis);
+      await tapControl(page, /^Equipment/);
+      await tapControl(page, 'Add items');
+      await capture('catalog');
+      await page.getByPlaceholder('Search equipment').fill('plate');
+      await tapControl(page, /^Plate Armor/);
+      await capture('catalog-item');
+      await tapControl(page, 'Add to equipment');
+      await tapControl(page, 'Done');
+      await tapControl(page, 'Equip Plate Armor');
+      await tapControl(page, 'Custom item');
+      await tapControl(page, /^Based on/);
+      await capture('base-item');
+      await tapControl(page, 'Longsword');
+      await tapControl(page, 'Make it +1');
+      await capture('custom');
+      await tapControl(page, 'Add a bonus');
+      await capture('bonus');
+      await tapControl(page, 'Initiative');
+      await tapControl(page, 'Requires attunement', 'switch');
+      await tapControl(page, 'Increase charges');
+      await capture('custom-use');
+      await tapControl(page, 'Save item');
+      await scrollToHeading(page, 'Coins');
+      await capture('list');
+      await tapControl(page, /^\+1 Longsword/);
+      await capture('item');
+      await tapControl(page, 'Close');
+      await tapControl(page, /^Gold pieces/);
+      await page.getByLabel('Amount').fill('900');
+      await tapControl(page, 'Spend');
+      await capture('coins');
+    },
+  },
+];

@@ -1,0 +1,62 @@
+import { describe, expect, test } from 'vitest';
+
+import { selectCharacter } from '@/store/characters';
+import { duplicateCharacter } from '@/store/sheet/character-edits';
+import { pickPortrait, removeCharacterAndPortrait } from '@/store/sheet/portraits';
+import { buildCharacter } from '@/tests/support/build-character';
+import { openTestStore } from '@/tests/support/test-services';
+
+const character = { ...buildCharacter({ classLevels: { fighter: 1 } }), portraitId: 'old' };
+
+async function openStoreWithPortrait(pickPhoto: () => Promise<string | undefined> = async () => 'bmV3') {
+  const context = await openTestStore(
+    { isPaid: true, characters: [character] },
+    { photoPicker: { pickPortrait: pickPhoto } },
+  );
+  await context.services.portraits.write('old', 'b2xk');
+  return context;
+}
+
+describe('portraits', () => {
+  test('a new photo replaces the previous file', async () => {
+    const { store, services } = await openStoreWithPortrait();
+
+    await store.dispatch(pickPortrait(character.id));
+
+    const portraitId = selectCharacter(store.getState(), character.id)?.portraitId;
+    expect(portraitId).not.toBe('old');
+    expect(await services.portraits.listIds()).toEqual([portraitId]);
+  });
+
+  test('a picker failure is reported and keeps the portrait', async () => {
+    const { store } = await openStoreWithPortrait(() => Promise.reject(new Error('Unreadable image')));
+
+    await store.dispatch(pickPortrait(character.id));
+
+    expect(store.getState().overlays.toastMessage).toMatch(/Couldn't use that photo/);
+    expect(selectCharacter(store.getState(), character.id)?.portraitId).toBe('old');
+  });
+
+  test('deleting a character keeps a file that its copy uses', async () => {
+    const { store, services } = await openStoreWithPortrait();
+    store.dispatch(duplicateCharacter(character.id));
+
+    await store.dispatch(removeCharacterAndPortrait(character.id));
+
+    expect(await services.portraits.listIds()).toEqual(['old']);
+  });
+});
+
+describe('duplicateCharacter', () => {
+  test('the free tier gets no copy', async () => {
+    const { store } = await openTestStore({ characters: [character] });
+
+    expect(store.dispatch(duplicateCharacter(character.id))).toBeUndefined();
+  });
+
+  test('a long name is shortened without splitting a surrogate pair', async () => {
+    const { store } = await openTestStore({ isPaid: true, characters: [{ ...character, name: '𠮷'.repeat(20) }] });
+
+    expect(store.dispatch(duplicateCharacter(character.id))?.name).toBe(`${'𠮷'.repeat(16)} (copy)`);
+  });
+});
