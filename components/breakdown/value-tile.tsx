@@ -46,6 +46,13 @@ export function ValueTile({
           {text ?? (value.format === 'feet' ? value.total : formatTotal(value))}
         </AppText>
         <RollModeMark value={value} />
+        {value.format === 'd20' && value.bonusDice.length > 0 && (
+          <AppText variant="caption" color="goldText" maxFontSizeMultiplier={1.2} style={styles.bonusDice}>
+            {value.bonusDice.map(
+              ({ dice, isPenalty }) => `${isPenalty ? '−' : '+'}${dice.count > 1 ? dice.count : ''}d${dice.size}`,
+            )}
+          </AppText>
+        )}
       </Row>
       <AppText variant="label" color="secondaryText" isCentered maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
@@ -65,6 +72,7 @@ const styles = StyleSheet.create({
   },
   compactTile: { minHeight: 46, paddingVertical: 2, paddingHorizontal: 6, borderRadius: RADIUS.control },
   compactValue: { fontSize: 16, lineHeight: 22 },
-  valueRow: { gap: 2 },
+  valueRow: { gap: 0, columnGap: 2, flexWrap: 'wrap', justifyContent: 'center' },
+  bonusDice: { fontSize: 11, lineHeight: 14 },
   label: { letterSpacing: 0.2 },
 });

@@ -46,5 +46,6 @@ export function formatRollSummary(roll: ResolvedRoll): string {
   const formula = formatRollFormula(roll);
   if (roll.kind === 'healing') return `heals ${formula}`;
   if (roll.kind === 'temporaryHp') return `${formula} Temp HP`;
-  return roll.kind === 'damage' ? `${formula} ${formatDamageTypes(roll) || 'damage'}` : formula;
+  if (roll.kind === 'damage') return `${formula} ${formatDamageTypes(roll) || 'damage'}`;
+  return roll.label ? `${roll.label}: ${formula}` : formula;
 }

@@ -10,14 +10,21 @@ interface WeaponDamageRollerProps {
   sheet: Sheet;
   attack: SheetAttack;
   isCritical: boolean;
+  startsAsExtraAttack?: boolean;
   accessory?: ReactNode;
 }
 
 /** Rolls an attack's damage, with the Versatile grip and the Light property's extra attack where the weapon has them. */
-export function WeaponDamageRoller({ sheet, attack, isCritical, accessory }: WeaponDamageRollerProps): ReactElement {
+export function WeaponDamageRoller({
+  sheet,
+  attack,
+  isCritical,
+  startsAsExtraAttack = false,
+  accessory,
+}: WeaponDamageRollerProps): ReactElement {
   const { weapon, damage, versatileDice, lightAttackDamage } = attack;
   const [usesVersatileGrip, setUsesVersatileGrip] = useState(false);
-  const [isExtraAttack, setIsExtraAttack] = useState(false);
+  const [isExtraAttack, setIsExtraAttack] = useState(startsAsExtraAttack);
   const baseRoll = (isExtraAttack && lightAttackDamage) || damage;
   const isTwoHanded = usesVersatileGrip || weapon?.properties.includes('two-handed');
   const minimum = isTwoHanded ? findTwoHandedMinimum(sheet, weapon) : undefined;

@@ -1,16 +1,16 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AbilityGrid } from '@/components/breakdown/ability-grid';
+import { SaveSection } from '@/components/breakdown/save-section';
+import { SkillSection } from '@/components/breakdown/skill-section';
+import { TraitSections } from '@/components/breakdown/trait-sections';
 import { HitPointBar } from '@/components/play/combat/hit-point-bar';
 import { KeyNumbers } from '@/components/play/combat/key-numbers';
 import { LifeStatusCard } from '@/components/play/combat/life-status-card';
 import { ResourceSection } from '@/components/play/combat/resource-section';
 import { StatusChips } from '@/components/play/combat/status-chips';
 import { TurnOptions } from '@/components/play/combat/turn-options';
-import { AbilityGrid } from '@/components/breakdown/ability-grid';
-import { SaveSection } from '@/components/breakdown/save-section';
-import { SkillSection } from '@/components/breakdown/skill-section';
-import { TraitSections } from '@/components/breakdown/trait-sections';
 import { ScrollColumn } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -32,6 +32,25 @@ const MAX_FIRST_PANE_WIDTH = 480;
 
 type PlayView = (typeof VIEW_OPTIONS)[number]['value'];
 
+interface PaneProps {
+  view: PlayView;
+  combat: ReactNode;
+  overview: ReactNode;
+}
+
+/** Combat stays mounted under Overview, so checking a save does not lose the player's place in the spell list. */
+function Pane({ view, combat, overview }: PaneProps): ReactElement {
+  const isCombat = view === 'combat';
+  return (
+    <Column isFlexible>
+      <View aria-hidden={!isCombat} style={[StyleSheet.absoluteFill, !isCombat && styles.hidden]}>
+        <ScrollColumn>{combat}</ScrollColumn>
+      </View>
+      {!isCombat && <ScrollColumn>{overview}</ScrollColumn>}
+    </Column>
+  );
+}
+
 /** Combat or Overview under the Hit Points, which never scroll away. A wide window has two panes. */
 export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
   const { isWide, isShort, contentWidth } = useLayout();
@@ -39,44 +58,48 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
   const [filter, setFilter] = useState<TurnFilter>('all');
   const isDown = usePlayState(sheet, ({ hp }) => hp === 0);
   const valueSource = { sheet, onOpenValue: useOpenBreakdown() };
-  const isCombat = view === 'combat';
+
   const viewControl = <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />;
-  const secondPane = isCombat ? (
-    <TurnOptions sheet={sheet} filter={filter} onFilterChange={setFilter} />
-  ) : (
-    <SkillSection {...valueSource} />
+  const turnOptions = <TurnOptions sheet={sheet} filter={filter} onFilterChange={setFilter} />;
+  const skills = <SkillSection {...valueSource} />;
+  const renderSummary = (chips?: ReactNode): ReactElement => (
+    <Column gap="md" style={styles.summary}>
+      {isShort && viewControl}
+      <LifeStatusCard sheet={sheet} />
+      <KeyNumbers sheet={sheet} />
+      {chips}
+    </Column>
+  );
+  const combat = (
+    <>
+      {renderSummary(<StatusChips sheet={sheet} />)}
+      <ResourceSection sheet={sheet} />
+      {!isWide && turnOptions}
+    </>
+  );
+  const overview = (
+    <>
+      {renderSummary()}
+      <SaveSection {...valueSource} />
+      <Section title="Abilities">
+        <AbilityGrid {...valueSource} />
+      </Section>
+      {!isWide && skills}
+      <TraitSections {...valueSource} />
+    </>
   );
 
   return (
     <SplitView
       listWidth={Math.min(MAX_FIRST_PANE_WIDTH, contentWidth / 2)}
-      detail={isWide && <ScrollColumn key={view}>{secondPane}</ScrollColumn>}
+      detail={isWide && <Pane view={view} combat={turnOptions} overview={skills} />}
     >
-      <Column gap="sm" style={styles.pinned}>
+      <Column gap="sm" style={[styles.pinned, isWide && styles.widePinned]}>
         {!isShort && viewControl}
         <HitPointBar sheet={sheet} />
       </Column>
       {/* Dropping to 0 HP returns to the top, where the death saves are. */}
-      <ScrollColumn key={`${view}-${isDown}`}>
-        {isShort && viewControl}
-        <Column gap="md" style={styles.summary}>
-          <LifeStatusCard sheet={sheet} />
-          <KeyNumbers sheet={sheet} />
-          {isCombat && <StatusChips sheet={sheet} />}
-        </Column>
-        {isCombat ? (
-          <ResourceSection sheet={sheet} />
-        ) : (
-          <>
-            <Section title="Abilities">
-              <AbilityGrid {...valueSource} />
-            </Section>
-            <SaveSection {...valueSource} />
-          </>
-        )}
-        {!isWide && secondPane}
-        {!isCombat && <TraitSections {...valueSource} />}
-      </ScrollColumn>
+      <Pane key={String(isDown)} view={view} combat={combat} overview={overview} />
     </SplitView>
   );
 }
@@ -87,7 +110,10 @@ const styles = StyleSheet.create({
     maxWidth: MAX_COLUMN_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
+  widePinned: { paddingTop: SPACING.sm },
   summary: { marginTop: -SPACING.sm },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

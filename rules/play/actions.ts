@@ -33,6 +33,15 @@ export function findChosenAmountAction(sheet: Sheet, resourceId: string): SheetA
   return sheet.actions.find((action) => findChosenAmountResource(sheet, action)?.id === resourceId);
 }
 
+/** The action that spending one use of `resource` stands for: the one of the same name, such as Rage. */
+export function findResourceAction(sheet: Sheet, resource: SheetResource): SheetAction | undefined {
+  return sheet.actions.find(
+    ({ definition: { name, costs = [] } }) =>
+      name === resource.name &&
+      costs.some((cost) => cost.kind === 'resource' && cost.resourceId === resource.id && cost.amount === 1),
+  );
+}
+
 export function isRestorativeRoll({ kind }: Pick<ResolvedRoll, 'kind'>): boolean {
   return kind === 'healing' || kind === 'temporaryHp';
 }

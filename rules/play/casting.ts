@@ -49,9 +49,12 @@ export function isCastOnSelfOnly({ range }: Spell): boolean {
   return range.startsWith('Self');
 }
 
-/** A spell that forces a save is taken to be aimed at others. */
+/** A spell is taken to be aimed at others if it forces a save, gives a harmful condition or outlasts a Long Rest. */
 export function isCastOnSelfByDefault(spell: Spell): boolean {
-  return spell.activeEffect !== undefined && (isCastOnSelfOnly(spell) || spell.save === undefined);
+  if (!spell.activeEffect) return false;
+  const { conditions = [], endsOn } = spell.activeEffect;
+  const isHarmful = spell.save !== undefined || conditions.some((conditionId) => conditionId !== 'invisible');
+  return isCastOnSelfOnly(spell) || (!isHarmful && endsOn !== 'manual');
 }
 
 export function replacesConcentration(playState: PlayState, spell: Spell): boolean {
@@ -60,14 +63,19 @@ export function replacesConcentration(playState: PlayState, spell: Spell): boole
 
 /** Whether the player must answer something first. Only a cantrip can do without. */
 export function needsCastInput(playState: PlayState, spell: Spell): boolean {
-  const hasEffectOptions = spell.activeEffect && (!isCastOnSelfOnly(spell) || spell.activeEffect.variants?.length);
-  return spell.level > 0 || Boolean(hasEffectOptions) || replacesConcentration(playState, spell);
+  return spell.level > 0 || Boolean(spell.activeEffect?.variants?.length) || replacesConcentration(playState, spell);
 }
 
 /** The level of the slot that `payment` spends, or `undefined` when it spends none. */
 export function getPaymentLevel(sheet: Sheet, payment: SpellPayment): number | undefined {
   if (payment.kind === 'pact') return sheet.pactSlots.level;
   return payment.kind === 'slot' ? payment.level : undefined;
+}
+
+/** The level of the character's cheapest cast of the spell, which for a pact caster is the level of their slots. */
+export function getLowestCastLevel(sheet: Sheet, { spell, canUseSlots, freeUses }: CastableSpell): number {
+  const castsAtOwnLevel = spell.level === 0 || !canUseSlots || freeUses.length > 0 || sheet.spellSlots[spell.level] > 0;
+  return castsAtOwnLevel ? spell.level : Math.max(spell.level, sheet.pactSlots.level);
 }
 
 function listFreeOptions(playState: PlayState, sheet: Sheet, { spell, freeUses }: CastableSpell): CastOption[] {

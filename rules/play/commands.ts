@@ -4,11 +4,12 @@ import { castSpell, type CastInput } from '@/rules/play/casting';
 import { endConcentration } from '@/rules/play/concentration';
 import { addCondition, removeCondition, setExhaustionLevel } from '@/rules/play/conditions';
 import { applyDeathSave, setDeathSaveCount, type DeathSaveOutcome } from '@/rules/play/death-saves';
-import { applyDamage, applyHealing, setTemporaryHp, type DamageOptions } from '@/rules/play/hit-points';
+import { applyHealing, setTemporaryHp } from '@/rules/play/hit-points';
 import { markStable, reviveCharacter } from '@/rules/play/life-status';
 import { reconcilePlayState } from '@/rules/play/reconcile';
 import { adjustResource } from '@/rules/play/resources';
 import { applyLongRest, applyShortRest, type ShortRestOptions } from '@/rules/play/rests';
+import { applyRescuableDamage, type RescuableDamageOptions } from '@/rules/play/self-rescue';
 import { adjustSlots, type SlotRef } from '@/rules/play/slots';
 import type { ConditionId } from '@/types/game';
 import type { ActiveEffect, PlayState } from '@/types/play-state';
@@ -16,7 +17,7 @@ import type { Sheet } from '@/types/sheet';
 
 /** Everything that a player can do in Play. A `delta` is added to what remains. */
 export type PlayCommand =
-  | ({ type: 'damage'; amount: number } & DamageOptions)
+  | ({ type: 'damage'; amount: number } & RescuableDamageOptions)
   | { type: 'heal'; amount: number }
   | { type: 'setTemporaryHp'; amount: number; replacesHigher?: boolean }
   | { type: 'deathSave'; outcome: DeathSaveOutcome }
@@ -42,7 +43,7 @@ export type SheetDeriver = (playState: PlayState) => Sheet;
 function applyCommand(playState: PlayState, sheet: Sheet, command: PlayCommand): PlayState {
   switch (command.type) {
     case 'damage':
-      return applyDamage(playState, sheet, command.amount, command);
+      return applyRescuableDamage(playState, sheet, command.amount, command);
     case 'heal':
       return applyHealing(playState, sheet, command.amount);
     case 'setTemporaryHp':

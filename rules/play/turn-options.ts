@@ -1,39 +1,36 @@
-import uniqBy from 'lodash/uniqBy';
-
-import type { Sheet, SheetAction } from '@/types/sheet';
+import type { ActionDef } from '@/types/feature';
+import type { Sheet } from '@/types/sheet';
 
 export type TurnFilter = 'all' | 'action' | 'bonus' | 'reaction';
 
 type TurnOptions = Pick<Sheet, 'attacks' | 'actions' | 'spells'>;
 
-/** A Light weapon's extra attack needs a second Light weapon, and an Opportunity Attack needs a melee attack. */
+/** A Reaction makes one melee attack, and a Bonus Action makes the Light property's extra attack. */
 function filterAttacks({ attacks }: Sheet, filter: TurnFilter): Sheet['attacks'] {
-  if (filter === 'reaction') return attacks.filter(({ weapon }) => !weapon?.isRanged);
+  if (filter === 'reaction') {
+    return attacks.filter(({ weapon }) => !weapon?.isRanged).map((attack) => ({ ...attack, attackCount: 1 }));
+  }
   if (filter !== 'bonus') return attacks;
-  const lightAttacks = attacks.filter(({ lightAttackDamage }) => lightAttackDamage);
-  return lightAttacks.length > 1 ? lightAttacks : [];
+  return attacks.flatMap((attack) =>
+    attack.lightAttackDamage ? [{ ...attack, damage: attack.lightAttackDamage, attackCount: 1 }] : [],
+  );
 }
 
 /** What the character can do with one part of their turn. Riders come with any attack. */
 export function filterTurnOptions(sheet: Sheet, filter: TurnFilter): TurnOptions {
   if (filter === 'all') return sheet;
   const attacks = filterAttacks(sheet, filter);
+  const isOffered = ({ actionType, isRider }: ActionDef): boolean =>
+    actionType === filter || (isRider === true && actionType === 'free' && attacks.length > 0);
   return {
     attacks,
-    actions: sheet.actions.filter(
-      ({ definition }) =>
-        definition.actionType === filter ||
-        (definition.isRider && definition.actionType === 'free' && attacks.length > 0),
-    ),
+    actions: sheet.actions.filter(({ definition }) => isOffered(definition)),
     spells: sheet.spells.filter(({ spell, status }) => spell.castingKind === filter && status !== 'spellbook'),
   };
 }
 
-/** The riders that add damage to a hit at no cost. Of those that share a roll's label, the first stands for all. */
-export function listFreeRiders({ actions }: Sheet): SheetAction[] {
-  const riders = actions.filter(
-    ({ definition, rolls, unmetReason }) =>
-      definition.isRider && !definition.costs?.length && !unmetReason && rolls[0]?.kind === 'damage',
-  );
-  return uniqBy(riders, ({ definition, rolls }) => rolls[0].label ?? definition.id);
+/** Whether a player reaches for the action in the middle of a fight. The others restore resources or are reminders. */
+export function isCombatAction({ actionType, costs = [], gains = [], activeEffect }: ActionDef): boolean {
+  if (gains.length > 0) return false;
+  return actionType !== 'free' || costs.length > 0 || activeEffect !== undefined;
 }

@@ -13,7 +13,7 @@ export type PlayOverlay =
   | { kind: 'newCounter' }
   | { kind: 'resource'; resourceId: string }
   | { kind: 'resourceAmount'; resourceId: string }
-  | { kind: 'attack'; attackId: string }
+  | { kind: 'attack'; attackId: string; isExtraAttack: boolean }
   | { kind: 'cast'; castableId: string }
   | { kind: 'spell'; castableId: string; slotLevel?: number }
   | { kind: 'activeSpell'; spellId: string }

@@ -7,10 +7,10 @@ import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
-import { usePerformAction } from '@/hooks/play/use-perform-action';
+import { useStartAction } from '@/hooks/play/use-perform-action';
 import { usePlayState } from '@/hooks/play/use-play-state';
 import { usePalette } from '@/hooks/use-palette';
-import { changesPlayState, getActionBlockReason, needsActionInput } from '@/rules';
+import { changesPlayState, getActionBlockReason } from '@/rules';
 import type { Sheet, SheetAction } from '@/types/sheet';
 
 interface ActionRowProps {
@@ -22,14 +22,13 @@ interface ActionRowProps {
 export function ActionRow({ sheet, action }: ActionRowProps): ReactElement {
   const palette = usePalette();
   const openOverlay = useOpenOverlay();
-  const performAction = usePerformAction(sheet.characterId, action);
+  const startAction = useStartAction(sheet.characterId);
   const blockReason = usePlayState(sheet, (playState) => getActionBlockReason(playState, sheet, action));
   const { definition } = action;
   const { id: actionId, name, summary } = definition;
   const isActive = sheet.activeEffects.some(({ id }) => id === actionId);
+  const facts = usePlayState(sheet, (playState) => summarizeAction({ playState, sheet }, action));
   const openDetails = (): void => openOverlay({ kind: 'action', actionId });
-  const handleUse = (): void =>
-    needsActionInput(definition) ? openOverlay({ kind: 'actionInput', actionId }) : performAction();
 
   return (
     <Row style={styles.row}>
@@ -41,9 +40,11 @@ export function ActionRow({ sheet, action }: ActionRowProps): ReactElement {
         <AppText variant="strong" color={blockReason && !isActive ? 'secondaryText' : 'text'}>
           {name}
         </AppText>
-        <AppText variant="caption" color={blockReason && !isActive ? 'secondaryText' : 'goldText'}>
-          {summarizeAction(sheet, action)}
-        </AppText>
+        {facts !== '' && (
+          <AppText variant="caption" color={blockReason && !isActive ? 'secondaryText' : 'goldText'}>
+            {facts}
+          </AppText>
+        )}
         <AppText variant="caption" color="secondaryText">
           {isActive ? summary : (blockReason ?? summary)}
         </AppText>
@@ -54,7 +55,7 @@ export function ActionRow({ sheet, action }: ActionRowProps): ReactElement {
           accessibilityLabel={isActive ? `${name} is active` : `Use ${name}`}
           isCompact
           isDisabled={isActive || blockReason !== undefined}
-          onPress={handleUse}
+          onPress={() => startAction(action)}
           style={styles.button}
         />
       ) : (

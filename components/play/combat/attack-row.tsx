@@ -13,19 +13,18 @@ import type { Sheet, SheetAttack } from '@/types/sheet';
 interface AttackRowProps {
   sheet: Sheet;
   attack: SheetAttack;
+  /** Marks `attack.damage` as that of the Light property's extra attack, which has no computed value of its own. */
+  isExtraAttack: boolean;
 }
 
-export function AttackRow({ sheet, attack }: AttackRowProps): ReactElement {
+export function AttackRow({ sheet, attack, isExtraAttack }: AttackRowProps): ReactElement {
   const openBreakdown = useOpenBreakdown();
   const openOverlay = useOpenOverlay();
+  const openAttack = (): void => openOverlay({ kind: 'attack', attackId: attack.id, isExtraAttack });
   return (
     <View style={styles.row}>
       <View style={styles.name}>
-        <ListRow
-          title={attack.name}
-          subtitle={summarizeAttack(attack)}
-          onPress={() => openOverlay({ kind: 'attack', attackId: attack.id })}
-        />
+        <ListRow title={attack.name} subtitle={summarizeAttack(attack)} onPress={openAttack} />
       </View>
       <Row style={styles.tiles}>
         <View style={styles.attackTile}>
@@ -34,7 +33,7 @@ export function AttackRow({ sheet, attack }: AttackRowProps): ReactElement {
         <View style={styles.damageTile}>
           <ValueTile
             sheet={sheet}
-            onOpenValue={openBreakdown}
+            onOpenValue={isExtraAttack ? openAttack : openBreakdown}
             valueKey={attack.damageKey}
             label={formatDamageTypes(attack.damage)}
             text={formatRollFormula(attack.damage)}

@@ -7,11 +7,15 @@ import { SpellArt } from '@/components/spells/spell-art';
 import { SpellBadges } from '@/components/spells/spell-badges';
 import { AppButton } from '@/components/ui/app-button';
 import { ListRow } from '@/components/ui/list-row';
+import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
-import { isCastOnSelfByDefault, listCastOptions, needsCastInput } from '@/rules';
+import { isCastOnSelfOnly, listCastOptions, needsCastInput } from '@/rules';
 import type { CastableSpell, Sheet } from '@/types/sheet';
+
+/** A longer summary would need more than two lines on a phone. */
+const MAX_EFFECT_SUMMARY_LENGTH = 44;
 
 interface CastableRowProps {
   sheet: Sheet;
@@ -27,6 +31,8 @@ export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement
     isAvailable: listCastOptions(playState, sheet, castable).some(({ disabledReason }) => !disabledReason),
     needsInput: needsCastInput(playState, spell),
   }));
+  const summarizeEffect = useEffectSummary();
+  const effectSummary = summarizeEffect(spell.activeEffect);
   const hasSeveralSources = sheet.spells.some((other) => other.spell === spell && other !== castable);
 
   function handleCast(): void {
@@ -36,14 +42,17 @@ export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement
         type: 'cast',
         castableId,
         payment: { kind: 'cantrip' },
-        targetsSelf: isCastOnSelfByDefault(spell),
+        targetsSelf: isCastOnSelfOnly(spell),
       });
   }
 
   return (
     <ListRow
       title={spell.name}
-      subtitle={joinFacts([hasSeveralSources && castable.sourceLabel, summarizeSpell(sheet, castable)])}
+      subtitle={joinFacts([
+        hasSeveralSources && castable.sourceLabel,
+        summarizeSpell(sheet, castable, effectSummary.length <= MAX_EFFECT_SUMMARY_LENGTH ? effectSummary : undefined),
+      ])}
       leading={<SpellArt imageKey={spell.imageKey} style={styles.art} />}
       trailing={<SpellBadges spell={spell} />}
       onPress={() => openOverlay({ kind: 'spell', castableId })}

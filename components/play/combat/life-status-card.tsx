@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ActionRow } from '@/components/play/combat/action-row';
 import { PipTrack } from '@/components/play/parts/pip-track';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/grid';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { RowGroup } from '@/components/ui/row-group';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
@@ -14,7 +16,7 @@ import { usePlayCommand, useUndo } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
 import { usePalette } from '@/hooks/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
-import { DEATH_SAVE_LIMIT } from '@/rules';
+import { DEATH_SAVE_LIMIT, listSelfRescueActions } from '@/rules';
 import { selectCanUndo } from '@/store/play/log';
 import type { Sheet } from '@/types/sheet';
 
@@ -43,6 +45,7 @@ function DeathSaves({ sheet }: { sheet: Sheet }): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
   const openOverlay = useOpenOverlay();
   const deathSaves = usePlayState(sheet, (playState) => playState.deathSaves);
+  const rescueActions = listSelfRescueActions(sheet);
   return (
     <>
       <StatusHeading
@@ -96,6 +99,13 @@ function DeathSaves({ sheet }: { sheet: Sheet }): ReactElement {
           onPress={() => openOverlay({ kind: 'deathSave' })}
         />
       </Grid>
+      {rescueActions.length > 0 && (
+        <RowGroup>
+          {rescueActions.map((action) => (
+            <ActionRow key={action.definition.id} sheet={sheet} action={action} />
+          ))}
+        </RowGroup>
+      )}
     </>
   );
 }

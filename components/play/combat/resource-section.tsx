@@ -1,21 +1,27 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
+import { CollapsibleGroup } from '@/components/play/parts/collapsible-group';
 import { CountControl } from '@/components/play/parts/count-control';
 import { describeRecovery } from '@/components/play/parts/summaries';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { IconAction } from '@/components/ui/icon-action';
 import { ListRow } from '@/components/ui/list-row';
-import { RowGroup } from '@/components/ui/row-group';
-import { Section } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
-import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
+import { useStartAction } from '@/hooks/play/use-perform-action';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
-import { getResourceCount, getSlotName, getSlotPool, listSlotPools, type SlotRef } from '@/rules';
+import {
+  findResourceAction,
+  getActionBlockReason,
+  getResourceCount,
+  getSlotName,
+  getSlotPool,
+  listSlotPools,
+  type SlotRef,
+} from '@/rules';
 import type { Sheet, SheetResource } from '@/types/sheet';
 
 function SlotRow({ sheet, slot }: { sheet: Sheet; slot: SlotRef }): ReactElement {
@@ -46,6 +52,16 @@ function ResourceRow({ sheet, resource }: { sheet: Sheet; resource: SheetResourc
   const openOverlay = useOpenOverlay();
   const { id: resourceId, name, kind, dieSize, origin } = resource;
   const { remaining, max } = usePlayState(sheet, (playState) => getResourceCount(playState, sheet, resourceId));
+  const startAction = useStartAction(sheet.characterId);
+  const action = findResourceAction(sheet, resource);
+  const isActionReady = usePlayState(sheet, (playState) => action && !getActionBlockReason(playState, sheet, action));
+
+  /** Spending a use of Rage also starts it. */
+  function handleAdjust(delta: number): void {
+    if (delta < 0 && action && isActionReady) startAction(action);
+    else executeCommand({ type: 'adjustResource', resourceId, delta });
+  }
+
   const poolControl = (
     <Row>
       <AppText variant="value" maxFontSizeMultiplier={1.2} aria-label={`${name}, ${remaining} of ${max} left`}>
@@ -74,12 +90,7 @@ function ResourceRow({ sheet, resource }: { sheet: Sheet; resource: SheetResourc
         kind === 'pool' ? (
           poolControl
         ) : (
-          <CountControl
-            name={name}
-            remaining={remaining}
-            max={max}
-            onAdjust={(delta) => executeCommand({ type: 'adjustResource', resourceId, delta })}
-          />
+          <CountControl name={name} remaining={remaining} max={max} onAdjust={handleAdjust} />
         )
       }
     />
@@ -88,55 +99,34 @@ function ResourceRow({ sheet, resource }: { sheet: Sheet; resource: SheetResourc
 
 export function ResourceSection({ sheet }: { sheet: Sheet }): ReactElement {
   const openOverlay = useOpenOverlay();
-  const [isExpanded, setIsExpanded] = useState(true);
   // Font of Magic can create a slot of a level that the sheet lacks, so the levels come from the play state.
   const slotLevels = usePlayState(sheet, (playState) =>
     listSlotPools(playState, sheet).flatMap(({ slot }) => (slot.kind === 'slot' ? [slot.level] : [])),
   );
   const hasPactSlots = sheet.pactSlots.count > 0;
   const hasSlots = hasPactSlots || slotLevels.length > 0;
-  const controls = (
-    <Row style={styles.headingControls}>
-      <IconAction
-        icon="plus"
-        label="Add a counter"
-        color="goldText"
-        onPress={() => openOverlay({ kind: 'newCounter' })}
-      />
-      <IconAction
-        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-        label={isExpanded ? 'Hide resources' : 'Show resources'}
-        color="goldText"
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-    </Row>
-  );
+  const openCounterForm = (): void => openOverlay({ kind: 'newCounter' });
 
   return (
-    <Section title={hasSlots ? 'Slots and resources' : 'Resources'} trailing={controls}>
-      {isExpanded && (
-        <RowGroup>
-          {slotLevels.map((level) => (
-            <SlotRow key={level} sheet={sheet} slot={{ kind: 'slot', level }} />
-          ))}
-          {hasPactSlots && <SlotRow sheet={sheet} slot={{ kind: 'pact' }} />}
-          {sheet.resources.map((resource) => (
-            <ResourceRow key={resource.id} sheet={sheet} resource={resource} />
-          ))}
-          {!hasSlots && sheet.resources.length === 0 && (
-            <ListRow
-              title="Add a counter"
-              subtitle="Track arrows, potions or anything else with limited uses"
-              icon="plus"
-              onPress={() => openOverlay({ kind: 'newCounter' })}
-            />
-          )}
-        </RowGroup>
+    <CollapsibleGroup
+      title={hasSlots ? 'Slots and resources' : 'Resources'}
+      accessory={<IconAction icon="plus" label="Add a counter" color="goldText" onPress={openCounterForm} />}
+    >
+      {slotLevels.map((level) => (
+        <SlotRow key={level} sheet={sheet} slot={{ kind: 'slot', level }} />
+      ))}
+      {hasPactSlots && <SlotRow sheet={sheet} slot={{ kind: 'pact' }} />}
+      {sheet.resources.map((resource) => (
+        <ResourceRow key={resource.id} sheet={sheet} resource={resource} />
+      ))}
+      {!hasSlots && sheet.resources.length === 0 && (
+        <ListRow
+          title="Add a counter"
+          subtitle="Track arrows, potions or anything else with limited uses"
+          icon="plus"
+          onPress={openCounterForm}
+        />
       )}
-    </Section>
+    </CollapsibleGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  headingControls: { gap: 0, marginVertical: -SPACING.sm },
-});

@@ -7,14 +7,13 @@ import { ActionRow } from '@/components/play/combat/action-row';
 import { AttackRow } from '@/components/play/combat/attack-row';
 import { CastableRow } from '@/components/play/combat/castable-row';
 import { StandardActions } from '@/components/play/combat/standard-actions';
+import { CollapsibleGroup } from '@/components/play/parts/collapsible-group';
 import { AppText } from '@/components/ui/app-text';
 import { Notice } from '@/components/ui/notice';
-import { RowGroup } from '@/components/ui/row-group';
-import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { ACTION_TYPE_NAMES } from '@/constants/labels';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { filterTurnOptions, type TurnFilter } from '@/rules';
+import { filterTurnOptions, isCombatAction, type TurnFilter } from '@/rules';
 import type { CastableSpell, Sheet } from '@/types/sheet';
 import { formatLevelHeading } from '@/utils/spell-format';
 
@@ -25,19 +24,24 @@ const FILTER_OPTIONS = [
   { value: 'reaction', label: 'Reaction' },
 ] as const;
 
+const ATTACK_TITLES: Record<TurnFilter, string> = {
+  all: 'Attacks',
+  action: 'Attacks',
+  bonus: 'Extra Light attack',
+  reaction: 'Opportunity Attack',
+};
+
 function SpellSections({ sheet, spells }: { sheet: Sheet; spells: CastableSpell[] }): ReactElement[] {
   const spellsByLevel = groupBy(
     sortBy(spells, ({ spell }) => spell.name),
     ({ spell }) => spell.level,
   );
   return Object.entries(spellsByLevel).map(([level, castables]) => (
-    <Section key={level} title={formatLevelHeading(Number(level))}>
-      <RowGroup>
-        {castables.map((castable) => (
-          <CastableRow key={castable.id} sheet={sheet} castable={castable} />
-        ))}
-      </RowGroup>
-    </Section>
+    <CollapsibleGroup key={level} title={formatLevelHeading(Number(level))}>
+      {castables.map((castable) => (
+        <CastableRow key={castable.id} sheet={sheet} castable={castable} />
+      ))}
+    </CollapsibleGroup>
   ));
 }
 
@@ -69,18 +73,16 @@ interface TurnOptionsProps {
 export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps): ReactElement {
   const { attacks, actions, spells } = filterTurnOptions(sheet, filter);
   const [riders, otherActions] = partition(actions, ({ definition }) => definition.isRider);
-  const [freeActions, turnActions] = partition(otherActions, ({ definition }) => definition.actionType === 'free');
+  const [combatActions, supportActions] = partition(otherActions, ({ definition }) => isCombatAction(definition));
   const isEmpty = attacks.length + actions.length + spells.length === 0;
 
   const renderActions = (title: string, entries: Sheet['actions']): ReactElement | false =>
     entries.length > 0 && (
-      <Section title={title}>
-        <RowGroup>
-          {entries.map((action) => (
-            <ActionRow key={action.definition.id} sheet={sheet} action={action} />
-          ))}
-        </RowGroup>
-      </Section>
+      <CollapsibleGroup title={title}>
+        {entries.map((action) => (
+          <ActionRow key={action.definition.id} sheet={sheet} action={action} />
+        ))}
+      </CollapsibleGroup>
     );
 
   return (
@@ -92,19 +94,17 @@ export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps)
         </AppText>
       )}
       {attacks.length > 0 && (
-        <Section title="Attacks">
-          <RowGroup>
-            {attacks.map((attack) => (
-              <AttackRow key={attack.id} sheet={sheet} attack={attack} />
-            ))}
-          </RowGroup>
-        </Section>
+        <CollapsibleGroup title={ATTACK_TITLES[filter]}>
+          {attacks.map((attack) => (
+            <AttackRow key={attack.id} sheet={sheet} attack={attack} isExtraAttack={filter === 'bonus'} />
+          ))}
+        </CollapsibleGroup>
       )}
       {renderActions('On a hit', riders)}
-      {renderActions('Features', turnActions)}
+      {renderActions('Features', combatActions)}
       <SpellSections sheet={sheet} spells={spells} />
       {filter === 'all' && <PrepareNotices sheet={sheet} />}
-      {renderActions('No action needed', freeActions)}
+      {renderActions('More features', supportActions)}
       <StandardActions filter={filter} />
     </>
   );

@@ -4,13 +4,14 @@ import { AmountRoller } from '@/components/dice/amount-roller';
 import { CriticalSwitch } from '@/components/dice/critical-switch';
 import { D20Roller } from '@/components/dice/d20-roller';
 import { ValueRow } from '@/components/breakdown/value-row';
+import { ExtraDamageRollers } from '@/components/play/parts/extra-damage-rollers';
 import { AppButton } from '@/components/ui/app-button';
 import { IconAction } from '@/components/ui/icon-action';
 import { RowGroup } from '@/components/ui/row-group';
 import { ABILITY_NAMES } from '@/constants/labels';
 import { useOpenBreakdown, useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
-import { isRestorativeRoll } from '@/rules';
+import { isRestorativeRoll, listEffectDamage } from '@/rules';
 import type { Ability } from '@/types/game';
 import type { ResolvedRoll, Sheet } from '@/types/sheet';
 import { formatSigned } from '@/utils/format';
@@ -103,6 +104,7 @@ export function RollPanels({ sheet, attackKey, save, rolls, isRider, onApplied }
           renderFooter={(total) => renderApplyButton(roll, total)}
         />
       ))}
+      {attackKey && <ExtraDamageRollers entries={listEffectDamage(sheet)} isCritical={isCritical} />}
       {canBeCritical && <CriticalSwitch isCritical={isCritical} onChange={setIsCritical} />}
     </>
   );

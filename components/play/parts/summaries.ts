@@ -1,9 +1,10 @@
 import capitalize from 'lodash/capitalize';
+import uniqBy from 'lodash/uniqBy';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { formatRollSummary } from '@/components/dice/roll-format';
 import { ACTION_TYPE_NAMES } from '@/constants/labels';
-import { findResource, resolveSpellRolls } from '@/rules';
+import { findResource, getLowestCastLevel, getResourceCount, resolveSpellRolls, type PlaySnapshot } from '@/rules';
 import type { ActionCost } from '@/types/feature';
 import type { Ability } from '@/types/game';
 import type { CastableSpell, ResolvedRoll, Sheet, SheetAction, SheetAttack, SheetResource } from '@/types/sheet';
@@ -11,8 +12,15 @@ import { formatCount, formatSigned } from '@/utils/format';
 
 const MAX_SUMMARIZED_ROLLS = 2;
 
+/** A second roll of the same kind and type is a variant of the first, and is left out. */
 export function summarizeRolls(rolls: ResolvedRoll[]): string {
-  return rolls.slice(0, MAX_SUMMARIZED_ROLLS).map(formatRollSummary).join(', ');
+  const distinctRolls = uniqBy(rolls, ({ kind, damageTypes }) => `${kind} ${damageTypes}`);
+  return distinctRolls.slice(0, MAX_SUMMARIZED_ROLLS).map(formatRollSummary).join(', ');
+}
+
+/** Only damage, healing and Temporary Hit Points, since another roll means nothing without its text. */
+export function summarizeAmounts(rolls: ResolvedRoll[]): string {
+  return summarizeRolls(rolls.filter(({ kind }) => kind !== 'other'));
 }
 
 /** "DEX 14". */
@@ -20,34 +28,41 @@ function formatSaveDc(sheet: Sheet, ability: Ability | undefined, dcKey: string 
   return ability && dcKey && `${ability.toUpperCase()} ${sheet.computedValues[dcKey].total}`;
 }
 
-/** "Action · 150 feet · DEX 15 · 8d6 Fire". */
-export function summarizeSpell(sheet: Sheet, castable: CastableSpell): string {
+/** Two lines: "Action · 150 ft.", then "DEX 15 · 8d6 Fire". `effectSummary` stands in when there are no dice. */
+export function summarizeSpell(sheet: Sheet, castable: CastableSpell, effectSummary?: string): string {
   const { spell, attackKey, dcKey, status } = castable;
-  return joinFacts([
+  const castingFacts = joinFacts([
     status === 'spellbook' ? 'Ritual only' : spell.castingTime,
     spell.range.replace(' feet', ' ft.'),
+  ]);
+  const numberFacts = joinFacts([
     spell.attack && `${formatSigned(sheet.computedValues[attackKey].total)} to hit`,
     formatSaveDc(sheet, spell.save, dcKey),
-    summarizeRolls(resolveSpellRolls(castable, sheet)),
+    summarizeAmounts(resolveSpellRolls(castable, sheet, getLowestCastLevel(sheet, castable))) || effectSummary,
   ]);
+  return [castingFacts, numberFacts].filter(Boolean).join('\n');
 }
 
-function formatCost(sheet: Sheet, actionName: string, cost: ActionCost): string | undefined {
+function formatCost({ playState, sheet }: PlaySnapshot, actionName: string, cost: ActionCost): string | undefined {
   if (cost.kind === 'hitDie') return '1 Hit Die';
   if (cost.kind === 'slot') return cost.isPactOnly ? 'Pact slot' : 'Spell slot';
-  const resourceName = findResource(sheet, cost.resourceId)?.name;
-  if (cost.amount === 'chosen' || !resourceName) return undefined;
-  if (resourceName === actionName) return formatCount(cost.amount, 'use');
-  return `${cost.amount} ${cost.amount === 1 ? resourceName.replace(/Points$/, 'Point') : resourceName}`;
+  const resource = findResource(sheet, cost.resourceId);
+  if (!resource) return undefined;
+  const { remaining, max } = getResourceCount(playState, sheet, resource.id);
+  if (resource.name === actionName || cost.amount === 'chosen') {
+    return joinFacts([resource.dieSize !== undefined && `d${resource.dieSize}`, `${remaining} of ${max} left`]);
+  }
+  const unit = cost.amount === 1 ? resource.name.replace(/Points$/, 'Point') : resource.name;
+  return `${cost.amount} ${unit} (${remaining}\u00A0left)`;
 }
 
-/** "Action · 1 Channel Divinity · WIS 15". */
-export function summarizeAction(sheet: Sheet, { definition, dcKey, rolls }: SheetAction): string {
+/** "Action · 1 Channel Divinity (2 left) · WIS 15". */
+export function summarizeAction(snapshot: PlaySnapshot, { definition, dcKey, rolls }: SheetAction): string {
   const { name, actionType, isRider, costs = [], save } = definition;
   return joinFacts([
-    isRider && actionType === 'free' ? 'On a hit' : ACTION_TYPE_NAMES[actionType],
-    ...costs.map((cost) => formatCost(sheet, name, cost)),
-    formatSaveDc(sheet, save?.ability, dcKey),
+    !(isRider && actionType === 'free') && ACTION_TYPE_NAMES[actionType],
+    ...costs.map((cost) => formatCost(snapshot, name, cost)),
+    formatSaveDc(snapshot.sheet, save?.ability, dcKey),
     summarizeRolls(rolls.filter(({ dice, bonus }) => dice || bonus !== 0)),
   ]);
 }
@@ -57,7 +72,7 @@ export function summarizeAttack({ weapon, mastery, attackCount }: SheetAttack): 
   const reach = weapon?.properties.includes('reach') ? '10 ft.' : '5 ft.';
   return joinFacts([
     attackCount > 1 && formatCount(attackCount, 'attack'),
-    weapon?.range ? `${weapon.range.normal}/${weapon.range.long} ft.` : reach,
+    weapon?.range ? `${weapon.isRanged ? '' : 'Thrown '}${weapon.range.normal}/${weapon.range.long}\u00A0ft.` : reach,
     mastery && capitalize(mastery),
   ]);
 }

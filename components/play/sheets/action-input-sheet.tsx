@@ -27,7 +27,7 @@ import type { SheetAction } from '@/types/sheet';
 type ActionInputSheetProps = OverlayProps & { action: SheetAction };
 
 function ActionOptionsSheet({ sheet, playState, action, onClose }: ActionInputSheetProps): ReactElement {
-  const perform = usePerformAction(sheet.characterId, action);
+  const perform = usePerformAction(sheet.characterId);
   const [variantId, setVariantId] = useState<string>();
   const [recoveredSlotLevels, setRecoveredSlotLevels] = useState<number[]>([]);
   const [hitDice, setHitDice] = useState<HitDieRoll[]>([]);
@@ -38,7 +38,7 @@ function ActionOptionsSheet({ sheet, playState, action, onClose }: ActionInputSh
 
   function submit(pool?: SlotPool): void {
     onClose();
-    perform({ ...input, slot: pool?.slot }, pool?.level);
+    perform(action, { ...input, slot: pool?.slot }, pool?.level);
   }
 
   function describeOutcome(pool: SlotPool): string {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { AmountRoller } from '@/components/dice/amount-roller';
 import { CriticalSwitch } from '@/components/dice/critical-switch';
 import { D20Roller } from '@/components/dice/d20-roller';
 import { WeaponDamageRoller } from '@/components/dice/weapon-damage-roller';
 import { RuleCard } from '@/components/glossary/rule-card';
+import { ExtraDamageRollers } from '@/components/play/parts/extra-damage-rollers';
 import { BreakdownAction } from '@/components/play/parts/roll-panels';
 import { RuleChips } from '@/components/play/parts/rule-chips';
 import { summarizeAttack } from '@/components/play/parts/summaries';
@@ -13,11 +13,16 @@ import type { OverlayProps } from '@/components/play/sheets/overlay-props';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { useOpenBreakdown } from '@/hooks/play/use-open-overlay';
-import { listFreeRiders } from '@/rules';
+import { listWeaponExtraDamage } from '@/rules';
 import type { SheetAttack } from '@/types/sheet';
 
+interface AttackSheetProps extends OverlayProps {
+  attack: SheetAttack;
+  isExtraAttack: boolean;
+}
+
 /** One attack from the d20 to the last die. A Critical Hit carries over to the damage and to every rider. */
-export function AttackSheet({ sheet, attack, onClose }: OverlayProps & { attack: SheetAttack }): ReactElement {
+export function AttackSheet({ sheet, attack, isExtraAttack, onClose }: AttackSheetProps): ReactElement {
   const openBreakdown = useOpenBreakdown();
   const [isCritical, setIsCritical] = useState(false);
   const { name, weapon, mastery, attackKey, damageKey, dcKey } = attack;
@@ -32,18 +37,11 @@ export function AttackSheet({ sheet, attack, onClose }: OverlayProps & { attack:
       <WeaponDamageRoller
         sheet={sheet}
         attack={attack}
+        startsAsExtraAttack={isExtraAttack}
         isCritical={isCritical}
         accessory={<BreakdownAction sheet={sheet} valueKey={damageKey} />}
       />
-      {listFreeRiders(sheet).map(({ definition, rolls }) => (
-        <AmountRoller
-          key={definition.id}
-          roll={rolls[0]}
-          title={definition.name}
-          notes={[definition.summary]}
-          isCritical={isCritical}
-        />
-      ))}
+      <ExtraDamageRollers entries={listWeaponExtraDamage(sheet)} isCritical={isCritical} />
       <CriticalSwitch isCritical={isCritical} onChange={setIsCritical} />
       {dcKey && (
         <RowGroup>

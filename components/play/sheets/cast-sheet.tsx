@@ -1,8 +1,9 @@
+import upperFirst from 'lodash/upperFirst';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PaymentRow } from '@/components/play/parts/payment-row';
-import { summarizeRolls, summarizeSpell } from '@/components/play/parts/summaries';
+import { summarizeAmounts, summarizeSpell } from '@/components/play/parts/summaries';
 import { VariantPicker } from '@/components/play/parts/variant-picker';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
 import { SpellArt } from '@/components/spells/spell-art';
@@ -14,6 +15,7 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { SPACING } from '@/constants/theme';
+import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { useSpell } from '@/hooks/use-content';
 import {
@@ -44,6 +46,7 @@ export function CastSheet({
   onClose,
 }: OverlayProps & { castable: CastableSpell }): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
+  const summarizeEffect = useEffectSummary();
   const { spell } = castable;
   const [targetsSelf, setTargetsSelf] = useState(isCastOnSelfByDefault(spell));
   const [variantId, setVariantId] = useState<string>();
@@ -74,12 +77,12 @@ export function CastSheet({
           message="You have no spell slot of a high enough level."
         />
       )}
-      {spell.components.costGp !== undefined && (
+      {spell.components.isConsumed && (
         <Notice
           icon="bottle-tonic-outline"
           tone="neutral"
-          title="Costly material"
-          message={convertToPlainText(spell.components.material ?? '')}
+          title="Consumes its material"
+          message={upperFirst(convertToPlainText(spell.components.material ?? ''))}
         />
       )}
       {canUpcast && spell.higherLevels && (
@@ -90,8 +93,8 @@ export function CastSheet({
       {spell.activeEffect && !isCastOnSelfOnly(spell) && (
         <RowGroup>
           <SwitchRow
-            title="I am a target"
-            subtitle="Applies the spell to your own numbers"
+            title="Apply it to me"
+            subtitle={summarizeEffect(spell.activeEffect)}
             isOn={targetsSelf}
             onChange={setTargetsSelf}
           />
@@ -105,7 +108,7 @@ export function CastSheet({
               key={index}
               {...option}
               icon={PAYMENT_ICONS[payment.kind]}
-              outcome={summarizeRolls(resolveSpellRolls(castable, sheet, slotLevel))}
+              outcome={summarizeAmounts(resolveSpellRolls(castable, sheet, slotLevel))}
               onPress={() => (replacesConcentration(playState, spell) ? setUnconfirmedPayment(payment) : cast(payment))}
             />
           ))}

@@ -1,24 +1,32 @@
+import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CollapsibleGroup } from '@/components/play/parts/collapsible-group';
 import { VariantPicker } from '@/components/play/parts/variant-picker';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
 import { SpellArt } from '@/components/spells/spell-art';
 import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
 import { IconAction } from '@/components/ui/icon-action';
 import { ListRow } from '@/components/ui/list-row';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { Stepper } from '@/components/ui/stepper';
 import { Tag } from '@/components/ui/tag';
+import { TextField } from '@/components/ui/text-field';
 import { SPELL_LEVELS } from '@/constants/game';
+import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { useAppSelector } from '@/hooks/use-store';
-import { isCastOnSelfOnly, scalesWithSlotLevel } from '@/rules';
+import { isCastOnSelfByDefault, isCastOnSelfOnly, scalesWithSlotLevel } from '@/rules';
 import { selectSpells } from '@/store/content';
 import type { ActiveEffect } from '@/types/play-state';
+import type { Sheet } from '@/types/sheet';
 import type { Spell } from '@/types/spell';
+
+const GROUP_TITLES = ['From an ally', 'From an enemy, and others', 'From a scroll or an item'] as const;
 
 type EffectOptions = Pick<ActiveEffect, 'slotLevel' | 'variantId'>;
 
@@ -60,15 +68,60 @@ function EffectOptionsForm({
   );
 }
 
+function getGroupTitle(spell: Spell): (typeof GROUP_TITLES)[number] {
+  if (isCastOnSelfOnly(spell)) return 'From a scroll or an item';
+  return isCastOnSelfByDefault(spell) ? 'From an ally' : 'From an enemy, and others';
+}
+
+function EffectList({ sheet, onSelect }: { sheet: Sheet; onSelect: (spell: Spell) => void }): ReactElement {
+  const spells = useAppSelector(selectSpells);
+  const summarizeEffect = useEffectSummary();
+  const [query, setQuery] = useState('');
+  const searchText = query.trim().toLowerCase();
+  const matches = spells.filter(({ name, activeEffect }) => activeEffect && name.toLowerCase().includes(searchText));
+  const spellsByGroup = groupBy(sortBy(matches, 'name'), getGroupTitle);
+
+  function renderRow(spell: Spell): ReactElement {
+    const isActive = sheet.activeEffects.some(({ id }) => id === spell.id);
+    return (
+      <ListRow
+        key={spell.id}
+        title={spell.name}
+        subtitle={summarizeEffect(spell.activeEffect) || spell.duration}
+        leading={<SpellArt imageKey={spell.imageKey} style={styles.art} />}
+        trailing={isActive && <Tag label="Active" />}
+        isDisabled={isActive}
+        hasChevron={!isActive && hasEffectOptions(spell)}
+        onPress={() => onSelect(spell)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <TextField label="Find an effect" placeholder="Haste" value={query} onChangeText={setQuery} autoCorrect={false} />
+      {matches.length === 0 && (
+        <AppText color="secondaryText">
+          No such spell changes your own numbers. To add a bonus yourself, tap the number in Play.
+        </AppText>
+      )}
+      {GROUP_TITLES.filter((title) => title in spellsByGroup).map((title) => (
+        <CollapsibleGroup
+          key={`${title}-${searchText !== ''}`}
+          title={title}
+          startsCollapsed={searchText === '' && title !== GROUP_TITLES[0]}
+        >
+          {spellsByGroup[title].map(renderRow)}
+        </CollapsibleGroup>
+      ))}
+    </>
+  );
+}
+
 /** Switches on a spell that an ally, an enemy or an item put on the character. It spends nothing. */
 export function EffectSheet({ sheet, onClose }: OverlayProps): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
-  const spells = useAppSelector(selectSpells);
   const [selectedSpell, setSelectedSpell] = useState<Spell>();
-  const effectSpells = sortBy(
-    spells.filter(({ activeEffect }) => activeEffect),
-    [isCastOnSelfOnly, 'name'],
-  );
   const returnToList = (): void => setSelectedSpell(undefined);
 
   function startEffect(spell: Spell, options: EffectOptions = {}): void {
@@ -92,23 +145,10 @@ export function EffectSheet({ sheet, onClose }: OverlayProps): ReactElement {
 
   return (
     <ModalSheet title="Add an effect" subtitle="A spell that someone or something cast on you" onClose={onClose}>
-      <RowGroup>
-        {effectSpells.map((spell) => {
-          const isActive = sheet.activeEffects.some(({ id }) => id === spell.id);
-          return (
-            <ListRow
-              key={spell.id}
-              title={spell.name}
-              subtitle={isCastOnSelfOnly(spell) ? `${spell.duration} · From a scroll or an item` : spell.duration}
-              leading={<SpellArt imageKey={spell.imageKey} style={styles.art} />}
-              trailing={isActive && <Tag label="Active" />}
-              isDisabled={isActive}
-              hasChevron={!isActive && hasEffectOptions(spell)}
-              onPress={() => (hasEffectOptions(spell) ? setSelectedSpell(spell) : startEffect(spell))}
-            />
-          );
-        })}
-      </RowGroup>
+      <EffectList
+        sheet={sheet}
+        onSelect={(spell) => (hasEffectOptions(spell) ? setSelectedSpell(spell) : startEffect(spell))}
+      />
     </ModalSheet>
   );
 }

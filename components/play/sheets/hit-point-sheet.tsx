@@ -13,15 +13,20 @@ import { AppChip } from '@/components/ui/app-chip';
 import { AppText } from '@/components/ui/app-text';
 import { Grid } from '@/components/ui/grid';
 import { ModalSheet } from '@/components/ui/modal-sheet';
+import { RowGroup } from '@/components/ui/row-group';
 import { Row } from '@/components/ui/stack';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import {
   applyDamage,
   applyHealing,
+  applyRescuableDamage,
+  getActionBlockReason,
   getDamageTaken,
   getMaxHp,
   listDamageDefenses,
   listDefendedDamageTypes,
+  listSelfRescueActions,
   setTemporaryHp,
   type PlayCommand,
 } from '@/rules';
@@ -51,10 +56,18 @@ export function HitPointSheet({ sheet, playState, onClose }: OverlayProps): Reac
   const [amount, setAmount] = useState(0);
   const [damageType, setDamageType] = useState<DamageType>();
   const [isCritical, setIsCritical] = useState(false);
+  const [isHalved, setIsHalved] = useState(false);
+  const [rescueActionId, setRescueActionId] = useState<string>();
+  const damageAmount = isHalved ? Math.floor(amount / 2) : amount;
   const { hp, tempHp, lifeStatus } = playState;
   const damageTypes = listDefendedDamageTypes(sheet);
   const isAtZero = lifeStatus === 'dying' || lifeStatus === 'stable';
-  const damagedState = applyDamage(playState, sheet, amount, { damageType, isCritical });
+  const dropsToZero = hp > 0 && applyDamage(playState, sheet, damageAmount, { damageType }).lifeStatus === 'dying';
+  const rescueActions = dropsToZero
+    ? listSelfRescueActions(sheet).filter((action) => !getActionBlockReason(playState, sheet, action))
+    : [];
+  const damageOptions = { damageType, isCritical, rescueActionId };
+  const damagedState = applyRescuableDamage(playState, sheet, damageAmount, damageOptions);
   const healedState = applyHealing(playState, sheet, amount);
   const shieldedState = setTemporaryHp(playState, amount);
 
@@ -74,27 +87,36 @@ export function HitPointSheet({ sheet, playState, onClose }: OverlayProps): Reac
       trailing={<BreakdownAction sheet={sheet} valueKey="hp.max" />}
       onClose={onClose}
     >
+      {rescueActions.map(({ definition: { id, name, summary } }) => (
+        <RowGroup key={id}>
+          <SwitchRow
+            title={name}
+            subtitle={summary}
+            isOn={id === rescueActionId}
+            onChange={(isOn) => setRescueActionId(isOn ? id : undefined)}
+          />
+        </RowGroup>
+      ))}
       <AmountDisplay amount={amount} />
       {(damageTypes.length > 0 || listDamageDefenses(sheet).length > 0) && (
         <AppText variant="caption" color="secondaryText" isCentered>
-          {describeDefenses(sheet, amount, damageType)}
+          {describeDefenses(sheet, damageAmount, damageType)}
         </AppText>
       )}
-      {(damageTypes.length > 0 || isAtZero) && (
-        <Row isWrapping style={styles.chips}>
-          {damageTypes.map((type) => (
-            <AppChip
-              key={type}
-              label={capitalize(type)}
-              isSelected={type === damageType}
-              onPress={() => setDamageType(type === damageType ? undefined : type)}
-            />
-          ))}
-          {isAtZero && (
-            <AppChip label="Critical Hit" isSelected={isCritical} onPress={() => setIsCritical(!isCritical)} />
-          )}
-        </Row>
-      )}
+      <Row isWrapping style={styles.chips}>
+        {damageTypes.map((type) => (
+          <AppChip
+            key={type}
+            label={capitalize(type)}
+            isSelected={type === damageType}
+            onPress={() => setDamageType(type === damageType ? undefined : type)}
+          />
+        ))}
+        {isAtZero && (
+          <AppChip label="Critical Hit" isSelected={isCritical} onPress={() => setIsCritical(!isCritical)} />
+        )}
+        <AppChip label="Half damage" isSelected={isHalved} onPress={() => setIsHalved(!isHalved)} />
+      </Row>
       {tempHp > 0 && (
         <AppButton
           label={amount === 0 ? 'Clear Temporary HP' : `Set Temporary HP to ${amount}`}
@@ -125,7 +147,7 @@ export function HitPointSheet({ sheet, playState, onClose }: OverlayProps): Reac
           tone="danger"
           outcome={describeDamage(playState, damagedState)}
           isDisabled={damagedState === playState}
-          onPress={() => submit({ type: 'damage', amount, damageType, isCritical })}
+          onPress={() => submit({ type: 'damage', amount: damageAmount, ...damageOptions })}
         />
       </Grid>
     </ModalSheet>

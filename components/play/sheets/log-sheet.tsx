@@ -9,7 +9,7 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { useUndo } from '@/hooks/play/use-play-command';
 import { useAppSelector } from '@/hooks/use-store';
-import { MAX_LOG_LENGTH, selectCanUndo, selectPlayLog } from '@/store/play/log';
+import { selectCanUndo, selectPlayLog } from '@/store/play/log';
 
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
@@ -21,7 +21,7 @@ export function LogSheet({ sheet: { characterId }, onClose }: OverlayProps): Rea
   return (
     <ModalSheet
       title="Log"
-      subtitle={`Your last ${MAX_LOG_LENGTH} actions since opening the app`}
+      subtitle="Since you opened the app"
       trailing={
         entries.length > 0 && (
           <AppButton label="Undo" icon="undo" variant="outlined" isCompact isDisabled={!canUndo} onPress={undo} />

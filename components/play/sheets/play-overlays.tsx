@@ -62,7 +62,7 @@ function renderOverlay(overlay: PlayOverlay, props: OverlayProps): ReactElement 
     }
     case 'attack': {
       const attack = sheet.attacks.find(({ id }) => id === overlay.attackId);
-      return attack && <AttackSheet {...props} attack={attack} />;
+      return attack && <AttackSheet {...props} attack={attack} isExtraAttack={overlay.isExtraAttack} />;
     }
     case 'cast': {
       const castable = findCastable(sheet, overlay.castableId);

@@ -8,12 +8,12 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { Stepper } from '@/components/ui/stepper';
 import { useSpell } from '@/hooks/use-content';
-import { listSlotPools, resolveSpellRolls } from '@/rules';
+import { getLowestCastLevel, listSlotPools, resolveSpellRolls } from '@/rules';
 import type { CastableSpell } from '@/types/sheet';
 
 interface SpellSheetProps extends OverlayProps {
   castable: CastableSpell;
-  /** The level that the dice start at. Default: the spell's own. */
+  /** The level that the dice start at. Default: that of the cheapest cast. */
   slotLevel?: number;
 }
 
@@ -26,7 +26,7 @@ export function SpellSheet({
   onClose,
 }: SpellSheetProps): ReactElement {
   const { spell, attackKey, dcKey, sourceLabel } = castable;
-  const [slotLevel, setSlotLevel] = useState(initialLevel ?? spell.level);
+  const [slotLevel, setSlotLevel] = useState(initialLevel ?? getLowestCastLevel(sheet, castable));
   const maxSlotLevel = Math.max(slotLevel, ...listSlotPools(playState, sheet).map(({ level }) => level));
   const hasUpcastDice =
     spell.level > 0 && maxSlotLevel > spell.level && spell.rolls?.some(({ perSlotLevel }) => perSlotLevel);
@@ -54,6 +54,7 @@ export function SpellSheet({
         attackKey={spell.attack && attackKey}
         save={spell.save && { ability: spell.save, dcKey }}
         rolls={resolveSpellRolls(castable, sheet, slotLevel)}
+        isRider={spell.castingKind === 'bonus'}
         onApplied={onClose}
       />
       <SpellDescription spell={spell} />

@@ -14,5 +14,5 @@ export function TapShield({ isSheetOpen }: { isSheetOpen: boolean }): ReactEleme
     return () => clearTimeout(timeout);
   }, [isSheetOpen, isRaised]);
 
-  return isRaised ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isRaised ? <View testID="tap-shield" collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
