@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   segment: {
     minWidth: 0,
     borderWidth: 1,
-    borderRightWidth: 1,
+    borderEndWidth: 1,
     borderRadius: SEGMENT_RADIUS,
     borderTopLeftRadius: SEGMENT_RADIUS,
     borderTopRightRadius: SEGMENT_RADIUS,
