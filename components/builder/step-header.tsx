@@ -11,6 +11,7 @@ import { usePalette } from '@/hooks/use-palette';
 
 /** The average advance of a character in the display style, in points. */
 const DISPLAY_CHARACTER_WIDTH = 18;
+const MAX_FONT_SCALE = 1.3;
 
 interface StepHeaderProps {
   stepIndex: number;
@@ -28,13 +29,12 @@ interface StepHeaderProps {
 export function StepHeader({ stepIndex, stepCount, title, detail, onClose, children }: StepHeaderProps): ReactElement {
   const palette = usePalette();
   const { isShort, contentWidth, fontScale } = useLayout();
-  const isCompact = isShort || fontScale > 1.5;
   const fitsDisplaySize = title.length * DISPLAY_CHARACTER_WIDTH * fontScale <= contentWidth - 2 * SPACING.lg;
   const progressText = `Step ${stepIndex + 1} of ${stepCount}`;
   const caption = detail ? `${progressText} · ${detail}` : progressText;
   return (
     <Column style={styles.header}>
-      <ScreenHeader leading="close" onLeave={onClose} {...(isCompact && { title, subtitle: caption })}>
+      <ScreenHeader leading="close" onLeave={onClose} {...(isShort && { title, subtitle: caption })}>
         {children}
       </ScreenHeader>
       <Column gap="sm" style={styles.body}>
@@ -46,12 +46,16 @@ export function StepHeader({ stepIndex, stepCount, title, detail, onClose, child
             />
           ))}
         </Row>
-        {!isCompact && (
+        {!isShort && (
           <Column aria-live="polite">
-            <AppText variant="label" color="goldText">
+            <AppText variant="label" color="goldText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {caption}
             </AppText>
-            <AppText variant={fitsDisplaySize ? 'display' : 'title'} role="heading">
+            <AppText
+              variant={fitsDisplaySize ? 'display' : 'title'}
+              role="heading"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {title}
             </AppText>
           </Column>

@@ -34,7 +34,7 @@ export function formatSelections({ definition, selectedIds }: SheetChoice, index
   return Object.entries(countBy(selectedIds))
     .map(([optionId, count]) => {
       const { name } = describeOption(definition, optionId, index);
-      if (definition.kind === 'abilityIncrease') return `${name} +${count}`;
+      if (definition.kind === 'abilityIncrease') return `${name}\u00A0+${count}`;
       return count > 1 ? `${name} ×${count}` : name;
     })
     .join(', ');

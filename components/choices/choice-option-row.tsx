@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 
 import { SelectableRow } from '@/components/choices/selectable-row';
 import { IconAction } from '@/components/ui/icon-action';
-import { Tag } from '@/components/ui/tag';
 import type { ChoiceOption } from '@/rules';
 import type { SheetChoice } from '@/types/sheet';
 import { convertToPlainText } from '@/utils/markdown';
 
 const MAX_EXCERPT_LENGTH = 120;
+const HOMEBREW_TAG = { label: 'Homebrew' };
+const SUGGESTED_TAG = { label: 'Suggested', tone: 'success' } as const;
 
 interface ChoiceOptionRowProps {
   choice: SheetChoice;
@@ -29,6 +30,7 @@ export function ChoiceOptionRow({
 }: ChoiceOptionRowProps): ReactElement {
   const { name, summary, text = '', selectedCount, canSelectAgain, unavailableReason, isHomebrew } = option;
   const excerpt = truncate(convertToPlainText(text), { length: MAX_EXCERPT_LENGTH, separator: ' ', omission: '…' });
+  const suggestionTag = isSuggested ? SUGGESTED_TAG : undefined;
   const canAddAgain = canSelectAgain && choice.selectedIds.length < choice.count;
   return (
     <SelectableRow
@@ -37,7 +39,7 @@ export function ChoiceOptionRow({
       subtitle={unavailableReason ?? (summary || excerpt)}
       isSelected={selectedCount > 0}
       isDisabled={unavailableReason !== undefined}
-      trailing={isHomebrew ? <Tag label="Homebrew" /> : isSuggested && <Tag label="Suggested" tone="success" />}
+      tag={isHomebrew ? HOMEBREW_TAG : suggestionTag}
       accessory={
         canAddAgain && (
           <IconAction icon="plus-circle-outline" label={`Take ${name} again`} color="goldText" onPress={onAddAgain} />

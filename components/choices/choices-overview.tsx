@@ -67,8 +67,8 @@ export function ChoicesOverview({ characterName, sheet, run }: ChoicesOverviewPr
         <Notice
           icon="auto-fix"
           tone="success"
-          title="Suggested picks made"
-          message="Tap any of them to change it."
+          title="Picks made"
+          message="Tap one to change it."
           action={{ label: 'Undo', onPress: undoSuggestion }}
         />
       )}

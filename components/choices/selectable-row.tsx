@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { IconAction } from '@/components/ui/icon-action';
 import { ListRow, type ListRowProps } from '@/components/ui/list-row';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
+import { Tag } from '@/components/ui/tag';
+import { SPACING, type Tone } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 
 const MARKS = {
   radio: { on: 'radiobox-marked', off: 'radiobox-blank' },
   checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
 } as const;
+const MARK_SIZE = 24;
+/** In a narrower window the tag moves under the text. */
+const MIN_INLINE_TAG_WIDTH = 480;
 
-interface SelectableRowProps extends Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'trailing' | 'accessory' | 'isDisabled' | 'onPress'
-> {
+interface SelectableRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'accessory' | 'isDisabled' | 'onPress'> {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  tag?: { label: string; tone?: Tone };
   /** Adds an info icon. */
   onOpenDetail?: () => void;
 }
@@ -23,34 +28,52 @@ interface SelectableRowProps extends Pick<
 export function SelectableRow({
   role,
   isSelected,
+  tag,
   accessory,
   onOpenDetail,
   ...rowProps
 }: SelectableRowProps): ReactElement {
+  const { contentWidth, fontScale } = useLayout();
   const { title, subtitle, isDisabled } = rowProps;
-  const mark = MARKS[role][isSelected ? 'on' : 'off'];
+  const mark = isDisabled ? 'lock-outline' : MARKS[role][isSelected ? 'on' : 'off'];
+  const isTagInline = contentWidth >= MIN_INLINE_TAG_WIDTH * fontScale;
   return (
-    <ListRow
-      {...rowProps}
-      role={role}
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
-      aria-checked={isSelected}
-      leading={
-        <Icon name={isDisabled ? 'lock-outline' : mark} size={24} color={isSelected ? 'goldText' : 'secondaryText'} />
-      }
-      accessory={
-        <Row gap="xs">
-          {accessory}
-          {onOpenDetail && (
-            <IconAction
-              icon="information-outline"
-              label={`About ${title}`}
-              color="secondaryText"
-              onPress={onOpenDetail}
-            />
-          )}
+    <Column>
+      <ListRow
+        {...rowProps}
+        role={role}
+        aria-label={[title, tag?.label, subtitle].filter(Boolean).join(', ')}
+        aria-checked={isSelected}
+        leading={<Icon name={mark} size={MARK_SIZE} color={isSelected ? 'goldText' : 'secondaryText'} />}
+        trailing={tag && isTagInline && <Tag {...tag} />}
+        accessory={
+          <Row gap="xs">
+            {accessory}
+            {onOpenDetail && (
+              <IconAction
+                icon="information-outline"
+                label={`About ${title}`}
+                color="secondaryText"
+                onPress={onOpenDetail}
+              />
+            )}
+          </Row>
+        }
+      />
+      {tag && !isTagInline && (
+        <Row aria-hidden style={styles.tagRow}>
+          <Tag {...tag} />
         </Row>
-      }
-    />
+      )}
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  tagRow: {
+    marginTop: -SPACING.xs,
+    paddingLeft: MARK_SIZE + 2 * SPACING.md,
+    paddingBottom: SPACING.sm,
+    pointerEvents: 'none',
+  },
+});

@@ -20,12 +20,14 @@ const SHORT_HERO_HEIGHT = 150;
 /** An option's emblem, name, summary and key facts. */
 export function OptionOverview({ option }: { option: TaggedOption }): ReactElement {
   const index = useContentIndex();
-  const { isShort } = useLayout();
+  const { isShort, isWide } = useLayout();
   const { name, summary, source } = option.entry;
+  // Feats and invocations share one picture each, so on a phone their rules get the room.
+  const hasShortHero = isShort || (!isWide && (option.kind === 'feat' || option.kind === 'invocation'));
   const facts = listOptionFacts(option, index).filter(({ value }) => value !== '');
   return (
     <>
-      <View style={[styles.hero, { minHeight: isShort ? SHORT_HERO_HEIGHT : HERO_HEIGHT }]}>
+      <View style={[styles.hero, { minHeight: hasShortHero ? SHORT_HERO_HEIGHT : HERO_HEIGHT }]}>
         <Emblem id={getEmblemId(option)} style={StyleSheet.absoluteFill} />
         <View style={styles.titleArea}>
           <GradientFill colors={[ART_COLORS.shade, ART_COLORS.shade]} opacities={[0, 0.95]} />

@@ -16,7 +16,7 @@ export function OptionPage({ option, isSingleColumn }: OptionPageProps): ReactEl
   const { kind, entry } = option;
   return (
     <TwoColumns
-      isSingleColumn={isSingleColumn || kind === 'feat' || kind === 'invocation'}
+      isSingleColumn={isSingleColumn}
       primary={<OptionOverview option={option} />}
       secondary={
         <>

@@ -18,7 +18,7 @@ async function openFirstChoice(character: Character) {
 
 test('a selection beyond the count is refused with the reason', async () => {
   await openFirstChoice(clearChoice(createHero({ classLevels: { fighter: 1 } }), 'origin/languages'));
-  await pressControl('Elvish', 'checkbox');
+  await pressControl('Elvish, Suggested', 'checkbox');
   await pressControl('Giant', 'checkbox');
 
   await pressControl('Orc', 'checkbox');
