@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BenefitList } from '@/components/account/benefit-list';
 import { TIER_NAME } from '@/components/account/labels';
@@ -14,14 +14,13 @@ import { SPACING } from '@/constants/theme';
 import { useCheckout } from '@/hooks/account/use-checkout';
 import { useLeaveWhen } from '@/hooks/account/use-leave-when';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAccess } from '@/store/entitlement/access';
 import type { ScreenProps } from '@/types/routes';
 import type { PaywallReason } from '@/types/routes/account';
 
 const HEADLINES: Record<PaywallReason, string> = {
-  characters: 'Gather your party',
+  characters: 'Room for every hero',
   homebrew: 'Write your own magic',
   sync: 'Play on any device',
 };
@@ -29,7 +28,8 @@ const HEADLINES: Record<PaywallReason, string> = {
 export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   const { reason } = route.params;
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const checkout = useCheckout();
   const isPaid = useAppSelector((state) => selectAccess(state).isPaid);
   const isSignedIn = useAppSelector((state) => state.account.session?.isExpired === false);
@@ -38,9 +38,9 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   return (
     <Screen isScrollable={false}>
       <View style={styles.panes}>
-        {isWide && <PaywallHero headline={HEADLINES[reason]} style={styles.pane} />}
+        {isLandscape && <PaywallHero headline={HEADLINES[reason]} style={styles.pane} />}
         <ScrollView style={styles.pane} contentContainerStyle={styles.scrollContent}>
-          {!isWide && <PaywallHero headline={HEADLINES[reason]} style={styles.topHero} />}
+          {!isLandscape && <PaywallHero headline={HEADLINES[reason]} style={styles.topHero} />}
           <Column gap="lg" style={styles.body}>
             <BenefitList reason={reason} />
             <Column>

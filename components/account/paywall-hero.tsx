@@ -5,7 +5,7 @@ import { TIER_NAME } from '@/components/account/labels';
 import { AppText } from '@/components/ui/app-text';
 import { Emblem } from '@/components/ui/emblem';
 import { GradientFill } from '@/components/ui/gradient-fill';
-import { ART_COLORS, SPACING } from '@/constants/theme';
+import { ART_COLORS, RADIUS, SPACING } from '@/constants/theme';
 
 interface PaywallHeroProps {
   headline: string;
@@ -19,9 +19,11 @@ export function PaywallHero({ headline, style }: PaywallHeroProps): ReactElement
       <Emblem id="paywall" style={StyleSheet.absoluteFill} />
       <View style={styles.titleArea}>
         <GradientFill colors={[ART_COLORS.shade, ART_COLORS.shade]} opacities={[0, 0.95]} />
-        <AppText variant="label" style={styles.tierName}>
-          {TIER_NAME}
-        </AppText>
+        <View style={styles.tierBadge}>
+          <AppText variant="label" style={styles.tierName}>
+            {TIER_NAME}
+          </AppText>
+        </View>
         <AppText variant="display" role="heading" style={styles.headline}>
           {headline}
         </AppText>
@@ -33,6 +35,16 @@ export function PaywallHero({ headline, style }: PaywallHeroProps): ReactElement
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: ART_COLORS.shade },
   titleArea: { paddingHorizontal: SPACING.lg, paddingTop: 64, paddingBottom: SPACING.md },
+  tierBadge: {
+    alignSelf: 'flex-start',
+    marginBottom: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: ART_COLORS.gold,
+    backgroundColor: ART_COLORS.shade,
+  },
   tierName: { color: ART_COLORS.gold },
   headline: { color: ART_COLORS.text },
 });

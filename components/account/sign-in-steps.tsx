@@ -30,7 +30,7 @@ export function EmailStep({ flow }: StepProps): ReactElement {
       <SignInIntro
         icon="cloud-sync-outline"
         title="Sign in"
-        text="Take your characters and your subscription to every device. New here? This creates your account."
+        text="Your characters and subscription, on every device. No password needed."
       />
       <TextField
         label="Email"

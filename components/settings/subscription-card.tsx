@@ -40,7 +40,7 @@ export function SubscriptionCard(): ReactElement {
 
   return (
     <Card isFlush>
-      <PaywallHero headline="Gather your party" style={styles.hero} />
+      <PaywallHero headline="Unlock it all" style={styles.hero} />
       <Column gap="md" style={styles.body}>
         <Column>
           <AppText variant="strong">
@@ -57,6 +57,6 @@ export function SubscriptionCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { minHeight: 150 },
+  hero: { minHeight: 170 },
   body: { padding: SPACING.md },
 });

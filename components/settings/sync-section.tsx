@@ -1,11 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'react-redux';
 
 import { formatDateTime } from '@/components/account/labels';
-import { OtherAccountSheet } from '@/components/settings/other-account-sheet';
+import { OtherAccountNotice } from '@/components/settings/other-account-notice';
 import { SyncProblemNotices } from '@/components/settings/sync-problem-notices';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -41,7 +40,6 @@ export function SyncSection(): ReactElement {
   const isPaid = useAppSelector((state) => selectAccess(state).isPaid);
   const pendingCount = useAppSelector((state) => selectPendingEntries(state).length);
   const { lastSyncedAt, recoverableVersions } = useAppSelector((state) => state.sync);
-  const [isChoosing, setIsChoosing] = useState(false);
   const idleText = pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting` : 'Up to date';
   const hasSynced = lastSyncedAt !== null && status !== 'signedOut' && status !== 'otherAccount';
 
@@ -59,14 +57,7 @@ export function SyncSection(): ReactElement {
 
   return (
     <Section title="Sync">
-      {status === 'otherAccount' && (
-        <Notice
-          icon="account-switch-outline"
-          title="This device holds another account's data"
-          message="Nothing is uploaded until you choose what to do with it."
-          onPress={() => setIsChoosing(true)}
-        />
-      )}
+      {status === 'otherAccount' && <OtherAccountNotice />}
       <RowGroup>
         <SwitchRow
           icon="cloud-sync-outline"
@@ -95,7 +86,6 @@ export function SyncSection(): ReactElement {
         )}
       </RowGroup>
       <SyncProblemNotices />
-      {isChoosing && <OtherAccountSheet onClose={() => setIsChoosing(false)} />}
     </Section>
   );
 }

@@ -3,6 +3,15 @@ import pick from 'lodash/pick';
 
 import type { CrashReporter } from '@/services/account/types';
 
+/** The default integrations that catch errors and identify the release. The others collect context. */
+const INTEGRATION_NAMES = [
+  'ReactNativeErrorHandlers',
+  'InboundFilters',
+  'Dedupe',
+  'RewriteFrames',
+  'Release',
+  'SdkInfo',
+];
 const EVENT_FIELDS = [
   'event_id',
   'timestamp',
@@ -32,6 +41,7 @@ export function createCrashReporter(options: Pick<ReactNativeOptions, 'dsn' | 'r
   if (!options.dsn) return { reportError: () => undefined };
   init({
     ...options,
+    integrations: (defaults) => defaults.filter(({ name }) => INTEGRATION_NAMES.includes(name)),
     beforeSend: scrubEvent,
     sendDefaultPii: false,
     sendClientReports: false,

@@ -6,7 +6,7 @@ import { openLiveUpdates } from '@/services/api/live-updates';
 import type { components, paths } from '@/services/api/schema';
 import type { Api } from '@/services/api/types';
 
-export const RESPONSE_TIMEOUT_MS = 10_000;
+const RESPONSE_TIMEOUT_MS = 10_000;
 /** A page of records may take longer to arrive on a slow connection than the server may take to answer. */
 const BODY_TIMEOUT_MS = 60_000;
 

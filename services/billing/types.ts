@@ -43,7 +43,7 @@ export interface Billing {
   platform: Receipt['platform'];
   /** Rejects when the store is unavailable or sells no plan. */
   getPlans(): Promise<Plan[]>;
-  /** Rejects when the store fails, in which case nothing was charged. */
+  /** Rejects when the store reports a failure. */
   purchase(planId: PlanId): Promise<PurchaseResult>;
   restore(): Promise<Entitlement | undefined>;
   /**

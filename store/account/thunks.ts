@@ -1,8 +1,9 @@
 import { ApiError, hasErrorCode } from '@/services/api/api-error';
 import type { AppThunk } from '@/store';
 import { expireSession, setSession } from '@/store/account/slice';
+import { clearEntitlement } from '@/store/entitlement/slice';
 import { storeEntitlement } from '@/store/entitlement/thunks';
-import { assignRecordsToAccount, selectHasLiveRecords } from '@/store/sync/ownership';
+import { assignRecordsToAccount, prepareAccountSwitch } from '@/store/sync/ownership';
 
 /** Rejects with an `ApiError` when the code is refused or the server is unreachable. */
 export function signIn(email: string, code: string): AppThunk<Promise<void>> {
@@ -17,9 +18,7 @@ export function signIn(email: string, code: string): AppThunk<Promise<void>> {
       .catch(() => (accountEntitlement.plan === 'none' ? undefined : accountEntitlement));
     if (entitlement) dispatch(storeEntitlement(entitlement));
 
-    const { ownerAccountId } = getState().sync;
-    const hasOtherOwner = ownerAccountId !== null && ownerAccountId !== accountId;
-    if (hasOtherOwner && !selectHasLiveRecords(getState())) dispatch(assignRecordsToAccount(accountId));
+    dispatch(prepareAccountSwitch(accountId));
     dispatch(setSession({ accountId, email, isExpired: false }));
   };
 }
@@ -29,9 +28,9 @@ function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing, tokenStore }) => {
     dispatch(setSession(null));
     await tokenStore.remove();
-    const entitlement = await billing.getEntitlement().catch(() => getState().entitlement);
-    if (getState().account.session) return;
-    dispatch(storeEntitlement(entitlement ?? { plan: 'none', expiresAt: null, lastVerifiedAt: null }));
+    const [verification] = await Promise.allSettled([billing.getEntitlement()]);
+    if (verification.status === 'rejected' || getState().account.session) return;
+    dispatch(verification.value ? storeEntitlement(verification.value) : clearEntitlement());
   };
 }
 

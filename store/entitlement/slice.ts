@@ -18,8 +18,9 @@ const entitlementSlice = createSlice({
   initialState,
   reducers: {
     setEntitlement: (_state, action: PayloadAction<EntitlementState>) => action.payload,
+    clearEntitlement: () => initialState,
   },
 });
 
-export const { setEntitlement } = entitlementSlice.actions;
+export const { setEntitlement, clearEntitlement } = entitlementSlice.actions;
 export const entitlementReducer = entitlementSlice.reducer;

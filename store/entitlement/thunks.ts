@@ -1,9 +1,11 @@
 import type { Entitlement } from '@/services/api/types';
 import type { PlanId, PurchaseResult } from '@/services/billing/types';
 import type { AppThunk, RootState } from '@/store';
-import { selectCorrectedTime } from '@/store/clock';
+import { selectCorrectedTime, setServerOffset } from '@/store/clock';
 import { selectAccess } from '@/store/entitlement/access';
-import { type EntitlementState, setEntitlement } from '@/store/entitlement/slice';
+import { setEntitlement } from '@/store/entitlement/slice';
+
+const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 
 export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
 export type RestoreOutcome = 'verified' | 'nothingToRestore' | 'restoreFailed';
@@ -13,10 +15,15 @@ export function getTimeUntilExpiry(state: RootState, expiresAt: string, deviceTi
   return Date.parse(expiresAt) - selectCorrectedTime(state, deviceTime);
 }
 
-export function storeEntitlement({ plan, expiresAt, lastVerifiedAt }: Omit<EntitlementState, 'isExpired'>): AppThunk {
+/** Stores an answer that the server has just given. */
+export function storeEntitlement(entitlement: Entitlement): AppThunk {
   return (dispatch, getState, { getTime }) => {
-    const isExpired = expiresAt !== null && getTimeUntilExpiry(getState(), expiresAt, getTime()) <= 0;
-    dispatch(setEntitlement({ plan, expiresAt, lastVerifiedAt, isExpired }));
+    const { expiresAt, lastVerifiedAt } = entitlement;
+    // The server grants no expired plan, so a long-past `expiresAt` means that this device's clock is wrong.
+    if (expiresAt !== null && getTimeUntilExpiry(getState(), expiresAt, getTime()) < -CLOCK_TOLERANCE_MS)
+      dispatch(setServerOffset(Date.parse(lastVerifiedAt) - getTime()));
+    dispatch(setEntitlement({ ...entitlement, isExpired: false }));
+    dispatch(checkExpiry());
   };
 }
 
@@ -35,7 +42,7 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
     dispatch(checkExpiry());
     const { account, entitlement: previous } = getState();
-    const entitlement: Entitlement | undefined = await billing.getEntitlement().catch(() => undefined);
+    const entitlement = await billing.getEntitlement().catch(() => undefined);
     // A purchase, a sign-in or a sign-out during the request has the newer answer.
     const isStale =
       getState().account.session?.accountId !== account.session?.accountId ||

@@ -8,7 +8,7 @@ function eraseRecords(updates: EntryUpdate[]): AppThunk {
   return (dispatch) => void dispatch(eraseEntries(updates.map(({ kind, entry }) => ({ kind, id: entry.data.id }))));
 }
 
-export function selectHasLiveRecords(state: RootState): boolean {
+function selectHasLiveRecords(state: RootState): boolean {
   return listEntries(state.records).some(({ entry }) => !entry.data.deleted);
 }
 
@@ -39,5 +39,17 @@ export function replaceRecordsWithAccount(accountId: string): AppThunk<Promise<v
     const discards = state.sync.recoverableVersions.map(({ id }) => dispatch(discardVersion(id)));
     dispatch(resetSyncOwner(accountId));
     await Promise.all(discards);
+  };
+}
+
+/** Call it before the session of `accountId` starts. Records of another owner then wait for the player's choice. */
+export function prepareAccountSwitch(accountId: string): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { ownerAccountId } = state.sync;
+    if (ownerAccountId === null || ownerAccountId === accountId) return;
+    if (!selectHasLiveRecords(state)) dispatch(assignRecordsToAccount(accountId));
+    // The owner's session ended with a 401, perhaps because the account was deleted, so this may be the only copy.
+    else if (state.account.session?.accountId === ownerAccountId) dispatch(assignRecordsToAccount(ownerAccountId));
   };
 }

@@ -145,7 +145,7 @@ export const scenes: Scene[] = [
       await tapControl(page, 'OK');
       await tapControl(page, 'Settings');
       await capture('notice');
-      await tapControl(page, /^This device holds/);
+      await tapControl(page, /^Data from another/);
       await capture('choice');
       await tapControl(page, 'Close');
       await findControl(page, 'Developer tools').scrollIntoViewIfNeeded();
