@@ -45,14 +45,6 @@ export function BackupScreen(): ReactElement {
   const problem = result && describeProblem(result.problem);
   return (
     <Screen header={<ScreenHeader title="Backup" />}>
-      {problem && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="danger"
-          title={problem.title}
-          message={`${problem.message} Nothing was changed.`}
-        />
-      )}
       {importSummary && <Notice icon="check-circle-outline" tone="success" title="Imported" message={importSummary} />}
       <Grid columnCount={isWide ? 2 : 1} gap="lg">
         <ExportCard />
@@ -62,6 +54,14 @@ export function BackupScreen(): ReactElement {
           subtitle={`A Castquill file, up to ${MAX_BACKUP_MEGABYTES} MB`}
           message="Restore a backup, or add a character or homebrew that a friend shared. You see what's inside before anything changes."
         >
+          {problem && (
+            <Notice
+              icon="alert-circle-outline"
+              tone="danger"
+              title={problem.title}
+              message={`${problem.message} Nothing was imported.`}
+            />
+          )}
           <AppButton
             label="Choose a file"
             variant="outlined"

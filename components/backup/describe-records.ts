@@ -16,11 +16,11 @@ export interface RecordCounts {
   favoriteCount: number;
 }
 
-/** "2 characters · 1 homebrew entry", or "" when every count is 0. */
+/** "2 characters · 1 homebrew", or "" when every count is 0. */
 export function describeCounts({ characterCount, homebrewCount, favoriteCount }: RecordCounts): string {
   return joinFacts([
     characterCount > 0 && formatCount(characterCount, 'character'),
-    homebrewCount > 0 && formatCount(homebrewCount, 'homebrew entry', 'homebrew entries'),
+    homebrewCount > 0 && formatCount(homebrewCount, 'homebrew', 'homebrew'),
     favoriteCount > 0 && formatCount(favoriteCount, 'favorite'),
   ]);
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatDate } from '@/components/account/labels';
 import { AppChip } from '@/components/ui/app-chip';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -68,9 +69,10 @@ export function ImportItemCard({
           </Row>
         </Column>
       </Row>
-      {isCollision && (
+      {isCollision && item.existing && (
         <AppText variant="caption" color="secondaryText">
-          Yours: {existingSummary}
+          {`In the file: edited ${formatDate(item.record.updatedAt)}\n`}
+          {`Yours: ${existingSummary}, edited ${formatDate(item.existing.updatedAt)}`}
         </AppText>
       )}
       {actions.length > 1 && (

@@ -4,10 +4,8 @@ import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatDate } from '@/components/account/labels';
 import { describeCharacter, describeHomebrew } from '@/components/backup/describe-records';
 import { ImportItemCard } from '@/components/backup/import-item-card';
-import { joinFacts } from '@/components/breakdown/join-facts';
 import { CharacterPortrait } from '@/components/characters/character-portrait';
 import { SpellArt } from '@/components/spells/spell-art';
 import { Emblem } from '@/components/ui/emblem';
@@ -70,10 +68,7 @@ export function ImportList({ preview, portraits, choices, header, onChoose }: Im
         item={item}
         name={record.name || 'Unnamed character'}
         subtitle={describeCharacter(record)}
-        existingSummary={
-          existing &&
-          joinFacts([existing.name, describeCharacter(existing), `edited ${formatDate(existing.updatedAt)}`])
-        }
+        existingSummary={existing && describeCharacter(existing)}
         picture={
           jpegBase64 ? (
             <Image
@@ -100,10 +95,7 @@ export function ImportList({ preview, portraits, choices, header, onChoose }: Im
         item={item}
         name={record.entry.name}
         subtitle={describeHomebrew(record)}
-        existingSummary={
-          existing &&
-          joinFacts([existing.entry.name, describeHomebrew(existing), `edited ${formatDate(existing.updatedAt)}`])
-        }
+        existingSummary={existing && describeHomebrew(existing)}
         picture={
           record.kind === 'spell' ? (
             <SpellArt imageKey={record.entry.imageKey} style={styles.picture} />
@@ -140,7 +132,7 @@ export function ImportList({ preview, portraits, choices, header, onChoose }: Im
       renderItem={renderEntry}
       getItemType={({ type }) => type}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<View style={styles.row}>{header}</View>}
+      ListHeaderComponent={<View style={[styles.row, styles.heading]}>{header}</View>}
     />
   );
 }

@@ -37,12 +37,16 @@ export function ImportReview({ backup, fileName, onImported, onCancel }: ImportR
 
   const notices = (
     <Column gap="sm">
-      <Notice
-        icon={hasNothingNew ? 'check-circle-outline' : 'file-document-outline'}
-        tone="neutral"
-        title={hasNothingNew ? 'You already have everything in this file' : summary || 'Nothing chosen'}
-        message={`Exported ${formatDate(backup.exportedAt)}.${hasNothingNew ? '' : ' Nothing changes until you import.'}`}
-      />
+      {hasNothingNew ? (
+        <Notice icon="check-circle-outline" tone="success" title="You already have everything in this file" />
+      ) : (
+        <Notice
+          icon="file-document-outline"
+          tone="neutral"
+          title={`Exported ${formatDate(backup.exportedAt)}`}
+          message={summary ? `To import: ${summary}` : 'Nothing is chosen to import.'}
+        />
+      )}
       {needsSubscription && (
         <Notice
           icon="lock-outline"

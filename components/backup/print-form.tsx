@@ -7,6 +7,7 @@ import { PrintPreview } from '@/components/backup/print-preview';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Grid } from '@/components/ui/grid';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
@@ -43,7 +44,6 @@ function createDefaultOptions(): PrintOptions {
 
 function describeDocument({ kind }: PrintOptions, cardCount: number): string {
   if (kind === 'sheet') return 'Every number, feature and spell. Hit points and uses are left blank for a pencil.';
-  if (cardCount === 0) return 'No cantrips or prepared spells to print. Cards appear once this character has some.';
   return `${formatCount(cardCount, 'card')} for cantrips and prepared spells. A long spell gets a wider card to fold.`;
 }
 
@@ -62,7 +62,7 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
   );
   const cardCount = listCardSpells(sheet).length;
   const isSheet = options.kind === 'sheet';
-  const isDisabled = activeOutput !== undefined || (!isSheet && cardCount === 0);
+  const isDisabled = activeOutput !== undefined;
   const updateOptions = (changes: Partial<PrintOptions>): void => setOptions({ ...options, ...changes });
 
   const footer = (
@@ -86,12 +86,31 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
     </Grid>
   );
 
+  const header = <ScreenHeader title="Print" subtitle={character.name} />;
+  const kindControl = (
+    <SegmentedControl options={KIND_OPTIONS} value={options.kind} onChange={(kind) => updateOptions({ kind })} />
+  );
+
+  if (!isSheet && cardCount === 0) {
+    return (
+      <Screen header={header}>
+        {kindControl}
+        <EmptyState
+          icon="cards-outline"
+          title="No spells to print"
+          message="Each cantrip and prepared spell gets a card. This character has none yet."
+          action={{ label: 'Print the sheet instead', onPress: () => updateOptions({ kind: 'sheet' }) }}
+        />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={<ScreenHeader title="Print" subtitle={character.name} />} footer={footer}>
-      <SegmentedControl options={KIND_OPTIONS} value={options.kind} onChange={(kind) => updateOptions({ kind })} />
+    <Screen header={header} footer={footer}>
+      {kindControl}
       <Grid columnCount={isWide ? 2 : 1} gap="lg">
         <Card style={styles.previewCard}>
-          {(isSheet || cardCount > 0) && <PrintPreview character={character} sheet={sheet} options={options} />}
+          <PrintPreview character={character} sheet={sheet} options={options} />
           <AppText variant="caption" color="secondaryText" isCentered>
             {describeDocument(options, cardCount)}
           </AppText>

@@ -14,7 +14,7 @@ interface PdfSender {
 }
 
 export function usePdfOutput(createDocument: () => Promise<PrintDocument>): PdfSender {
-  const { files } = useServices();
+  const { files, crashReporter } = useServices();
   const dispatch = useAppDispatch();
   const [activeOutput, setActiveOutput] = useState<PdfOutput>();
 
@@ -22,7 +22,10 @@ export function usePdfOutput(createDocument: () => Promise<PrintDocument>): PdfS
     setActiveOutput(output);
     void createDocument()
       .then((printDocument) => files[output](printDocument))
-      .catch(() => dispatch(showToast("Couldn't make the PDF. Free up some space and try again.")))
+      .catch((error: unknown) => {
+        crashReporter.reportError(error);
+        dispatch(showToast("Couldn't make the PDF. Free up some space and try again."));
+      })
       .finally(() => setActiveOutput(undefined));
   }
 

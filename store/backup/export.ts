@@ -5,6 +5,7 @@ import type { AppThunk, RootState } from '@/store';
 import {
   type Backup,
   BACKUP_FILE_SUFFIX,
+  jpegBase64Schema,
   MAX_BACKUP_BYTES,
   MAX_BACKUP_MEGABYTES,
   serializeBackup,
@@ -28,8 +29,9 @@ function createBackup(records: BackupRecords): AppThunk<Promise<Backup>> {
   return async (_dispatch, _getState, services) => {
     const portraits: Backup['portraits'] = {};
     for (const portraitId of uniq(compact(records.characters.map((character) => character.portraitId)))) {
-      const jpegBase64 = await services.portraits.read(portraitId);
-      if (jpegBase64 !== undefined) portraits[portraitId] = jpegBase64;
+      // A missing or corrupt portrait is left out, because an import would reject the whole file for it.
+      const jpegBase64 = jpegBase64Schema.safeParse(await services.portraits.read(portraitId));
+      if (jpegBase64.success) portraits[portraitId] = jpegBase64.data;
     }
     return { exportedAt: new Date(services.getTime()).toISOString(), ...records, portraits };
   };

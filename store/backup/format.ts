@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { SCHEMA_VERSION } from '@/store/schemas/record';
 import type { Character } from '@/types/character';
 import type { PlayState } from '@/types/play-state';
@@ -7,6 +9,9 @@ export const BACKUP_FORMAT = 'castquill-backup';
 export const BACKUP_FILE_SUFFIX = '.castquill.json';
 export const MAX_BACKUP_MEGABYTES = 25;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
+
+/** Every JPEG starts with the same three bytes. */
+export const jpegBase64Schema = z.base64().startsWith('/9j/');
 
 /** The content of a backup file, which docs/backup.md describes. */
 export interface Backup {

@@ -6,8 +6,8 @@ import { z } from 'zod';
 import { officialContent } from '@/data/content';
 import { getContentIndex } from '@/rules';
 import { findEntry } from '@/rules/homebrew/kinds';
-import type { Backup } from '@/store/backup/format';
-import { recordIdSchema, timestampSchema } from '@/store/schemas/common';
+import { type Backup, jpegBase64Schema } from '@/store/backup/format';
+import { recordIdSchema } from '@/store/schemas/common';
 import { parseRecord } from '@/store/schemas/record';
 import type { RecordKind, RecordsByKind } from '@/types/record';
 
@@ -15,18 +15,15 @@ import type { RecordKind, RecordsByKind } from '@/types/record';
 const MAX_RECORD_LENGTH = 600_000;
 const MAX_PART_NAME_LENGTH = 60;
 
-/** The first three bytes of every JPEG, in base64. */
-const JPEG_SIGNATURE = '/9j/';
-
 const recordListSchema = z.array(z.unknown());
 
 const contentSchema = z.object({
-  exportedAt: timestampSchema,
+  exportedAt: z.iso.datetime({ offset: true }),
   characters: recordListSchema,
   playStates: recordListSchema,
   homebrew: recordListSchema,
   favorites: recordListSchema,
-  portraits: z.record(recordIdSchema, z.base64().startsWith(JPEG_SIGNATURE)),
+  portraits: z.record(recordIdSchema, jpegBase64Schema),
 });
 
 const FIELD_NAMES: Record<keyof Backup, string> = {

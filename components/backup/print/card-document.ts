@@ -6,8 +6,9 @@ import {
   type SpellCard,
 } from '@/components/backup/print/card-layout';
 import { type PageSetup, renderPage } from '@/components/backup/print/page';
+import { formatSave } from '@/components/backup/print/sheet-parts';
 import { joinFacts } from '@/components/breakdown/join-facts';
-import { summarizeRolls } from '@/components/play/parts/summaries';
+import { summarizeAmounts } from '@/components/play/parts/summaries';
 import { resolveSpellRolls } from '@/rules';
 import type { PageLayout } from '@/services/files/types';
 import type { CastableSpell, Sheet } from '@/types/sheet';
@@ -33,18 +34,21 @@ export interface CardDocumentInput {
 const PICTURE_CREDIT = 'Illustrations include icons from game-icons.net (CC BY 3.0).';
 
 /** Three rows fill a page, with room left for the larger lengths of iOS and for the footer. */
-const ROW_HEIGHT_RATIO = 0.305;
+const ROW_HEIGHT_RATIO = 0.31;
 
 function createStyles({ height, margin }: PageLayout): string {
   return `
 .row { display: flex; min-height: ${Math.floor((height - 2 * margin) * ROW_HEIGHT_RATIO)}pt; break-inside: avoid; }
 .cell { display: flex; flex: none; padding: 2pt; }
-.card { flex: 1; min-width: 0; padding: 5pt; border: 0.9pt solid var(--gold); border-radius: 8pt; font-size: 6.6pt; line-height: 1.28; }
-.front { margin-bottom: 3pt; }
-.span-2 .front, .span-3 .front { float: left; width: 48%; margin-right: 7pt; }
-.span-3 .front { width: 31%; }
-.picture { position: relative; height: 54pt; margin-bottom: 3pt; }
-.span-2 .picture, .span-3 .picture { height: 72pt; }
+.card { display: flex; flex: 1; min-width: 0; padding: 5pt; border: 0.9pt solid var(--gold); border-radius: 8pt; font-size: 6.6pt; line-height: 1.26; }
+.card .rules { min-width: 0; }
+.front { display: flex; flex-direction: column; }
+.span-1 .card { flex-direction: column; }
+.span-1 .rules { margin-top: 3pt; }
+.span-1 .front { display: contents; }
+.span-2 .front, .span-3 .front { flex: none; width: 50%; margin-right: 6pt; padding-right: 6pt; border-right: 0.5pt dashed var(--line); }
+.span-3 .front { width: 33%; }
+.picture { position: relative; flex: 1; min-height: 38pt; max-height: 150pt; margin-bottom: 3pt; }
 .picture > * { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: cover; border-radius: 4pt; }
 .card h2 { font-size: 10pt; }
 .school { color: var(--gold-text); }
@@ -67,8 +71,8 @@ function formatNumbers(sheet: Sheet, castable: CastableSpell): string {
   const { spell, attackKey, dcKey } = castable;
   return joinFacts([
     spell.attack && `${formatSigned(sheet.computedValues[attackKey].total)} to hit`,
-    spell.save && `${spell.save.toUpperCase()} save DC ${sheet.computedValues[dcKey].total}`,
-    summarizeRolls(resolveSpellRolls(castable, sheet)),
+    spell.save && formatSave(spell.save, sheet.computedValues[dcKey]),
+    summarizeAmounts(resolveSpellRolls(castable, sheet)),
   ]);
 }
 

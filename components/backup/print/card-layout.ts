@@ -9,10 +9,10 @@ import { convertToPlainText } from '@/utils/markdown';
 export const COLUMN_COUNT = 3;
 
 /** Estimates for one column of a card. A card grows when they are too low, so they cannot cut text off. */
-const CHARACTERS_PER_LINE = 46;
-const LINES_PER_COLUMN = 25;
-const HEADER_LINE_COUNT = 7;
-const PICTURE_LINE_COUNT = 6;
+const CHARACTERS_PER_LINE = 48;
+const LINES_PER_COLUMN = 26;
+const HEADER_LINE_COUNT = 6;
+const PICTURE_LINE_COUNT = 5;
 
 export interface SpellCard {
   castable: CastableSpell;
@@ -40,8 +40,10 @@ export function getCardMarkdown({ trigger, components, text, higherLevels, cantr
 function estimateColumnSpan(spell: Spell, hasPicture: boolean): number {
   const lines = convertToPlainText(getCardMarkdown(spell)).split(/\n+/);
   const textLineCount = sumBy(lines, (line) => Math.ceil(line.length / CHARACTERS_PER_LINE) + 0.3);
-  const lineCount = textLineCount + HEADER_LINE_COUNT + (hasPicture ? PICTURE_LINE_COUNT : 0);
-  return Math.min(COLUMN_COUNT, Math.ceil(lineCount / LINES_PER_COLUMN));
+  const frontLineCount = HEADER_LINE_COUNT + (hasPicture ? PICTURE_LINE_COUNT : 0);
+  if (frontLineCount + textLineCount <= LINES_PER_COLUMN) return 1;
+  // A wider card gives its first column to the picture and the header.
+  return textLineCount <= LINES_PER_COLUMN ? 2 : COLUMN_COUNT;
 }
 
 /** Gives a long spell a double or triple card, and puts each card in the first row that has room for it. */

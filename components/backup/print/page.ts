@@ -32,11 +32,12 @@ tr { break-inside: avoid; }
 .muted { color: var(--muted); }
 .rules > * + *, .rules li + li { margin-top: 0.3em; }
 .rules :is(h1, h2, h3, h4, h5, h6) { font-size: 1em; font-weight: 600; color: var(--gold-text); break-after: avoid; }
-.rules li { position: relative; left: 1.3em; margin-right: 1.3em; }
+.rules ul { padding-left: 1.2em; }
+.rules ol { padding-left: 1.9em; }
 .rules li::marker { color: var(--gold-text); }
 .rules table { width: auto; }
 .rules :is(th, td) { padding: 0.1em 0.8em 0.1em 0; border-bottom: 0.5pt solid var(--line); vertical-align: top; overflow-wrap: break-word; }
-footer { margin-top: 6pt; font-size: 5pt; line-height: 1.25; color: var(--muted); break-inside: avoid; }
+footer { margin-top: 6pt; font-size: 5pt; line-height: 1.25; color: var(--muted); break-before: avoid; break-inside: avoid; }
 `;
 
 function createFontFace(family: string, weight: number, style: string, uri: string): string {

@@ -21,7 +21,7 @@ function renderItem(item: InventoryItem, index: ContentIndex): Html {
 
 function renderEntry(name: string, source: string, content: Html): Html {
   return html`<div class="entry">
-    <p><b>${name}</b><small>${source}</small></p>
+    <p><b>${name}</b> <small>${source}</small></p>
     ${content}
   </div>`;
 }

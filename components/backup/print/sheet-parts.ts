@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 
+import type { Ability } from '@/types/game';
 import type { ComputedValue } from '@/types/sheet';
 import { formatSigned } from '@/utils/format';
 import { type Html, html } from '@/utils/print/html';
@@ -10,6 +11,11 @@ const MAX_PIP_COUNT = 12;
 export function formatComputedValue({ format, total }: ComputedValue): string {
   if (format === 'feet') return `${total} ft.`;
   return format === 'number' ? String(total) : formatSigned(total);
+}
+
+/** "DEX save DC 15". */
+export function formatSave(ability: Ability, dc: ComputedValue): string {
+  return `${ability.toUpperCase()} save DC ${dc.total}`;
 }
 
 export function renderPip(isFilled = false): Html {

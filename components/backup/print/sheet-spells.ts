@@ -25,7 +25,7 @@ function renderSpellRow(sheet: Sheet, castable: CastableSpell): Html {
   const notes = joinFacts([formatComponents(spell), spell.concentration && 'Concentration', spell.ritual && 'Ritual']);
   return html`<tr>
     <td><b>${spell.name}</b> <small>${!isFromOnlyClass && sourceLabel}</small></td>
-    <td>${summarizeSpell(sheet, castable)}</td>
+    <td>${joinFacts(summarizeSpell(sheet, castable).split('\n'))}</td>
     <td class="number"><small>${notes}</small></td>
   </tr>`;
 }
@@ -34,14 +34,16 @@ function renderLevel(sheet: Sheet, level: number, castables: CastableSpell[] = [
   const slotCount = sheet.spellSlots[level];
   const pactCount = sheet.pactSlots.level === level ? sheet.pactSlots.count : 0;
   if (castables.length + slotCount + pactCount === 0) return undefined;
-  return html`<tr class="group">
+  return html`<tbody>
+    <tr class="group">
       <th colspan="2">${formatLevelHeading(level)}</th>
       <th class="number">
         ${pactCount > 0 && html`<span class="label">Pact slots</span> ${renderTrack(pactCount)}`}
         ${slotCount > 0 && html`<span class="label">Slots</span> ${renderTrack(slotCount)}`}
       </th>
     </tr>
-    ${sortBy(castables, 'spell.name').map((castable) => renderSpellRow(sheet, castable))}`;
+    ${sortBy(castables, 'spell.name').map((castable) => renderSpellRow(sheet, castable))}
+  </tbody>`;
 }
 
 export function renderSpellcasting(sheet: Sheet): Html | undefined {

@@ -19,7 +19,6 @@ section > h2::after { content: ''; flex: 1; border-top: 0.6pt solid var(--gold);
 
 .tiles { display: flex; gap: 6pt; margin-top: 7pt; break-inside: avoid; }
 .tile { position: relative; display: flex; flex: 1; flex-direction: column; justify-content: flex-end; min-width: 0; padding: 5pt 3pt 4pt; border: 0.8pt solid var(--gold); border-radius: 7pt; text-align: center; }
-.tile.double { flex: 2; }
 .tile .value { margin: auto 0; font-size: 16pt; font-weight: 600; line-height: 1.25; }
 .tile .tracks { margin: auto 0; padding-bottom: 2pt; font-size: 7.5pt; }
 .abilities { margin-top: 14pt; }
@@ -29,19 +28,19 @@ section > h2::after { content: ''; flex: 1; border-top: 0.6pt solid var(--gold);
 .panes { display: flex; gap: 16pt; }
 .panes > .narrow { flex: none; width: 31%; }
 .panes > .wide { flex: 1; min-width: 0; }
-.list > * > tr > * { padding: 1.8pt 6pt 1.8pt 0; border-bottom: 0.5pt solid var(--line); vertical-align: baseline; }
+.list > * > tr > * { padding: 1.4pt 6pt 1.4pt 0; border-bottom: 0.5pt solid var(--line); vertical-align: baseline; }
 .list > * > tr > :last-child { padding-right: 0; }
 .list .number { text-align: right; white-space: nowrap; }
 .list .term { width: 23%; }
 .list .label { white-space: nowrap; }
 .list .group th { padding-top: 6pt; color: var(--gold-text); border-color: var(--gold); }
-.list .group { break-after: avoid; }
+.list tbody { break-inside: avoid; }
 .list small { font-size: 7pt; color: var(--muted); }
 
-.entry { display: flex; gap: 8pt; padding: 3pt 0; border-bottom: 0.5pt solid var(--line); break-inside: avoid; }
-.entry > :first-child { flex: none; width: 21%; }
+.entry { display: flex; gap: 8pt; padding: 2.4pt 0; border-bottom: 0.5pt solid var(--line); break-inside: avoid; }
+.entry > :first-child { flex: none; width: 24%; }
 .entry > :last-child { flex: 1; min-width: 0; font-size: 8pt; }
-.entry small { display: block; font-size: 7pt; color: var(--muted); }
+.entry small { font-size: 7pt; color: var(--muted); }
 .items { display: flex; flex-wrap: wrap; justify-content: space-between; }
 .items > * { width: 32%; padding: 1.8pt 0; border-bottom: 0.5pt solid var(--line); }
 .items::after { content: ''; width: 32%; }

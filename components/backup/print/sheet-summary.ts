@@ -35,8 +35,8 @@ export function renderHeader(name: string, sheet: Sheet, portraitUri: string | u
   </header>`;
 }
 
-function renderTile(label: string, content: Html, className = 'tile'): Html {
-  return html`<div class="${className}">
+function renderTile(label: string, content: Html): Html {
+  return html`<div class="tile">
     ${content}
     <p class="label">${label}</p>
   </div>`;
@@ -65,9 +65,9 @@ export function renderHitPoints({ computedValues, hitDice }: Sheet): Html {
   ]);
   const tiles = [
     renderTile('Max HP', renderValue(computedValues['hp.max'].total)),
-    renderTile('Current HP', renderValue(''), 'tile double'),
+    renderTile('Current HP', renderValue('')),
     renderTile('Temp HP', renderValue('')),
-    renderTile('Hit Dice', renderTracks(hitDice.map(({ size, count }) => [`d${size}`, count])), 'tile double'),
+    renderTile('Hit Dice', renderTracks(hitDice.map(({ size, count }) => [`d${size}`, count]))),
     renderTile('Death saves', deathSaves),
     renderTile('Exhaustion', renderTracks([['', FATAL_EXHAUSTION_LEVEL]])),
   ];

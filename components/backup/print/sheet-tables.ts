@@ -2,13 +2,20 @@ import capitalize from 'lodash/capitalize';
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 
-import { formatComputedValue, renderPip, renderTableSection, renderTrack } from '@/components/backup/print/sheet-parts';
+import {
+  formatComputedValue,
+  formatSave,
+  renderPip,
+  renderTableSection,
+  renderTrack,
+} from '@/components/backup/print/sheet-parts';
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { formatRollSummary } from '@/components/dice/roll-format';
-import { describeRecovery, summarizeAction, summarizeAttack } from '@/components/play/parts/summaries';
+import { describeRecovery, summarizeAttack, summarizeRolls } from '@/components/play/parts/summaries';
 import { SKILL_ABILITIES, SKILL_IDS } from '@/constants/game';
-import { SKILL_NAMES } from '@/constants/labels';
-import type { Sheet } from '@/types/sheet';
+import { ACTION_TYPE_NAMES, SKILL_NAMES } from '@/constants/labels';
+import { findResource } from '@/rules';
+import type { Sheet, SheetAction } from '@/types/sheet';
 import { formatDice } from '@/utils/format';
 import { type Html, html } from '@/utils/print/html';
 
@@ -77,11 +84,23 @@ export function renderResources({ resources }: Sheet): Html | undefined {
   return renderTableSection('Resources', rows);
 }
 
+/** "Action · Channel Divinity · WIS save DC 15". Unlike in Play, it says nothing about the uses that are left. */
+function describeAction(sheet: Sheet, { definition, dcKey, rolls }: SheetAction): string {
+  const { name, actionType, costs = [], save } = definition;
+  const resourceNames = costs.map((cost) => 'resourceId' in cost && findResource(sheet, cost.resourceId)?.name);
+  return joinFacts([
+    ACTION_TYPE_NAMES[actionType],
+    ...resourceNames.filter((resourceName) => resourceName !== name),
+    save && dcKey && formatSave(save.ability, sheet.computedValues[dcKey]),
+    summarizeRolls(rolls.filter(({ dice, bonus }) => dice || bonus !== 0)),
+  ]);
+}
+
 export function renderActions(sheet: Sheet): Html | undefined {
   const rows = sheet.actions.map(
     (action) =>
       html`<tr>
-        <td><b>${action.definition.name}</b> <small>${summarizeAction(sheet, action)}</small></td>
+        <td><b>${action.definition.name}</b> <small>${describeAction(sheet, action)}</small></td>
       </tr>`,
   );
   return renderTableSection('Actions', rows);
