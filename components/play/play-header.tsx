@@ -6,17 +6,22 @@ import { IconAction } from '@/components/ui/icon-action';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
+import { useLayout } from '@/hooks/use-layout';
 import type { Sheet } from '@/types/sheet';
 import { formatClassLevels } from '@/utils/format';
 
+/** Below this width the name needs the room. */
+const MIN_WIDTH_FOR_ICON = 360;
+
 export function PlayHeader({ name, sheet }: { name: string; sheet: Sheet }): ReactElement {
+  const { contentWidth } = useLayout();
   const openOverlay = useOpenOverlay();
   return (
     <ScreenHeader title={name} subtitle={formatClassLevels(sheet.classes)}>
       <IconAction icon="history" label="Log" onPress={() => openOverlay({ kind: 'log' })} />
       <AppButton
         label="Rest"
-        icon="campfire"
+        icon={contentWidth >= MIN_WIDTH_FOR_ICON ? 'campfire' : undefined}
         variant="outlined"
         isCompact
         onPress={() => openOverlay({ kind: 'rest' })}

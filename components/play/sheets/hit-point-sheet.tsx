@@ -17,6 +17,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
+import { useLayout } from '@/hooks/use-layout';
 import {
   applyDamage,
   applyHealing,
@@ -47,12 +48,13 @@ function describeDefenses(sheet: Sheet, amount: number, damageType: DamageType |
   const defenses = listDamageDefenses(sheet, damageType);
   if (defenses.length === 0) return 'Tap the damage type if it is one of these.';
   const names = defenses.map(({ kind, sourceLabel }) => `${capitalize(kind)} (${sourceLabel})`).join(', ');
-  return amount === 0 ? names : `${names}: ${amount} becomes ${getDamageTaken(sheet, amount, damageType)}`;
+  return amount === 0 ? names : `${names}: ${amount}\u00A0→\u00A0${getDamageTaken(sheet, amount, damageType)}`;
 }
 
 /** The keypad for damage, healing and Temporary Hit Points. Each button previews its result. */
 export function HitPointSheet({ sheet, playState, onClose }: OverlayProps): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
+  const { isShort } = useLayout();
   const [amount, setAmount] = useState(0);
   const [damageType, setDamageType] = useState<DamageType>();
   const [isCritical, setIsCritical] = useState(false);
@@ -84,7 +86,12 @@ export function HitPointSheet({ sheet, playState, onClose }: OverlayProps): Reac
         tempHp > 0 && `${tempHp} temporary`,
         lifeStatus === 'dead' && 'Dead: revive first',
       ])}
-      trailing={<BreakdownAction sheet={sheet} valueKey="hp.max" />}
+      trailing={
+        <>
+          {isShort && <AmountDisplay amount={amount} />}
+          <BreakdownAction sheet={sheet} valueKey="hp.max" />
+        </>
+      }
       onClose={onClose}
     >
       {rescueActions.map(({ definition: { id, name, summary } }) => (
@@ -97,7 +104,7 @@ export function HitPointSheet({ sheet, playState, onClose }: OverlayProps): Reac
           />
         </RowGroup>
       ))}
-      <AmountDisplay amount={amount} />
+      {!isShort && <AmountDisplay amount={amount} />}
       {(damageTypes.length > 0 || listDamageDefenses(sheet).length > 0) && (
         <AppText variant="caption" color="secondaryText" isCentered>
           {describeDefenses(sheet, damageAmount, damageType)}

@@ -110,7 +110,7 @@ export const scenes: Scene[] = [
       await tapControls(page, 'Use Rage', 'Use Reckless Attack');
       await scrollToControl(page, 'All');
       await capture('01-attacks');
-      await tapControls(page, /^Greataxe \d/, 'Roll Greataxe attack', 'Roll Slashing damage');
+      await tapControls(page, /^Greataxe \d/, 'Roll Greataxe attack', /^Roll Slashing damage/);
       await capture('02-attack');
       await tapControls(page, 'Close');
       await takeDamage(page, 60);
