@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { IconAction } from '@/components/ui/icon-action';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
-import type { ColorName } from '@/constants/theme';
+import { type ColorName, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { getMaxHp } from '@/rules';
@@ -18,7 +18,7 @@ import { formatClassLevels, formatCount } from '@/utils/format';
 
 function renderStat(icon: IconName, color: ColorName, text: string): ReactElement {
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.stat}>
       <Icon name={icon} size={15} color={color} />
       <AppText variant="caption" maxFontSizeMultiplier={1.5}>
         {text}
@@ -59,7 +59,7 @@ export function CharacterCard(props: RosterEntryProps): ReactElement | null {
       label={label}
       accessory={isReadOnly ? <Icon name="lock-outline" color="secondaryText" /> : playButton}
     >
-      <Row isWrapping gap="md" style={styles.stats}>
+      <Row isWrapping gap="xs">
         {renderStat('heart', 'danger', `${hp}/${maxHp} HP`)}
         {renderStat('shield', 'goldText', `AC ${armorClass}`)}
         {status ? <Tag label={status} tone={isReadOnly ? 'neutral' : 'gold'} /> : null}
@@ -69,5 +69,5 @@ export function CharacterCard(props: RosterEntryProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  stats: { rowGap: 2 },
+  stat: { marginRight: SPACING.xs },
 });

@@ -39,7 +39,7 @@ export function DraftCard(props: RosterEntryProps): ReactElement {
       <Row isWrapping>
         <Tag label="Draft" tone="info" />
         <AppText variant="caption" color="goldText" maxFontSizeMultiplier={1.5}>
-          Tap to continue
+          Continue
         </AppText>
       </Row>
     </RosterCard>

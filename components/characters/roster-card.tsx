@@ -48,32 +48,34 @@ export function RosterCard({
   const requestDeletion = (): void => onDelete(character);
   return (
     <SwipeToDelete onDelete={requestDeletion}>
-      <Card
-        isFlush
-        isHighlighted={isSelected}
-        style={[styles.card, isSelected && { backgroundColor: palette.goldTint }]}
-      >
-        <Pressable
-          role="button"
-          aria-label={label}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && requestDeletion()}
-          onPress={() => onOpen(character)}
-          style={({ pressed }) => [styles.content, pressed && { backgroundColor: palette.pressed }]}
+      {(isSwiping) => (
+        <Card
+          isFlush
+          isHighlighted={isSelected}
+          style={[styles.card, isSelected && { backgroundColor: palette.surfaceRaised }]}
         >
-          <CharacterPortrait character={character} size={isCompact ? 60 : 72} />
-          <Column isFlexible style={styles.details}>
-            <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-              {title}
-            </AppText>
-            <AppText variant="caption" color="secondaryText" numberOfLines={2} maxFontSizeMultiplier={1.5}>
-              {subtitle}
-            </AppText>
-            {children}
-          </Column>
-        </Pressable>
-        {accessory}
-      </Card>
+          <Pressable
+            role="button"
+            aria-label={label}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && requestDeletion()}
+            onPress={() => !isSwiping && onOpen(character)}
+            style={({ pressed }) => [styles.content, pressed && { backgroundColor: palette.pressed }]}
+          >
+            <CharacterPortrait character={character} size={isCompact ? 60 : 72} />
+            <Column isFlexible style={styles.details}>
+              <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+                {title}
+              </AppText>
+              <AppText variant="caption" color="secondaryText" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+                {subtitle}
+              </AppText>
+              {children}
+            </Column>
+          </Pressable>
+          {accessory}
+        </Card>
+      )}
     </SwipeToDelete>
   );
 }

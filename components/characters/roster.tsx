@@ -10,6 +10,7 @@ import { RosterFooter } from '@/components/characters/roster-footer';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAccess } from '@/store/entitlement/access';
 import type { Character } from '@/types/character';
@@ -41,6 +42,7 @@ function findCharacters(characters: Character[], query: string): Character[] {
 
 export function Roster({ characters, width, selectedId, onOpen, onCreate }: RosterProps): ReactElement {
   const readOnlyCount = useAppSelector((state) => selectAccess(state).readOnlyCharacterIds.size);
+  const { fontScale } = useLayout();
   const [query, setQuery] = useState('');
   const [deletionTarget, setDeletionTarget] = useState<Character>();
   const isSearchable = characters.length >= MIN_SEARCHABLE_COUNT || query !== '';
@@ -52,7 +54,7 @@ export function Roster({ characters, width, selectedId, onOpen, onCreate }: Rost
         <EntryCard
           character={item}
           isSelected={item.id === selectedId}
-          isCompact={width < MIN_FULL_CARD_WIDTH}
+          isCompact={width < MIN_FULL_CARD_WIDTH * fontScale}
           onOpen={onOpen}
           onDelete={setDeletionTarget}
         />

@@ -10,14 +10,14 @@ import { usePalette } from '@/hooks/use-palette';
 interface SwipeToDeleteProps {
   /** Asks for confirmation. The row has closed again by then, so a recycled row is never left open. */
   onDelete: () => void;
-  children: ReactNode;
+  /** While `isSwiping`, the row must ignore presses, since the release of a drag can arrive as one. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const palette = usePalette();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // Ignoring touches during a drag keeps its release from also pressing the row.
-  const [isDragging, setIsDragging] = useState(false);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function closeAndDelete(): void {
     swipeableRef.current?.close();
@@ -40,17 +40,16 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderAction}
-      onSwipeableOpenStartDrag={() => setIsDragging(true)}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={closeAndDelete}
-      onSwipeableWillClose={() => setIsDragging(false)}
+      onSwipeableClose={() => setIsSwiping(false)}
     >
-      <View style={isDragging && styles.dragging}>{children}</View>
+      {children(isSwiping)}
     </ReanimatedSwipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  dragging: { pointerEvents: 'none' },
   action: {
     width: 104,
     marginLeft: SPACING.sm,

@@ -30,7 +30,7 @@ export function EquipmentSummary({ view: { character, sheet }, onOpenValue }: Eq
   return (
     <Column gap="sm">
       <Grid columnCount={3} gap="sm">
-        <ValueTile {...source} valueKey="ac" label="Armor Class" />
+        <ValueTile {...source} valueKey="ac" label="Armor" />
         <ValueTile
           {...source}
           valueKey="attunement.max"

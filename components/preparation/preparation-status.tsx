@@ -28,7 +28,7 @@ function describePreparedCount({
 function describeSpellbook({ spellbookSpellIds = [] }: ClassSpellcasting): [string, string] {
   return [
     `${formatCount(spellbookSpellIds.length, 'spell')} in your book`,
-    'Copying takes 2 hours and 50 GP per spell level. Pay it from your coins.',
+    'Copying takes 2 hours and 50 GP per spell level.',
   ];
 }
 

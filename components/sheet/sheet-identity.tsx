@@ -8,12 +8,15 @@ import { HexagonBadge } from '@/components/ui/hexagon-badge';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
 import type { CharacterView } from '@/store/sheet/selectors';
 import { formatClassLevels } from '@/utils/format';
 
 /** A longer name is set smaller, so that it stays within two or three lines on a phone. */
 const MAX_DISPLAY_NAME_LENGTH = 9;
+/** A longer name gets the full width, above the portrait. */
+const MAX_INLINE_NAME_LENGTH = 20;
 const ROOMY_PANE_WIDTH = 560;
 
 interface SheetIdentityProps {
@@ -29,45 +32,50 @@ export function SheetIdentity({
 }: SheetIdentityProps): ReactElement {
   const palette = usePalette();
   const isRoomy = width >= ROOMY_PANE_WIDTH;
+  const { fontScale } = useLayout();
+  const isNameInline = isRoomy || character.name.length * fontScale <= MAX_INLINE_NAME_LENGTH;
   const portrait = <CharacterPortrait character={character} size={isRoomy ? 96 : 76} />;
+  const name = (
+    <AppText variant={isRoomy || character.name.length <= MAX_DISPLAY_NAME_LENGTH ? 'display' : 'title'} role="heading">
+      {character.name}
+    </AppText>
+  );
   return (
-    <Row gap="md">
-      {isReadOnly ? (
-        portrait
-      ) : (
-        <Pressable
-          role="button"
-          aria-label="Change portrait"
-          onPress={onEditPortrait}
-          style={({ pressed }) => pressed && styles.pressed}
-        >
-          {portrait}
-          <View style={[styles.camera, { backgroundColor: palette.background, borderColor: palette.gold }]}>
-            <Icon name="camera-outline" size={14} />
-          </View>
-        </Pressable>
-      )}
-      <Column isFlexible>
-        <AppText
-          variant={isRoomy || character.name.length <= MAX_DISPLAY_NAME_LENGTH ? 'display' : 'title'}
-          role="heading"
-        >
-          {character.name}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {joinFacts([sheet.species?.name, sheet.background?.name])}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {formatClassLevels(sheet.classes)}
-        </AppText>
-      </Column>
-      <Column accessible gap="xs" style={styles.level}>
-        <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.3}>
-          Level
-        </AppText>
-        <HexagonBadge text={String(sheet.level)} width={52} />
-      </Column>
-    </Row>
+    <Column gap="sm">
+      {!isNameInline && name}
+      <Row gap="md">
+        {isReadOnly ? (
+          portrait
+        ) : (
+          <Pressable
+            role="button"
+            aria-label="Change portrait"
+            onPress={onEditPortrait}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            {portrait}
+            <View style={[styles.camera, { backgroundColor: palette.background, borderColor: palette.gold }]}>
+              <Icon name="camera-outline" size={14} />
+            </View>
+          </Pressable>
+        )}
+        <Column isFlexible>
+          {isNameInline && name}
+          <AppText variant="caption" color="secondaryText">
+            {joinFacts([sheet.species?.name, sheet.background?.name])}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {formatClassLevels(sheet.classes)}
+          </AppText>
+        </Column>
+        <Column accessible gap="xs" style={styles.level}>
+          <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.3}>
+            Level
+          </AppText>
+          <HexagonBadge text={String(sheet.level)} width={52} />
+        </Column>
+      </Row>
+    </Column>
   );
 }
 

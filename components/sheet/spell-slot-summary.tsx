@@ -22,7 +22,7 @@ function SlotCard({ title, slots, onPress }: SlotCardProps): ReactElement {
   return (
     <Card aria-label={`${title}: ${description}`} onPress={onPress} style={styles.card}>
       <AppText variant="strong">{title}</AppText>
-      <Row isWrapping gap="lg" style={styles.levels}>
+      <Row isWrapping gap="md" style={styles.levels}>
         {slots.map(({ level, count }) => (
           <Column key={level} style={styles.level}>
             <Row style={styles.pips}>
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  levels: { flexShrink: 1, rowGap: SPACING.sm },
+  levels: { flexShrink: 1 },
   level: { alignItems: 'center', gap: 2 },
   pips: { gap: 0 },
 });

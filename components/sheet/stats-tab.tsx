@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/section';
 
 const KEY_VALUE_LABELS = {
   ac: 'Armor',
-  'hp.max': 'Max HP',
+  'hp.max': 'HP',
   initiative: 'Init',
   'speed.walk': 'Speed',
   proficiency: 'Prof',

@@ -61,6 +61,11 @@ export const scenes: Scene[] = [
       await capture('pact-slots');
       await tapControl(page, 'Change portrait');
       await capture('portrait');
+      const fileChooser = page.waitForEvent('filechooser');
+      await tapControl(page, 'Choose a photo');
+      await (await fileChooser).setFiles('assets/illustrations/spells/hex.webp');
+      await page.getByTestId('portrait-photo').last().waitFor();
+      await capture('photo');
     },
   },
   {

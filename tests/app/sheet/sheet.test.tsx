@@ -122,6 +122,16 @@ test('a duplicate opens the Paywall on the free tier', async () => {
   expect(await findControl(/^Subscribe for/)).toBeOnTheScreen();
 });
 
+test('a duplicate is made once the Paywall has unlocked it', async () => {
+  await openSheet(fighter);
+  await chooseMenuItem('Duplicate');
+
+  await pressControl(/^Subscribe for/);
+  await pressControl('Back');
+
+  expect(await findControl('Play Brakka (copy)')).toBeOnTheScreen();
+});
+
 test('deleting from the menu returns to the list', async () => {
   await openSheet(fighter);
 
