@@ -1,7 +1,8 @@
-import { resolveAmount, resolveDice, type AmountScope } from '@/rules/amounts';
+import { resolveAmount, resolveDice, type AmountOptions, type AmountScope } from '@/rules/amounts';
 import { describeAmount } from '@/rules/describe-amount';
 import { createTerm, sumTerms } from '@/rules/sheet/compute-value';
 import type { Amount } from '@/types/effect';
+import type { ActionDef } from '@/types/feature';
 import type { ResolvedRoll, SheetAction } from '@/types/sheet';
 
 /** Splits a plain sum, so that each of its parts gets a term. */
@@ -19,10 +20,18 @@ export function resolveActionRolls(
   slotLevel?: number,
   spentAmount?: number,
 ): ResolvedRoll[] {
-  const options = { slotLevel, spentAmount, spellAbility };
-  return (definition.rolls ?? []).map(({ kind, label, dice, bonus, damageTypes = [], isSelf }) => {
+  return resolveFeatureRolls(definition, sheet, { slotLevel, spentAmount, spellAbility });
+}
+
+/** `name` labels the bonuses that no formula explains. */
+export function resolveFeatureRolls(
+  { name, rolls = [] }: Pick<ActionDef, 'name' | 'rolls'>,
+  sheet: AmountScope,
+  options: AmountOptions,
+): ResolvedRoll[] {
+  return rolls.map(({ kind, label, dice, bonus, damageTypes = [], isSelf }) => {
     const terms = listParts(bonus).map((part) =>
-      createTerm(describeAmount(part, sheet, options) ?? definition.name, resolveAmount(part, sheet, options)),
+      createTerm(describeAmount(part, sheet, options) ?? name, resolveAmount(part, sheet, options)),
     );
     const resolvedDice = dice && resolveDice(dice, sheet, options);
     return {

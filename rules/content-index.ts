@@ -28,5 +28,7 @@ export function getContentIndex(content: Content): ContentIndex {
     items: indexById(content.items),
     conditions: indexById(content.conditions),
     languages: indexById(content.languages),
+    creatures: indexById(content.creatures),
+    summons: indexById(content.summons),
   };
 }

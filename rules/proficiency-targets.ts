@@ -25,8 +25,16 @@ export function getProficiencyName(target: string, index: ContentIndex): string 
   return GROUP_NAMES[target] ?? entries.get(id)?.name ?? startCase(id);
 }
 
+export function getBaseWeaponId({ id, baseWeaponId }: Weapon): string {
+  return baseWeaponId ?? id;
+}
+
 /** Returns every proficiency target that covers `weapon`. */
 export function listWeaponTargets(weapon: Weapon): string[] {
   const categoryTarget = `weapon.${weapon.category}`;
-  return [`weapon.${weapon.id}`, categoryTarget, ...weapon.properties.map((name) => `${categoryTarget}-${name}`)];
+  return [
+    `weapon.${getBaseWeaponId(weapon)}`,
+    categoryTarget,
+    ...weapon.properties.map((name) => `${categoryTarget}-${name}`),
+  ];
 }

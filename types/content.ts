@@ -8,6 +8,7 @@ import type {
   Species,
   Subclass,
 } from '@/types/character-option';
+import type { Creature, SummonDef } from '@/types/creature';
 import type { GlossaryEntry } from '@/types/glossary';
 import type { Item } from '@/types/item';
 import type { Spell } from '@/types/spell';
@@ -25,4 +26,6 @@ export interface Content {
   items: Item[];
   conditions: ConditionDef[];
   languages: Language[];
+  creatures: Creature[];
+  summons: SummonDef[];
 }

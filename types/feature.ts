@@ -74,6 +74,10 @@ export interface ActionDef {
   save?: { ability: Ability; dcAbility: Ability | 'spellcasting' };
   rolls?: FeatureRoll[];
   activeEffect?: ActiveEffectDef;
+  /** Makes `activeEffect` a Beast form, picked among the selected options of this choice. */
+  formChoiceId?: string;
+  /** The `SummonDef` of the spell that the action casts. */
+  summonId?: string;
 }
 
 export interface SpellGrantTerms {
@@ -109,6 +113,10 @@ export interface ChoiceOptionDef extends Benefits {
   id: string;
   name: string;
   text?: Markdown;
+  /** The class level (character level outside a class) from which the option can be selected. */
+  minLevel?: number;
+  /** The stat block that the option stands for. */
+  creatureId?: string;
 }
 
 export interface SpellChoiceFilter {

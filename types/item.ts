@@ -24,6 +24,8 @@ export interface Weapon extends ItemBase {
   properties: WeaponProperty[];
   range?: { normal: number; long: number };
   mastery: WeaponMastery;
+  /** The weapon that this item counts as, such as the Quarterstaff for a staff focus. */
+  baseWeaponId?: string;
 }
 
 export interface Armor extends ItemBase {

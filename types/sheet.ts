@@ -1,10 +1,12 @@
 import type { Background, CasterType, Species } from '@/types/character-option';
+import type { Creature, SummonDef } from '@/types/creature';
 import type { ActiveEffectDef, Effect, FlagEffect } from '@/types/effect';
 import type { ActionDef, ChoiceDef } from '@/types/feature';
 import type { Ability, ConditionId, DamageType, Dice, Markdown, RestKind, RollKind, Size } from '@/types/game';
 import type { Weapon, WeaponMastery } from '@/types/item';
 import type { ActiveEffect, PlayState } from '@/types/play-state';
 import type { Spell } from '@/types/spell';
+import type { StatBlock, StatBlockAction } from '@/types/stat-block';
 
 /** The fields of a play state that change the sheet. */
 export type SheetPlayInput = Pick<PlayState, 'conditions' | 'exhaustionLevel' | 'activeEffects' | 'lifeStatus'>;
@@ -58,6 +60,8 @@ export interface ComputedValue {
   glossaryId: string;
   bonusDice: BonusDie[];
   rollModes: RollMode[];
+  /** For a spell attack, the total without effects on the roll itself (Exhaustion). A summoned creature uses it. */
+  modifier?: number;
 }
 
 /** A roll with every formula evaluated. `bonus` is the sum of `terms`. */
@@ -102,6 +106,8 @@ export interface SheetAction {
   sourceLabel: string;
   /** The text of the owning feature. */
   text: Markdown;
+  /** The class that the owning feature belongs to, if any. */
+  classId?: string;
   /** What `spellcasting` means in this action's formulas. */
   spellAbility?: Ability;
   /** The key of the save DC in `computedValues`. */
@@ -110,6 +116,8 @@ export interface SheetAction {
   unmetReason?: string;
   /** With `slotLevel` formulas read at the lowest slot that can pay. */
   rolls: ResolvedRoll[];
+  /** The known forms, for an action with a `formChoiceId`. */
+  forms?: StatBlock[];
 }
 
 export interface SheetAttack {
@@ -129,6 +137,8 @@ export interface SheetAttack {
   /** Present only when the character has mastered the weapon. */
   mastery?: WeaponMastery;
   attackCount: number;
+  /** The stat block's entry, for an attack of a Beast form. `damage` stands for the first of its rolls. */
+  formAction?: StatBlockAction;
 }
 
 export interface ClassSpellcasting {
@@ -167,6 +177,13 @@ export interface CastableSpell {
 export interface SheetActiveEffect extends ActiveEffect {
   name: string;
   definition: ActiveEffectDef;
+}
+
+/** The Beast form that the character is in. */
+export interface SheetForm {
+  actionId: string;
+  actionName: string;
+  statBlock: StatBlock;
 }
 
 export interface SheetChoice {
@@ -249,6 +266,9 @@ export interface Sheet {
   /** The play state's conditions, with those that they, active effects and 0 HP include. */
   conditions: ConditionId[];
   activeEffects: SheetActiveEffect[];
+  form?: SheetForm;
+  /** The content that companions refer to, by id. */
+  bestiary: { creatures: ReadonlyMap<string, Creature>; summons: ReadonlyMap<string, SummonDef> };
   /** Every reachable choice, made or not. */
   choices: SheetChoice[];
   openItems: OpenItem[];

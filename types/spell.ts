@@ -63,6 +63,10 @@ export interface Spell {
   rolls?: SpellRoll[];
   /** What the spell does to its target's own numbers. */
   activeEffect?: ActiveEffectDef;
+  /** Marks a spell whose target must be another creature. */
+  cannotTargetCaster?: boolean;
+  /** The `SummonDef` of the creatures that it gives its caster. */
+  summonId?: string;
   /** An official spell's id, or `<background id>/<motif id>` for homebrew. */
   imageKey: string;
   source: ContentSource;

@@ -1,6 +1,8 @@
 import { classes, subclasses } from '@/data/content/classes';
 import { invocations } from '@/data/content/classes/invocations';
 import { conditions } from '@/data/content/conditions';
+import { creatures } from '@/data/content/creatures';
+import { summons } from '@/data/content/creatures/summons';
 import { items } from '@/data/content/equipment';
 import { glossaryEntries } from '@/data/content/glossary';
 import { backgrounds } from '@/data/content/origins/backgrounds';
@@ -22,4 +24,6 @@ export const officialContent: Content = {
   items,
   conditions,
   languages,
+  creatures,
+  summons,
 };

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 
 import { ABILITIES } from '@/constants/game';
 import { listStartingPackages } from '@/rules/builder/equipment';
+import { getBaseWeaponId } from '@/rules/proficiency-targets';
 import type { Build, BuildChoice } from '@/rules/progression/build';
 import { calculateScoreAt } from '@/rules/progression/prerequisites';
 import { findInlineOption, hasAvailableOption, listOptionIds } from '@/rules/progression/selection-checks';
@@ -21,11 +22,14 @@ export function rankSpells(spells: Spell[], knownIds: string[], suggestedIds?: s
   return sortBy(spells, [({ id }) => knownIds.includes(id), ({ id }) => getRank(id), ({ level }) => -level]);
 }
 
-function listCarriedItemIds({ character, content }: Build): string[] {
+function listCarriedWeaponIds({ character, content, index }: Build): string[] {
   const items = character.draft
     ? listStartingPackages(character, content).flatMap((entry) => entry.items)
     : character.items;
-  return items.flatMap(({ itemId }) => itemId ?? []);
+  return items.flatMap(({ itemId = '' }) => {
+    const item = index.items.get(itemId);
+    return item?.kind === 'weapon' ? getBaseWeaponId(item) : [];
+  });
 }
 
 /** Returns the ability that an option casts with or raises, if any. */
@@ -72,7 +76,7 @@ export function rankOptions(build: Build, choice: BuildChoice): string[] {
       return sortBy(optionIds, (id) => reservedIds.includes(id));
     }
     case 'weaponMastery':
-      return sortBy(optionIds, rankBy(listCarriedItemIds(build)));
+      return sortBy(optionIds, rankBy(listCarriedWeaponIds(build)));
     case 'spell': {
       const knownIds = definition.use === 'modify' ? [] : build.spellGrants.map((grant) => grant.definition.spellId);
       const spells = optionIds.flatMap((id) => build.index.spells.get(id) ?? []);

@@ -3,6 +3,7 @@ import {
   addEffect,
   addFeatureName,
   findOwnerClass,
+  getOwnerLevel,
   type BenefitSource,
   type Build,
   type BuildChoice,
@@ -27,7 +28,7 @@ function setDefinition<Definition extends { id: string }>(
 
 export function applyBenefits(build: Build, benefits: Benefits, source: BenefitSource): void {
   const ownerClass = findOwnerClass(build, source.owner);
-  const ownerLevel = ownerClass?.level ?? Math.max(1, build.level);
+  const ownerLevel = getOwnerLevel(build, source.owner);
   const isReached = ({ minLevel = 0 }: { minLevel?: number }): boolean => ownerLevel >= minLevel;
 
   if (benefits.spellAbility) source.owner.spellAbility = benefits.spellAbility;

@@ -9,6 +9,8 @@ import type { Ability, Markdown, Size } from '@/types/game';
 import type { Weapon } from '@/types/item';
 import type { SheetChoice, SheetFeature, SourcedEffect } from '@/types/sheet';
 
+export const SPECIES_OWNER_ID = 'species';
+
 /** The class, species, background or copy of a feat that benefits belong to. */
 export interface Owner {
   id: string;
@@ -38,6 +40,7 @@ export interface Sourced<Definition> {
 export interface BuildEffect extends SourcedEffect {
   /** How many choices had been resolved when it was gained. It can satisfy a prerequisite only of later choices. */
   choiceCount: number;
+  ownerId: string;
 }
 
 export interface BuildChoice extends SheetChoice {
@@ -92,12 +95,18 @@ export function findOwnerClass(build: Build, owner: Owner): BuildClass | undefin
   return build.classes.find((entry) => entry.classId === owner.classId);
 }
 
+/** Returns the level of the owning class, or the character level outside a class. */
+export function getOwnerLevel(build: Build, owner: Owner): number {
+  return findOwnerClass(build, owner)?.level ?? Math.max(1, build.level);
+}
+
 export function addEffect(build: Build, effect: Effect, source: BenefitSource): void {
   const entry: BuildEffect = {
     effect,
     sourceLabel: effect.sourceLabel ?? source.name,
     detail: source.sourceLabel === source.name ? undefined : source.sourceLabel,
     owner: source.owner,
+    ownerId: source.owner.id,
     choiceCount: build.choices.length,
   };
   build.effects.push(entry);

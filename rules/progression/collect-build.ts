@@ -1,7 +1,7 @@
 import { ABILITIES } from '@/constants/game';
 import { calculateProficiencyBonus } from '@/rules/amounts';
 import { resolveChoice } from '@/rules/progression/apply-benefits';
-import type { Build } from '@/rules/progression/build';
+import { SPECIES_OWNER_ID, type Build } from '@/rules/progression/build';
 import { applyClassLevel, createBuildClasses, resolveClassSpellChoices, startClass } from '@/rules/progression/classes';
 import {
   applyBackground,
@@ -47,7 +47,7 @@ function createEmptyBuild(character: Character, content: Content): Build {
 /** Species traits sit between a class's training and its features, so that level 1 Expertise can use a species skill. */
 function applyLevels(build: Build): void {
   const species = build.index.species.get(build.character.speciesId);
-  const speciesSource = createOriginSource('species', species?.name ?? '');
+  const speciesSource = createOriginSource(SPECIES_OWNER_ID, species?.name ?? '');
   const classLevels = new Map<string, number>();
 
   for (let characterLevel = 1; characterLevel <= Math.max(1, build.level); characterLevel += 1) {

@@ -4,8 +4,10 @@ import { SKILL_ABILITIES } from '@/constants/game';
 import { ABILITY_NAMES } from '@/constants/labels';
 import { findInlineOption } from '@/rules/progression/selection-checks';
 import type { ContentIndex } from '@/rules/content-index';
+import { describeStatBlock, summarizeForm } from '@/rules/creatures/describe-stat-block';
+import { resolveStatBlock } from '@/rules/creatures/stat-block';
 import { getProficiencyName } from '@/rules/proficiency-targets';
-import type { ChoiceDef } from '@/types/feature';
+import type { ChoiceDef, ChoiceOptionDef } from '@/types/feature';
 import type { Ability, ContentSource, Markdown, SkillId } from '@/types/game';
 import type { Spell } from '@/types/spell';
 import { formatDice } from '@/utils/format';
@@ -40,9 +42,17 @@ function summarizeSpell({ level, school }: Spell): string {
   return level === 0 ? `${upperFirst(school)} cantrip` : `Level ${level} ${upperFirst(school)}`;
 }
 
+function describeInlineOption(option: ChoiceOptionDef, index: ContentIndex): OptionDescription {
+  const creature = index.creatures.get(option.creatureId ?? '');
+  if (!creature) return describeEntry(option.id, undefined, option);
+  const statBlock = resolveStatBlock(creature);
+  const entry = { name: option.name, summary: summarizeForm(statBlock), text: describeStatBlock(statBlock) };
+  return describeEntry(option.id, undefined, entry);
+}
+
 export function describeOption(definition: ChoiceDef, optionId: string, index: ContentIndex): OptionDescription {
   const inlineOption = findInlineOption(definition, optionId);
-  if (inlineOption) return describeEntry(optionId, undefined, inlineOption);
+  if (inlineOption) return describeInlineOption(inlineOption, index);
 
   switch (definition.kind) {
     case 'option':

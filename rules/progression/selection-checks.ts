@@ -1,5 +1,5 @@
 import { SKILL_IDS } from '@/constants/game';
-import { findOwnerClass, type Build, type BuildChoice } from '@/rules/progression/build';
+import { findOwnerClass, getOwnerLevel, type Build, type BuildChoice } from '@/rules/progression/build';
 import { calculateScoreAt, findFeatProblem, findInvocationProblem } from '@/rules/progression/prerequisites';
 import { findSpellFilterProblem, listGrantedSpellIds } from '@/rules/progression/spell-filter';
 import { listWeaponTargets } from '@/rules/proficiency-targets';
@@ -26,7 +26,7 @@ function isOfferedFeat(definition: ChoiceOfKind<'feat'>, feat: Feat): boolean {
 }
 
 function isOfferedWeapon(definition: ChoiceOfKind<'weapon' | 'weaponMastery'>, item?: Item): item is Weapon {
-  return item?.kind === 'weapon' && !(definition.isMeleeOnly && item.isRanged);
+  return item?.kind === 'weapon' && !item.baseWeaponId && !(definition.isMeleeOnly && item.isRanged);
 }
 
 function listExpertiseTargets(definition: ChoiceOfKind<'expertise'>): string[] {
@@ -110,6 +110,15 @@ function findSpellProblem(
   return grant && `You already have it from ${grant.source.name}.`;
 }
 
+function findLevelProblem(
+  build: Build,
+  { source }: BuildChoice,
+  { minLevel = 0 }: ChoiceOptionDef,
+): string | undefined {
+  if (getOwnerLevel(build, source.owner) >= minLevel) return undefined;
+  return `Requires ${findOwnerClass(build, source.owner)?.definition.name ?? 'character'} level ${minLevel}.`;
+}
+
 /** Returns why `optionId` cannot be added to the selections of `choice`, or undefined when it can. */
 export function findSelectionProblem(build: Build, choice: BuildChoice, optionId: string): string | undefined {
   const { definition } = choice;
@@ -117,9 +126,12 @@ export function findSelectionProblem(build: Build, choice: BuildChoice, optionId
   if (!canRepeat && choice.selectedIds.includes(optionId)) return ALREADY_CHOSEN_REASON;
 
   switch (definition.kind) {
-    case 'option':
-      if (!findInlineOption(definition, optionId)) return NOT_OFFERED_REASON;
-      return definition.isUniqueAcrossRepeats ? findRepeatProblem(build, choice, optionId) : undefined;
+    case 'option': {
+      const option = findInlineOption(definition, optionId);
+      if (!option) return NOT_OFFERED_REASON;
+      const repeatProblem = definition.isUniqueAcrossRepeats ? findRepeatProblem(build, choice, optionId) : undefined;
+      return findLevelProblem(build, choice, option) ?? repeatProblem;
+    }
     case 'proficiency': {
       if (!definition.targets.includes(optionId)) return NOT_OFFERED_REASON;
       const held = build.proficiencies.get(optionId);

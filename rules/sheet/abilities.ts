@@ -38,7 +38,7 @@ export function defineAbilityScores(context: SheetContext): void {
 
 export function defineCapacities(context: SheetContext): void {
   const strength = readScore(context, 'str');
-  const multiplier = POUNDS_PER_STRENGTH[context.build.size];
+  const multiplier = POUNDS_PER_STRENGTH[context.form?.statBlock.size ?? context.build.size];
   defineValue(context, 'carry.capacity', {
     label: 'Carrying capacity (lb.)',
     format: 'number',

@@ -1,6 +1,7 @@
 import { resolveActionRolls } from '@/rules/action-rolls';
 import { resolveAbility } from '@/rules/amounts';
-import { findOwnerClass, type Sourced } from '@/rules/progression/build';
+import { findOwnerClass, SPECIES_OWNER_ID, type Sourced } from '@/rules/progression/build';
+import { listKnownForms, LOST_IN_FORM_REASON } from '@/rules/sheet/beast-form';
 import { findUnmetStateReason, type SheetContext } from '@/rules/sheet/context';
 import { defineFeatureDc, defineSpellNumbers } from '@/rules/sheet/save-dcs';
 import type { SlotCounts } from '@/rules/slot-tables';
@@ -30,14 +31,17 @@ export function defineActions(context: SheetContext, slots: SlotCounts): SheetAc
   return [...context.build.actions.values()].map((action) => {
     const { definition, source } = action;
     const { spellAbility } = source.owner;
+    const isLostInForm = context.form !== undefined && source.owner.id === SPECIES_OWNER_ID;
     return {
       definition,
       sourceLabel: source.sourceLabel,
       text: source.text,
+      classId: source.owner.classId,
       spellAbility,
       dcKey: defineActionDc(context, action),
-      unmetReason: findUnmetStateReason(context, definition.requires),
+      unmetReason: isLostInForm ? LOST_IN_FORM_REASON : findUnmetStateReason(context, definition.requires),
       rolls: resolveActionRolls({ definition, spellAbility }, context, findLowestSlotLevel(definition, slots)),
+      forms: listKnownForms(context.build, definition),
     };
   });
 }

@@ -13,6 +13,9 @@ const UNARMORED_BASE = 10;
 const MEDIUM_ARMOR_DEX_CAP = 2;
 
 function listWornTerms(context: SheetContext, armor: Equipment['armor']): Term[] {
+  const { form } = context;
+  if (form) return [createTerm(form.statBlock.name, form.statBlock.ac, form.actionName)];
+
   const dexTerm = createModifierTerm(context, 'dex');
   if (!armor) return [createTerm('No armor', UNARMORED_BASE), dexTerm];
 

@@ -1,6 +1,6 @@
 import { ABILITY_NAMES } from '@/constants/labels';
 import { findBestAbility, readScore, readTotal, resolveAbility, resolveDice } from '@/rules/amounts';
-import { listWeaponTargets } from '@/rules/proficiency-targets';
+import { getBaseWeaponId, listWeaponTargets } from '@/rules/proficiency-targets';
 import {
   computeValue,
   createModifierTerm,
@@ -11,13 +11,14 @@ import {
   sumTerms,
   type ValueSpec,
 } from '@/rules/sheet/compute-value';
-import { defineValue, listEffects, type SheetContext } from '@/rules/sheet/context';
+import { defineValue, listAttackEffects, listEffects, type SheetContext } from '@/rules/sheet/context';
 import type { Equipment } from '@/rules/sheet/equipment';
+import { defineFormAttacks } from '@/rules/sheet/form-attacks';
 import { defineFeatureDc } from '@/rules/sheet/save-dcs';
 import type { AttackTag } from '@/types/effect';
 import type { Ability, Dice } from '@/types/game';
 import type { Weapon } from '@/types/item';
-import type { ComputedValue, ResolvedRoll, Sheet, SheetAttack, SourcedEffect } from '@/types/sheet';
+import type { ComputedValue, ResolvedRoll, Sheet, SheetAttack } from '@/types/sheet';
 
 type AttackSource = Pick<SheetAttack, 'id' | 'name' | 'weapon'>;
 
@@ -44,18 +45,12 @@ const ATTACK_COUNT_SPEC: ValueSpec = {
 
 function listTags(context: SheetContext, weapon?: Weapon): AttackTag[] {
   if (!weapon) return ['unarmed', 'melee'];
-  const tags: AttackTag[] = ['weapon', weapon.isRanged ? 'ranged' : 'melee', weapon.category, `item:${weapon.id}`];
+  const weaponId = getBaseWeaponId(weapon);
+  const tags: AttackTag[] = ['weapon', weapon.isRanged ? 'ranged' : 'melee', weapon.category, `item:${weaponId}`];
   if (weapon.properties.includes('light')) tags.push('light');
   if (weapon.properties.includes('finesse')) tags.push('finesse');
-  if (context.build.chosenWeapons.includes(weapon)) tags.push('chosenWeapon');
+  if (context.build.chosenWeapons.some(({ id }) => id === weaponId)) tags.push('chosenWeapon');
   return tags;
-}
-
-function listAttackEffects(context: SheetContext, id: string, tags: AttackTag[], targets: string[]): SourcedEffect[] {
-  return listEffects(context, targets).filter(
-    ({ effect, attackId }) =>
-      (attackId ?? id) === id && (effect.attackTags?.some((group) => group.every((tag) => tags.includes(tag))) ?? true),
-  );
 }
 
 function selectBetterDice(first: Dice, second: Dice): Dice {
@@ -149,7 +144,7 @@ function defineAttack(context: SheetContext, profile: AttackProfile, flags: Shee
     damageTypes: [weapon?.damageType ?? 'bludgeoning'],
     repeatCount: 1,
   };
-  const mastery = weapon && context.build.masteredWeaponIds.has(weapon.id) ? weapon.mastery : undefined;
+  const mastery = weapon && context.build.masteredWeaponIds.has(getBaseWeaponId(weapon)) ? weapon.mastery : undefined;
   const dcName = !weapon ? 'Grapple and Shove' : mastery === 'topple' ? `${name} Topple` : undefined;
   const isVersatileBetter = weapon?.versatileDamage && selectBetterDice(dice, weapon.versatileDamage) !== dice;
   const extraAttackDamage = flags.twoWeaponFighting ? damage : removeModifier(context, damage, ability);
@@ -194,7 +189,7 @@ function listWeaponWarnings(
   return messages.map((message) => ({ inventoryId: id, message }));
 }
 
-/** Returns the attacks of equipped weapons, of chosen weapons not carried (a conjured pact weapon), and the Unarmed Strike. */
+/** Returns the attacks of a Beast form, of equipped weapons, of chosen weapons not carried (a conjured pact weapon), and the Unarmed Strike. */
 export function defineAttacks(
   context: SheetContext,
   { weapons }: Equipment,
@@ -206,13 +201,12 @@ export function defineAttacks(
   const equipped = weapons.map(({ inventoryId, name, item }) =>
     createProfile(context, { id: inventoryId, name, weapon: item }),
   );
-  const conjured = context.build.chosenWeapons
-    .filter((weapon) => !weapons.some(({ item }) => item === weapon))
+  const conjured = (context.form ? [] : context.build.chosenWeapons)
+    .filter((weapon) => !weapons.some(({ item }) => getBaseWeaponId(item) === weapon.id))
     .map((weapon) => createProfile(context, { id: `chosen-${weapon.id}`, name: weapon.name, weapon }));
+  const profiles = [...equipped, ...conjured, createProfile(context, UNARMED_STRIKE)];
   return {
-    attacks: [...equipped, ...conjured, createProfile(context, UNARMED_STRIKE)].map((profile) =>
-      defineAttack(context, profile, flags),
-    ),
+    attacks: [...defineFormAttacks(context), ...profiles.map((profile) => defineAttack(context, profile, flags))],
     equipmentWarnings: equipped.flatMap((profile) => listWeaponWarnings(context, profile)),
   };
 }

@@ -3,12 +3,13 @@ import startCase from 'lodash/startCase';
 import type { AmountScope } from '@/rules/amounts';
 import type { Build } from '@/rules/progression/build';
 import { computeValue, type ValueSpec } from '@/rules/sheet/compute-value';
-import type { StateRequirement } from '@/types/effect';
-import type { ComputedValue, SheetProficiency, SourcedEffect } from '@/types/sheet';
+import type { AttackTag, StateRequirement } from '@/types/effect';
+import type { ComputedValue, SheetForm, SheetProficiency, SourcedEffect } from '@/types/sheet';
 
 /** The working state of one derivation. Values are computed in a fixed order, and a formula reads those before it. */
 export interface SheetContext extends AmountScope {
   build: Build;
+  form?: SheetForm;
   computedValues: Record<string, ComputedValue>;
   states: Set<StateRequirement>;
   effects: SourcedEffect[];
@@ -24,10 +25,11 @@ const UNMET_STATE_REASONS: Record<string, string | undefined> = {
   notIncapacitated: 'Not while Incapacitated',
 };
 
-export function createSheetContext(build: Build, states: Set<StateRequirement>): SheetContext {
+export function createSheetContext(build: Build, states: Set<StateRequirement>, form?: SheetForm): SheetContext {
   const { level, classes } = build;
   return {
     build,
+    form,
     level,
     classes,
     states,
@@ -72,6 +74,19 @@ export function listEffects(context: SheetContext, targets: string[]): SourcedEf
     if (entries) effects.push(...entries);
   }
   return effects;
+}
+
+/** Returns the effects on `targets` that reach the attack `id`, which has `tags`. */
+export function listAttackEffects(
+  context: SheetContext,
+  id: string,
+  tags: AttackTag[],
+  targets: string[],
+): SourcedEffect[] {
+  return listEffects(context, targets).filter(
+    ({ effect, attackId }) =>
+      (attackId ?? id) === id && (effect.attackTags?.some((group) => group.every((tag) => tags.includes(tag))) ?? true),
+  );
 }
 
 /** Computes and stores the value `key`, with the effects on it and on `groups` that are not limited to certain attacks. */

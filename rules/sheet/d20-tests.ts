@@ -1,6 +1,7 @@
 import { ABILITIES, SKILL_ABILITIES, SKILL_IDS } from '@/constants/game';
 import { ABILITY_NAMES, SKILL_NAMES } from '@/constants/labels';
 import { readTotal } from '@/rules/amounts';
+import { findCreatureSave } from '@/rules/creatures/stat-block';
 import {
   computeValue,
   createModifierTerm,
@@ -8,6 +9,8 @@ import {
   createTerm,
   createUnappliedTerm,
   findInactiveReason,
+  raiseTo,
+  sumTerms,
   type ValueSpec,
 } from '@/rules/sheet/compute-value';
 import { defineValue, listEffects, type SheetContext } from '@/rules/sheet/context';
@@ -22,10 +25,17 @@ function createTestSpec(label: string, glossaryId: string, terms: Term[]): Value
   return { label, format: 'd20', glossaryId, terms };
 }
 
+/** In a Beast form, the stat block's modifier replaces a lower one. */
+function raiseToFormModifier({ form }: SheetContext, terms: Term[], modifier: number | undefined): Term[] {
+  if (form && modifier !== undefined && modifier > sumTerms(terms)) raiseTo(terms, form.statBlock.name, modifier);
+  return terms;
+}
+
 function listSaveTerms(context: SheetContext, ability: Ability): Term[] {
   const proficiency = context.proficiencies.get(`save.${ability}`);
   const modifierTerm = createModifierTerm(context, ability);
-  return proficiency ? [modifierTerm, createProficiencyTerm(context, proficiency.sourceLabel)] : [modifierTerm];
+  const terms = proficiency ? [modifierTerm, createProficiencyTerm(context, proficiency.sourceLabel)] : [modifierTerm];
+  return raiseToFormModifier(context, terms, context.form && findCreatureSave(context.form.statBlock, ability));
 }
 
 export function defineSavingThrows(context: SheetContext): void {
@@ -59,7 +69,7 @@ function listSkillTerms(context: SheetContext, skillId: SkillId): Term[] {
       ?.find((entry) => entry.effect.op === 'halfProficiency' && !findInactiveReason(entry));
     if (half) terms.push(createTerm(half.sourceLabel, Math.floor(proficiencyBonus / 2), 'Half your Proficiency Bonus'));
   }
-  return terms;
+  return raiseToFormModifier(context, terms, context.form?.statBlock.skills?.[skillId]);
 }
 
 function listRollModeTerms(rollModes: RollMode[]): Term[] {

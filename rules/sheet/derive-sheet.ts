@@ -7,6 +7,7 @@ import { defineAbilityScores, defineCapacities, defineProficiencyBonus } from '@
 import { defineActions } from '@/rules/sheet/actions';
 import { defineArmorClass } from '@/rules/sheet/armor-class';
 import { defineAttacks } from '@/rules/sheet/attacks';
+import { findActiveForm, listFormEffects, mergeEquipment, suppressSpeciesEffects } from '@/rules/sheet/beast-form';
 import { createSheetContext, listEffects, registerEffect, type SheetContext } from '@/rules/sheet/context';
 import { defineAbilityChecks, defineSavingThrows } from '@/rules/sheet/d20-tests';
 import { applyArmorPenalties, collectEquipment, type Equipment } from '@/rules/sheet/equipment';
@@ -21,7 +22,7 @@ import { defineSpellcasting } from '@/rules/sheet/spellcasting';
 import type { Adjustment, Character } from '@/types/character';
 import type { Content } from '@/types/content';
 import type { StateRequirement } from '@/types/effect';
-import type { Sheet, SheetClass, SheetPlayInput, SourcedEffect } from '@/types/sheet';
+import type { Sheet, SheetClass, SheetForm, SheetPlayInput, SourcedEffect } from '@/types/sheet';
 
 function collectStates({ armor, shield }: Equipment, play: PlayEffects): Set<StateRequirement> {
   const states = new Set<StateRequirement>([armor ? 'armored' : 'unarmored']);
@@ -36,14 +37,24 @@ function convertAdjustment({ id, target, label, value }: Adjustment): SourcedEff
   return { effect: { op: 'add', target, value }, sourceLabel: label, detail: 'Your adjustment', adjustmentId: id };
 }
 
-function prepareContext(build: Build, equipment: Equipment, play: PlayEffects): SheetContext {
-  const context = createSheetContext(build, collectStates(equipment, play));
+function prepareContext(build: Build, equipment: Equipment, play: PlayEffects, form?: SheetForm): SheetContext {
+  const context = createSheetContext(build, collectStates(equipment, play), form);
+  const bodyEffects = form ? [...suppressSpeciesEffects(build), ...listFormEffects(build, form)] : build.effects;
   const adjustments = build.character.adjustments.map(convertAdjustment);
-  for (const entry of [...build.effects, ...equipment.effects, ...adjustments, ...play.effects]) {
+  for (const entry of [...bodyEffects, ...equipment.effects, ...adjustments, ...play.effects]) {
     registerEffect(context, entry);
   }
   collectProficiencies(context);
   return context;
+}
+
+/** A Beast form keeps the Hit Points of the character's own body, so `ownContext` has no form. */
+function defineOwnMaxHitPoints(context: SheetContext, ownContext: SheetContext): number {
+  defineProficiencyBonus(ownContext);
+  defineAbilityScores(ownContext);
+  const baseMaxHp = defineMaxHitPoints(ownContext);
+  context.computedValues['hp.max'] = ownContext.computedValues['hp.max'];
+  return baseMaxHp;
 }
 
 function listSheetClasses({ classes }: Build): SheetClass[] {
@@ -65,15 +76,19 @@ function listMulticlassWarnings(build: Build): string[] {
 export function deriveSheet(character: Character, content: Content, playState?: SheetPlayInput): Sheet {
   const build = collectBuild(character, content);
   const species = build.index.species.get(character.speciesId);
-  const equipment = collectEquipment(build);
   const play = collectPlayEffects(build, playState);
-  const context = prepareContext(build, equipment, play);
+  const form = findActiveForm(build, play.activeEffects);
+  const ownEquipment = collectEquipment(build);
+  const equipment = form ? mergeEquipment(ownEquipment) : ownEquipment;
+  const context = prepareContext(build, equipment, play, form);
 
   // Each step can read the values of the steps above it.
   defineProficiencyBonus(context);
   defineAbilityScores(context);
   const armorWarnings = applyArmorPenalties(context, equipment);
-  const baseMaxHp = defineMaxHitPoints(context);
+  const baseMaxHp = form
+    ? defineOwnMaxHitPoints(context, prepareContext(build, ownEquipment, play))
+    : defineMaxHitPoints(context);
   defineSpeeds(context, species);
   defineSenses(context, species);
   defineArmorClass(context, equipment);
@@ -93,7 +108,7 @@ export function deriveSheet(character: Character, content: Content, playState?: 
     classes: listSheetClasses(build),
     species,
     background: build.index.backgrounds.get(character.backgroundId),
-    size: build.size,
+    size: form?.statBlock.size ?? build.size,
     featIds: build.feats.map(({ definition }) => definition),
     invocationIds: build.invocationIds,
     skillProfs: SKILL_IDS.filter((skillId) => context.proficiencies.has(`skill.${skillId}`)),
@@ -113,6 +128,8 @@ export function deriveSheet(character: Character, content: Content, playState?: 
     attacks,
     conditions: play.conditions,
     activeEffects: play.activeEffects,
+    form,
+    bestiary: { creatures: build.index.creatures, summons: build.index.summons },
     choices: listSheetChoices(build),
     openItems: listOpenItems(build, spellcasting),
     equipmentWarnings: [...armorWarnings, ...weaponWarnings],

@@ -1,6 +1,12 @@
 import { ABILITY_NAMES } from '@/constants/labels';
-import { createModifierTerm, createProficiencyTerm, createTerm } from '@/rules/sheet/compute-value';
-import { defineValue, type SheetContext } from '@/rules/sheet/context';
+import {
+  computeValue,
+  createModifierTerm,
+  createProficiencyTerm,
+  createTerm,
+  type ValueSpec,
+} from '@/rules/sheet/compute-value';
+import { defineValue, listEffects, type SheetContext } from '@/rules/sheet/context';
 import type { Ability } from '@/types/game';
 import type { CastableSpell, Term } from '@/types/sheet';
 
@@ -39,11 +45,13 @@ export function defineSpellNumbers(
     { label: `${name} spell save DC`, format: 'number', glossaryId: 'spell-save-dc', terms: dcTerms },
     ['save.dc'],
   );
-  defineValue(
-    context,
-    attackKey,
-    { label: `${name} spell attack`, format: 'd20', glossaryId: 'spell-attack-modifier', terms: attackTerms },
-    ['spell.attack', 'attack', 'd20'],
-  );
+  const attackSpec: ValueSpec = {
+    label: `${name} spell attack`,
+    format: 'd20',
+    glossaryId: 'spell-attack-modifier',
+    terms: attackTerms,
+  };
+  const modifier = computeValue(context, attackSpec, listEffects(context, [attackKey, 'spell.attack'])).total;
+  defineValue(context, attackKey, attackSpec, ['spell.attack', 'attack', 'd20']).modifier = modifier;
   return { dcKey, attackKey };
 }

@@ -53,7 +53,10 @@ function defineSpecialSpeed(context: SheetContext, kind: SpeedKind): void {
 }
 
 export function defineSpeeds(context: SheetContext, species?: Species): void {
-  const terms = [createTerm(species?.name ?? 'Base', species?.speed ?? DEFAULT_SPEED)];
+  const { form } = context;
+  const terms = form
+    ? [createTerm(form.statBlock.name, form.statBlock.speeds.walk ?? 0, form.actionName)]
+    : [createTerm(species?.name ?? 'Base', species?.speed ?? DEFAULT_SPEED)];
   defineValue(context, 'speed.walk', { label: 'Speed', format: 'feet', glossaryId: 'speed', terms, minimum: 0 }, [
     'speed',
   ]);
@@ -63,7 +66,10 @@ export function defineSpeeds(context: SheetContext, species?: Species): void {
 export function defineSenses(context: SheetContext, species?: Species): void {
   for (const kind of SENSE_KINDS) {
     const key = `sense.${kind}`;
-    const terms = kind === 'darkvision' && species?.darkvision ? [createTerm(species.name, species.darkvision)] : [];
+    const terms =
+      kind === 'darkvision' && species?.darkvision && !context.form
+        ? [createTerm(species.name, species.darkvision)]
+        : [];
     const spec: ValueSpec = { label: upperFirst(kind), format: 'feet', glossaryId: kind, terms, minimum: 0 };
     context.computedValues[key] = computeValue(context, spec, listEffects(context, [key]).map(convertMaxToSet));
   }

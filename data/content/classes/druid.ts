@@ -9,6 +9,7 @@ import { createCost, createCounter, createRestoreAction } from '@/data/content/c
 import { createSpellcastingFeature, FULL_CASTER_PREPARED } from '@/data/content/classes/builders/spellcasting';
 import { createColumn, expandLevelSteps } from '@/data/content/classes/builders/tables';
 import { createProficiencies, createSkillChoice, listItems } from '@/data/content/classes/builders/training';
+import { KNOWN_FORMS } from '@/data/content/classes/known-forms';
 import type { ClassDef } from '@/types/character-option';
 import type { ActionDef, ChoiceOptionDef, ResourceDef } from '@/types/feature';
 
@@ -230,6 +231,7 @@ Pick Beasts within these limits on [Challenge Rating](rule:challenge-rating) and
 - **Spells:** you can't cast any. Those already cast carry on, and so does [Concentration](rule:concentration).
 - **Handling objects:** you can do only what the form's limbs allow.
 - **Equipment:** you choose whether it drops in your space, merges into you or is worn. Merged gear does nothing. Worn gear works normally but never resizes or reshapes, so the GM rules on what the form can wear, and the rest drops or merges.`,
+      choices: [KNOWN_FORMS],
       resources: [WILD_SHAPE],
       actions: [
         {
@@ -240,6 +242,7 @@ Pick Beasts within these limits on [Challenge Rating](rule:challenge-rating) and
           costs: [createCost(WILD_SHAPE)],
           rolls: [{ kind: 'temporaryHp', bonus: getClassLevel('druid'), isSelf: true }],
           activeEffect: { effects: [], endsOn: 'long', endsWhenIncapacitated: true },
+          formChoiceId: KNOWN_FORMS.id,
         },
       ],
     },
@@ -256,6 +259,7 @@ This familiar is Fey, and it leaves when your next [Long Rest](rule:long-rest) e
           actionType: 'action',
           summary: 'Spend a Wild Shape use to cast Find Familiar.',
           costs: [createCost(WILD_SHAPE)],
+          summonId: 'wild-companion',
         },
         {
           id: 'wild-companion-slot',
@@ -263,6 +267,7 @@ This familiar is Fey, and it leaves when your next [Long Rest](rule:long-rest) e
           actionType: 'action',
           summary: 'Spend a slot to cast Find Familiar.',
           costs: [{ kind: 'slot' }],
+          summonId: 'wild-companion',
         },
       ],
     },

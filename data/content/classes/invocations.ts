@@ -383,6 +383,7 @@ While the bond lasts:
         name: 'Summon Familiar',
         actionType: 'action',
         summary: 'Cast Find Familiar as a Magic action, with no slot.',
+        summonId: 'find-familiar',
       },
     ],
   },

@@ -33,6 +33,7 @@ export const focuses: (Gear | Weapon)[] = [
   {
     ...quarterstaff,
     id: 'arcane-focus-staff',
+    baseWeaponId: quarterstaff.id,
     name: 'Arcane Focus (Staff)',
     costGp: 5,
     text: `${ARCANE_FOCUS_TEXT} It is also a Quarterstaff.`,
@@ -56,6 +57,7 @@ export const focuses: (Gear | Weapon)[] = [
   {
     ...quarterstaff,
     id: 'druidic-focus-staff',
+    baseWeaponId: quarterstaff.id,
     name: 'Druidic Focus (Wooden Staff)',
     costGp: 5,
     text: `${DRUIDIC_FOCUS_TEXT} It is also a Quarterstaff.`,

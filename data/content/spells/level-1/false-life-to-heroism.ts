@@ -79,6 +79,7 @@ It is an ally of you and your allies, with its own [Initiative](rule:initiative)
 - **Dismissing it:** take a [Magic](rule:magic) action to send it to a pocket dimension for a while, or dismiss it for good instead.
 - **Recalling it:** take a Magic action to bring it from the pocket dimension to an unoccupied space within 30 feet of you.
 - **Its gear:** whatever it wore or carried stays in its space when it drops to 0 Hit Points or goes to the pocket dimension.`,
+    summonId: 'find-familiar',
   },
   {
     id: 'floating-disk',

@@ -237,5 +237,6 @@ export const purifyFoodAndDrinkToUnseenServant: SpellEntry[] = [
 - **[Bonus Action](rule:bonus-action), once on each of your turns:** order it by thought to move up to 15 feet and interact with an object.
 - **Tasks:** simple ones a human could manage, like fetching, cleaning, mending, folding clothes, lighting fires, serving food, or pouring drinks. It does its best until the task is done, then awaits another order.
 - **Ends early:** when it drops to 0 Hit Points, or when you give it a task that would take it over 60 feet from you.`,
+    summonId: 'unseen-servant',
   },
 ];

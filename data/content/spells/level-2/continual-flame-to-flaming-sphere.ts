@@ -304,6 +304,7 @@ Each type has one [Bonus Action](rule:bonus-action), which recharges after a [Lo
       },
       { kind: 'healing', label: 'Healing Touch', dice: { count: 2, size: 8 }, bonus: 2, perSlotLevel: { bonus: 1 } },
     ],
+    summonId: 'find-steed',
   },
   {
     id: 'find-traps',

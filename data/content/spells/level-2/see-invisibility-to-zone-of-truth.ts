@@ -217,6 +217,7 @@ export const seeInvisibilityToZoneOfTruth: SpellEntry[] = [
       ],
       endsOn: 'short',
     },
+    cannotTargetCaster: true,
   },
   {
     id: 'web',

@@ -33,6 +33,7 @@ export const animateDeadToDispelMagic: SpellEntry[] = [
 - **Renewing:** cast this spell on it again before those 24 hours run out to get another 24 hours. Such a casting animates nothing new, but renews your control of up to four creatures you animated with this spell.`,
     higherLevels:
       'Per slot level above 3, you animate or renew control of two more Undead. Each needs its own corpse or pile of bones.',
+    summonId: 'animate-dead',
   },
   {
     id: 'beacon-of-hope',

@@ -103,6 +103,7 @@ export const massHealingWordToSlow: SpellEntry[] = [
 - **Tack:** it comes with a saddle, bit, and bridle. Any of these goes up in smoke if taken over 10 feet from the steed.
 - **Ends early:** when the steed takes any damage.
 - **When the spell ends:** the steed slowly fades, and its rider has 1 minute to get off.`,
+    summonId: 'phantom-steed',
   },
   {
     id: 'plant-growth',

@@ -128,6 +128,7 @@ Large Beast, Unaligned
         perSlotLevel: { bonus: 1 },
       },
     ],
+    summonId: 'giant-insect',
   },
   {
     id: 'greater-invisibility',

@@ -79,6 +79,7 @@ Huge or smaller Construct, Unaligned
         perSlotLevel: { diceCount: 1 },
       },
     ],
+    summonId: 'animate-objects',
   },
   {
     id: 'antilife-shell',
@@ -154,6 +155,7 @@ You have Half [Cover](rule:cover) from attacks and other effects that come from 
         perSlotLevel: { diceCount: 2 },
       },
     ],
+    summonId: 'arcane-hand',
   },
   {
     id: 'awaken',

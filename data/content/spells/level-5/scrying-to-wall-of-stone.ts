@@ -142,6 +142,7 @@ Large Dragon, Neutral
       ],
       endsOn: 'short',
     },
+    summonId: 'summon-dragon',
   },
   {
     id: 'telekinesis',

@@ -155,6 +155,7 @@ export const bladeBarrierToEyebite: SpellEntry[] = [
 - **Renewing control:** Cast the spell on the creature again before that time is up to get another 24 hours. Such a casting renews up to three creatures you raised with this spell, and raises no new ones.`,
     higherLevels:
       'You can raise, or renew control of, four Ghouls with a level 7 slot. With level 8: five Ghouls, or two Ghasts or Wights. With level 9: six Ghouls, three Ghasts or Wights, or two Mummies.',
+    summonId: 'create-undead',
   },
   {
     id: 'disintegrate',

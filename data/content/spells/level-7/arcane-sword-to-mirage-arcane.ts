@@ -172,6 +172,7 @@ A creature that touches it before the spell ends makes a Dexterity save.
 - **If it kills a Humanoid:** When your next turn starts, the body rises as a Zombie that obeys your spoken orders.`,
     save: 'con',
     rolls: [{ kind: 'damage', dice: { count: 7, size: 8 }, bonus: 30, damageTypes: ['necrotic'] }],
+    summonId: 'finger-of-death',
   },
   {
     id: 'fire-storm',
