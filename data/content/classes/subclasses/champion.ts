@@ -77,6 +77,7 @@ export const champion: Subclass = {
           name: 'Heroic Rally',
           actionType: 'free',
           summary: 'Heal when you start your turn Bloodied and above 0 Hit Points.',
+          requires: ['notIncapacitated'],
           rolls: [{ kind: 'healing', bonus: getModifier('con', { offset: 5 }), isSelf: true }],
         },
       ],
