@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
-/** Returns the first message in a tree of react-hook-form errors. */
-export function findFirstMessage(errors: unknown): string | undefined {
-  if (typeof errors !== 'object' || errors === null) return undefined;
-  if ('message' in errors && typeof errors.message === 'string') return errors.message;
-  return Object.values(errors).map(findFirstMessage).find(Boolean);
+/** Returns the messages in a tree of react-hook-form errors. */
+export function listErrorMessages(errors: unknown): string[] {
+  if (typeof errors !== 'object' || errors === null) return [];
+  if ('message' in errors && typeof errors.message === 'string') return [errors.message];
+  return Object.values(errors).flatMap(listErrorMessages);
 }
 
 /** Returns the first error at or below `path`. */
 export function useFieldError(path: string): string | undefined {
   const { getFieldState } = useFormContext();
   const formState = useFormState({ name: path });
-  return findFirstMessage(getFieldState(path, formState).error);
+  return listErrorMessages(getFieldState(path, formState).error).at(0);
 }
 
 export function joinPath(parentPath: string, key: string | number): string {

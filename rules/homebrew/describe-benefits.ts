@@ -20,6 +20,7 @@ import type {
   SpellGrantTerms,
 } from '@/types/feature';
 import type { RestKind, RollKind } from '@/types/game';
+import { formatCount } from '@/utils/format';
 
 export interface BenefitDescription {
   title: string;
@@ -40,6 +41,7 @@ export const ROLL_KIND_NAMES: Record<RollKind, string> = {
   other: 'Other',
 };
 
+const RESOURCE_UNITS = { counter: ['use', 'uses'], dice: ['die', 'dice'], pool: ['point', 'points'] };
 const MAX_LISTED_NAME_COUNT = 4;
 
 function joinClauses(clauses: (string | false | 0 | undefined)[]): string {
@@ -58,9 +60,9 @@ function getResourceName(resourceId: string, { resources }: DescriptionContext):
 
 export function describeResource(resource: ResourceDef): BenefitDescription {
   const { name, kind, max, dieSize, refresh, shortRestAmount } = resource;
-  const label = { counter: 'Uses', dice: 'Dice', pool: 'Points' }[kind];
+  const [singular, plural] = RESOURCE_UNITS[kind];
   const detail = joinClauses([
-    `${label}: ${describeFormula(max)}`,
+    typeof max === 'number' ? formatCount(max, singular, plural) : `${plural}: ${describeFormula(max)}`,
     dieSize !== undefined && describeFormula(dieSize, formatDieSize),
     `back on a ${REST_NAMES[refresh]}`,
     refresh === 'long' && shortRestAmount && `${describeFormula(shortRestAmount)} back on a Short Rest`,
@@ -94,8 +96,9 @@ export function describeGain(gain: ActionGain, context: DescriptionContext): str
 
 export function describeFeatureRoll({ kind, label, dice, bonus, damageTypes = [] }: FeatureRoll): string {
   const parts = [dice && describeDiceFormula(dice), bonus && describeFormula(bonus)].filter(Boolean);
-  const name = label ?? (kind === 'other' ? 'Roll' : ROLL_KIND_NAMES[kind]);
-  return `${name}: ${parts.join(' + ')} ${joinNames(damageTypes.map(capitalize), 'or')}`.trim();
+  const damageName = damageTypes.length > 0 && `${joinNames(damageTypes.map(capitalize), 'or')} damage`;
+  const name = label ?? (damageName || (kind === 'other' ? 'Roll' : ROLL_KIND_NAMES[kind]));
+  return `${name}: ${parts.join(' + ') || 0}`;
 }
 
 export function describeActiveEffect(activeEffect: ActiveEffectDef, index: ContentIndex): string {
@@ -108,6 +111,10 @@ export function describeActiveEffect(activeEffect: ActiveEffectDef, index: Conte
   return parts.length > 0 ? `while active: ${parts.join('; ')}` : 'stays active until you end it';
 }
 
+export function describeSummon(summonId: string, index: ContentIndex): string {
+  return `summons: ${index.summons.get(summonId)?.name ?? 'a missing creature'}`;
+}
+
 export function describeAction(action: ActionDef, context: DescriptionContext): BenefitDescription {
   const { name, actionType, costs = [], gains = [], rolls = [], requires = [], save, activeEffect, minLevel } = action;
   const detail = joinClauses([
@@ -117,6 +124,7 @@ export function describeAction(action: ActionDef, context: DescriptionContext): 
     ...rolls.map(describeFeatureRoll),
     ...gains.map((gain) => describeGain(gain, context)),
     activeEffect && describeActiveEffect(activeEffect, context.index),
+    action.summonId && describeSummon(action.summonId, context.index),
     ...requires.map(describeState),
     action.requiresEmptyResourceId && `once ${getResourceName(action.requiresEmptyResourceId, context)} runs out`,
     minLevel && `from level ${minLevel}`,

@@ -61,7 +61,8 @@ export function describeFormula(amount: Amount, formatValue: FormatValue = Strin
   const { from, multiplier = 1, roundsUp, offset, minimum } = amount;
   let words = describeSource(amount, formatValue);
   if (multiplier === 0.5) words = `half ${words}${roundsUp ? ' (rounded up)' : ''}`;
-  else if (from === 'characterLevel' || from === 'classLevel') words = `${multiplier} per ${words}`;
+  else if (multiplier !== 1 && (from === 'characterLevel' || from === 'classLevel'))
+    words = `${multiplier} per ${words}`;
   else if (multiplier !== 1) words = `${multiplier} × ${words}`;
   if (offset) words += ` ${offset < 0 ? 'minus' : 'plus'} ${Math.abs(offset)}`;
   return minimum === undefined ? words : `${words} (at least ${minimum})`;

@@ -11,6 +11,7 @@ const ID_PREFIXES: Record<string, string | undefined> = {
   id: '',
   resourceId: '',
   requiresEmptyResourceId: '',
+  formChoiceId: '',
   requires: 'active:',
   key: 'resource.',
   target: 'resource.',

@@ -5,6 +5,14 @@ import type { HomebrewEntry, TaggedEntry } from '@/rules/homebrew/kinds';
 import { mapStrings } from '@/rules/homebrew/traverse';
 import type { Spell } from '@/types/spell';
 
+/** The optional text properties, which are left out rather than stored empty. */
+const OPTIONAL_TEXT_KEYS = ['circumstance', 'trigger', 'material', 'label', 'higherLevels', 'cantripUpgrade'];
+
+function trimText(text: string, key: string): string | undefined {
+  const trimmedText = text.trim();
+  return trimmedText === '' && OPTIONAL_TEXT_KEYS.includes(key) ? undefined : trimmedText;
+}
+
 /** Drops the values of fields that the editor hides for this spell, such as materials without the Material component. */
 function dropHiddenFields(spell: Spell): Spell {
   const { v, s, m } = spell.components;
@@ -26,21 +34,15 @@ function deriveFields({ kind, entry }: TaggedEntry): HomebrewEntry {
     case 'spell':
       return dropHiddenFields(entry);
     case 'subclass':
-      return {
-        ...entry,
-        features: sortBy(entry.features, 'level'),
-        alwaysPrepared: sortBy(entry.alwaysPrepared, 'level'),
-      };
-    case 'species':
-      return { ...entry, traits: sortBy(entry.traits, 'level') };
+      return { ...entry, alwaysPrepared: sortBy(entry.alwaysPrepared, 'level') };
     case 'feat':
       return entry.requirements ? { ...entry, prerequisite: describeRequirements(entry.requirements) } : entry;
-    case 'background':
+    default:
       return entry;
   }
 }
 
-/** Returns the editor's values as they are stored: text trimmed, features in level order, derived fields filled. */
+/** Returns the editor's values as they are stored: text trimmed and derived fields filled. */
 export function prepareEntry(taggedEntry: TaggedEntry): HomebrewEntry {
-  return mapStrings(deriveFields(taggedEntry), (value) => value.trim());
+  return mapStrings(deriveFields(taggedEntry), trimText);
 }

@@ -35,7 +35,11 @@ export function listEntryNodes({ kind, entry }: TaggedEntry): BenefitsNode[] {
 }
 
 /** Returns a deep copy of `data` in which each string property is replaced by `mapString(value, propertyName)`. */
-export function mapStrings<Data>(data: Data, mapString: (value: string, key: string) => string, key = ''): Data {
+export function mapStrings<Data>(
+  data: Data,
+  mapString: (value: string, key: string) => string | undefined,
+  key = '',
+): Data {
   if (typeof data === 'string') return mapString(data, key) as Data;
   if (Array.isArray(data)) return data.map((item) => mapStrings(item, mapString, key)) as Data;
   if (typeof data !== 'object' || data === null) return data;

@@ -51,4 +51,6 @@ export const actionSchema: z.ZodType<ActionDef, ActionDef> = z.object({
   save: z.object({ ability: abilitySchema, dcAbility: abilityOrSpellcastingSchema }).optional(),
   rolls: z.array(featureRollSchema).optional(),
   activeEffect: activeEffectDefSchema.optional(),
+  formChoiceId: z.string().optional(),
+  summonId: z.string().optional(),
 });

@@ -97,6 +97,8 @@ const choiceOptionSchema: z.ZodType<ChoiceOptionDef, ChoiceOptionDef> = z.object
   id: z.string(),
   name: nameSchema,
   text: markdownSchema.optional(),
+  minLevel: z.int().optional(),
+  creatureId: z.string().optional(),
   ...benefitsShape,
 });
 

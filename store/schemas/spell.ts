@@ -65,6 +65,8 @@ export const spellSchema: z.ZodType<Spell, Spell> = z.object({
   save: abilitySchema.optional(),
   rolls: z.array(spellRollSchema).max(MAX_ROLL_COUNT).optional(),
   activeEffect: activeEffectDefSchema.optional(),
+  cannotTargetCaster: z.boolean().optional(),
+  summonId: z.string().optional(),
   imageKey: z.string(),
   source: z.literal('homebrew'),
   ownerId: z.string().optional(),

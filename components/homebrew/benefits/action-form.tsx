@@ -23,6 +23,7 @@ import {
   describeCost,
   describeFeatureRoll,
   describeGain,
+  describeSummon,
   type DescriptionContext,
 } from '@/rules/homebrew/describe-benefits';
 import type { ActionCost, ActionDef } from '@/types/feature';
@@ -73,7 +74,7 @@ function CostFields({ path, item, onChange }: ActionFormProps): ReactElement {
 }
 
 function listKeptRows({ item, onChange }: ActionFormProps, context: DescriptionContext): RemovableRow[] {
-  const { costs = [], gains = [], rolls = [], activeEffect } = item;
+  const { costs = [], gains = [], rolls = [], activeEffect, summonId } = item;
   const createRow = (text: string, changes: Partial<ActionDef>): RemovableRow => ({
     text,
     onRemove: () => onChange({ ...item, ...changes }),
@@ -82,6 +83,7 @@ function listKeptRows({ item, onChange }: ActionFormProps, context: DescriptionC
   return [
     ...otherCosts.map((cost) => createRow(describeCost(cost, context), { costs: without(costs, cost) })),
     ...gains.map((gain) => createRow(describeGain(gain, context), { gains: without(gains, gain) })),
+    ...(summonId ? [createRow(describeSummon(summonId, context.index), { summonId: undefined })] : []),
     ...rolls.slice(1).map((roll) => createRow(describeFeatureRoll(roll), { rolls: without(rolls, roll) })),
     ...(activeEffect
       ? [createRow(describeActiveEffect(activeEffect, context.index), { activeEffect: undefined })]

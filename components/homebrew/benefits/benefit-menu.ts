@@ -11,7 +11,7 @@ interface BenefitLabel {
 export const BENEFIT_LABELS: Record<BenefitTemplateId, BenefitLabel> = {
   bonus: { title: 'Bonus', subtitle: 'To Hit Points, AC, saves, attacks…', icon: 'plus-circle-outline' },
   abilityIncrease: { title: 'Ability increase', subtitle: '+1 Strength, up to 20', icon: 'arm-flex-outline' },
-  armorFormula: { title: 'Natural armor', subtitle: 'An AC formula: 13 + Dexterity', icon: 'shield-outline' },
+  armorFormula: { title: 'Armor Class formula', subtitle: '13 + Dexterity, without armor', icon: 'shield-outline' },
   speed: { title: 'Speed', subtitle: 'Move faster, fly, swim or climb', icon: 'run-fast' },
   sense: { title: 'Sense', subtitle: 'Gain or extend Darkvision and others', icon: 'eye-outline' },
   proficiency: {

@@ -6,6 +6,7 @@ import { SingleChipField } from '@/components/homebrew/fields/chip-fields';
 import { DropdownField } from '@/components/homebrew/fields/dropdown-fields';
 import { createOptions, type FieldOption } from '@/components/homebrew/fields/options';
 import { StepperRow } from '@/components/homebrew/fields/stepper-row';
+import type { VALUE_SCALES } from '@/components/homebrew/fields/value-scales';
 import { ABILITY_TARGETS, BONUS_TARGETS, getTargetName, SENSE_TARGETS, SPEED_TARGETS } from '@/rules/homebrew/targets';
 import type { AttackTag, NumericEffect } from '@/types/effect';
 
@@ -28,7 +29,7 @@ function ValueField({
   onChange,
   label,
   scale,
-}: NumericFormProps & { label: string; scale: 'bonus' | 'feet' }): ReactElement {
+}: NumericFormProps & { label: string; scale: keyof typeof VALUE_SCALES }): ReactElement {
   return (
     <AmountField label={label} scale={scale} amount={item.value} onChange={(value) => onChange({ ...item, value })} />
   );
@@ -81,14 +82,19 @@ export function AbilityIncreaseForm(props: NumericFormProps): ReactElement {
   );
 }
 
+/** Everyone can walk, so that speed is usually increased, and the others gained. */
+function getSpeedDefaults(target: string): Pick<NumericEffect, 'op' | 'value'> {
+  return target === 'speed.walk' ? { op: 'add', value: 10 } : { op: 'set', value: 30 };
+}
+
 /** Edits a speed or a sense, which differ only in their options. */
 export function DistanceForm(props: NumericFormProps): ReactElement {
   const { item, onChange } = props;
   const isSpeed = item.target.startsWith('speed.');
 
   function changeTarget(target: string): void {
-    const speedOperation = target === 'speed.walk' ? 'add' : 'set';
-    onChange({ ...item, target, op: isSpeed ? speedOperation : item.op });
+    if (target === item.target) return;
+    onChange(isSpeed ? { ...item, target, ...getSpeedDefaults(target) } : { ...item, target });
   }
 
   return (
@@ -110,7 +116,11 @@ export function DistanceForm(props: NumericFormProps): ReactElement {
         value={item.op}
         onChange={(op) => onChange({ ...item, op })}
       />
-      <ValueField {...props} label="Distance" scale="feet" />
+      <ValueField
+        {...props}
+        label="Distance"
+        scale={isSpeed && item.target !== 'speed.walk' ? 'specialSpeed' : 'feet'}
+      />
     </>
   );
 }

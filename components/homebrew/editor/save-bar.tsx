@@ -4,16 +4,17 @@ import { useFormState } from 'react-hook-form';
 import { FieldError } from '@/components/homebrew/fields/field-frame';
 import { AppButton } from '@/components/ui/app-button';
 import { useEditorSession } from '@/hooks/homebrew/use-editor-session';
-import { findFirstMessage } from '@/hooks/homebrew/use-form-field';
+import { listErrorMessages } from '@/hooks/homebrew/use-form-field';
 
-/** The Save button. After a refused save it repeats the first error, whose field may be scrolled out of view. */
+/** The Save button. After a refused save it sums up the errors, whose fields may be scrolled out of view. */
 export function SaveBar(): ReactElement {
   const { kind, save } = useEditorSession();
   const { errors, isSubmitted } = useFormState();
-  const message = findFirstMessage(errors);
+  const messages = listErrorMessages(errors);
+  const summary = messages.length === 1 ? messages[0] : `Fix the ${messages.length} marked fields.`;
   return (
     <>
-      {isSubmitted && message && <FieldError message={`Not saved yet. ${message}`} />}
+      {isSubmitted && messages.length > 0 && <FieldError message={`Not saved yet. ${summary}`} />}
       <AppButton label={`Save ${kind}`} onPress={save} />
     </>
   );

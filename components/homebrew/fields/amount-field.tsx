@@ -1,12 +1,14 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DropdownField } from '@/components/homebrew/fields/dropdown-fields';
 import { LevelStepsField } from '@/components/homebrew/fields/level-steps-field';
 import { createOptions, MODIFIER_OPTIONS } from '@/components/homebrew/fields/options';
 import { formatCountOrNone, StepperRow } from '@/components/homebrew/fields/stepper-row';
 import { bindScale, VALUE_SCALES } from '@/components/homebrew/fields/value-scales';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
+import { Stepper } from '@/components/ui/stepper';
 import { useEditedClassId } from '@/hooks/homebrew/use-editor-session';
 import { describeFormula, getClassLevelName } from '@/rules/homebrew/describe-formula';
 import { SUBCLASS_LEVEL } from '@/rules/homebrew/third-casting';
@@ -15,14 +17,22 @@ import type { Amount, Formula } from '@/types/effect';
 type AmountSource = 'fixed' | Formula['from'];
 type ScaleName = keyof typeof VALUE_SCALES;
 
-const DEFAULT_VALUES: Record<ScaleName, number> = { bonus: 1, count: 1, feet: 30, dieSize: 6, multiplier: 1 };
+const DEFAULT_VALUES: Record<ScaleName, number> = {
+  bonus: 1,
+  count: 1,
+  feet: 30,
+  specialSpeed: 30,
+  dieSize: 6,
+  multiplier: 1,
+};
 
 function getSourceLabels(scale: ScaleName, classId?: string): Partial<Record<AmountSource, string>> {
   const levelTable = 'Grows at set levels';
-  if (scale === 'dieSize') return { fixed: 'Always the same', levelTable };
-  if (scale === 'feet') return { fixed: 'A fixed distance', value: 'Equal to your Speed', levelTable };
+  if (scale === 'dieSize') return { fixed: 'Fixed', levelTable };
+  if (scale === 'feet') return { fixed: 'Fixed', levelTable };
+  if (scale === 'specialSpeed') return { fixed: 'Fixed', value: 'Equal to your Speed', levelTable };
   return {
-    fixed: 'A fixed number',
+    fixed: 'Fixed',
     proficiency: 'Proficiency Bonus',
     abilityModifier: 'An ability modifier',
     characterLevel: 'Character level',
@@ -108,24 +118,33 @@ export function AmountField({ label, amount, scale, onChange }: AmountFieldProps
   }
 
   function renderDetails(): ReactElement | null {
-    if (isFixed) return <StepperRow label={label} {...bindScale(VALUE_SCALES[scale], amount, onChange)} />;
+    if (isFixed || amount.from === 'value') return null;
     if (amount.from === 'levelTable') {
       const changeSteps = (steps: typeof amount.steps): void => onChange({ ...amount, steps });
       return <LevelStepsField label={label} steps={amount.steps} scale={VALUE_SCALES[scale]} onChange={changeSteps} />;
     }
-    return amount.from === 'value' ? null : <FormulaFields formula={amount} onChange={onChange} />;
+    return <FormulaFields formula={amount} onChange={onChange} />;
   }
 
   return (
     <Column gap="sm">
-      <DropdownField
-        label={label}
-        options={createOptions(sourceLabels)}
-        value={source}
-        placeholder={upperFirst(describeFormula(amount))}
-        onChange={changeSource}
-      />
+      <Row gap="xs" style={styles.sourceRow}>
+        <Column isFlexible>
+          <DropdownField
+            label={label}
+            options={createOptions(sourceLabels)}
+            value={source}
+            placeholder={upperFirst(describeFormula(amount))}
+            onChange={changeSource}
+          />
+        </Column>
+        {isFixed && <Stepper label={label} {...bindScale(VALUE_SCALES[scale], amount, onChange)} />}
+      </Row>
       {renderDetails()}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  sourceRow: { alignItems: 'flex-end' },
+});

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { type ReactElement, useState } from 'react';
 
 import { FieldError } from '@/components/homebrew/fields/field-frame';
@@ -75,10 +76,10 @@ export function FeatureListField({ path, noun }: { path: string; noun: FeatureNo
     <Column gap="sm">
       {features.length > 0 ? (
         <RowGroup>
-          {features.map((feature, index) => (
+          {sortBy(features, 'level').map((feature) => (
             <FeatureRow
               key={feature.id}
-              path={joinPath(path, index)}
+              path={joinPath(path, features.indexOf(feature))}
               noun={noun}
               feature={feature}
               onRemove={() => (feature.name || feature.text ? setRemovedFeature(feature) : removeFeature(feature))}

@@ -13,6 +13,9 @@ import { Column, Row } from '@/components/ui/stack';
 import { useFieldError, useFormField } from '@/hooks/homebrew/use-form-field';
 import { insertBold, insertBullet, insertLink, type TextSelection } from '@/rules/homebrew/markdown-edits';
 
+/** Matches links, bold text and tables. Text that has them opens as its preview. */
+const MARKUP_PATTERN = /\]\(|\*\*|^\|/m;
+
 interface MarkdownFieldProps {
   path: string;
   label: string;
@@ -24,7 +27,7 @@ export function MarkdownField({ path, label, placeholder }: MarkdownFieldProps):
   const [storedText, setText] = useFormField<string | undefined>(path);
   const error = useFieldError(path);
   const selectionRef = useRef<TextSelection>(undefined);
-  const [isPreviewing, setIsPreviewing] = useState(false);
+  const [isPreviewing, setIsPreviewing] = useState(() => MARKUP_PATTERN.test(storedText ?? ''));
   const [isLinking, setIsLinking] = useState(false);
   const text = storedText ?? '';
 
@@ -83,8 +86,8 @@ export function MarkdownField({ path, label, placeholder }: MarkdownFieldProps):
           variant="text"
           isCompact
           icon={isPreviewing ? 'pencil-outline' : 'eye-outline'}
-          label={isPreviewing ? 'Write' : 'Preview'}
-          accessibilityLabel={`${isPreviewing ? 'Write' : 'Preview'} ${label}`}
+          label={isPreviewing ? 'Edit text' : 'Preview'}
+          accessibilityLabel={`${isPreviewing ? 'Edit text' : 'Preview'}: ${label}`}
           onPress={() => setIsPreviewing(!isPreviewing)}
         />
       </Row>

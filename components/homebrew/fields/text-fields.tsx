@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import { SPACING } from '@/constants/theme';
 import { useFieldError, useFormField } from '@/hooks/homebrew/use-form-field';
 import { MAX_LENGTHS } from '@/rules/homebrew/limits';
 
@@ -37,7 +39,15 @@ export function NameField({ path = 'name', label = 'Name' }: { path?: string; la
 
 export function SummaryField(): ReactElement {
   return (
-    <FormTextField path="summary" label="Summary" limit="sentence" hint="Optional. One line for the builder's list." />
+    <FormTextField
+      path="summary"
+      label="Summary"
+      limit="sentence"
+      hint="Optional. One line for the builder's list."
+      multiline
+      submitBehavior="blurAndSubmit"
+      contentStyle={styles.summary}
+    />
   );
 }
 
@@ -59,3 +69,7 @@ export function WholeNumberField({ label, value, onChange }: WholeNumberFieldPro
     />
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { minHeight: 68, paddingTop: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -12,11 +12,13 @@ export interface ValueScale {
 }
 
 const COUNTS = [...range(0, 30), ...range(30, 205, 5)];
+const FEET_SCALE = { values: range(-30, 305, 5), formatValue: formatFeet };
 
 export const VALUE_SCALES = {
   bonus: { values: [...range(-20, 0), ...COUNTS], formatValue: formatSigned },
   count: { values: COUNTS, formatValue: String },
-  feet: { values: range(-30, 305, 5), formatValue: formatFeet },
+  feet: FEET_SCALE,
+  specialSpeed: FEET_SCALE,
   dieSize: { values: DIE_SIZES, formatValue: formatDieSize },
   multiplier: { values: [0.5, ...range(1, 21)], formatValue: (value) => (value === 0.5 ? '½' : String(value)) },
 } satisfies Record<string, ValueScale>;

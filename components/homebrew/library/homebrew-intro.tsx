@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center' },
   heroCard: { flexGrow: 1 },
   hero: { minHeight: 160, flexGrow: 1 },
-  largeHero: { minHeight: 340 },
+  largeHero: { minHeight: 440 },
   heroText: { padding: SPACING.md },
   offers: { flexGrow: 1, justifyContent: 'center' },
 });

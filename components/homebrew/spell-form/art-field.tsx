@@ -36,7 +36,7 @@ export function ArtField(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { height: 150, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  card: { width: '100%', aspectRatio: 2.3, alignItems: 'flex-end', justifyContent: 'flex-end' },
   badge: {
     margin: SPACING.sm,
     paddingHorizontal: SPACING.md,

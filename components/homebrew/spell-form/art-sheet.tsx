@@ -64,7 +64,7 @@ export function ArtSheet({ imageKey, onChange, onClose }: ArtSheetProps): ReactE
               isSelected={id === backgroundId}
               onPress={() => onChange(`${id}/${motifId ?? HOMEBREW_MOTIFS[0].id}`)}
             >
-              <Image source={source} alt="" style={StyleSheet.absoluteFill} />
+              <Image source={source} alt={name} style={StyleSheet.absoluteFill} />
               {id === backgroundId && <Icon name="check-circle" tint={ART_COLORS.gold} />}
             </ArtTile>
           ))}

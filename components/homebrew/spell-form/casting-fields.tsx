@@ -88,6 +88,7 @@ export function CastingFields(): ReactElement {
       <RowGroup>
         <FormSwitch path="concentration" title="Concentration" />
         <FormSwitch path="ritual" title="Ritual" />
+        <FormSwitch path="cannotTargetCaster" title="Only targets others" />
       </RowGroup>
       <ComponentFields />
     </>

@@ -10,6 +10,7 @@ import {
   SAVE_OPTIONS,
   SPELL_LEVEL_OPTIONS,
 } from '@/components/homebrew/fields/options';
+import { RemovableRows } from '@/components/homebrew/fields/removable-rows';
 import { NameField } from '@/components/homebrew/fields/text-fields';
 import { ActiveEffectFields } from '@/components/homebrew/spell-form/active-effect-fields';
 import { ArtField } from '@/components/homebrew/spell-form/art-field';
@@ -17,9 +18,19 @@ import { CastingFields } from '@/components/homebrew/spell-form/casting-fields';
 import { SpellRollList } from '@/components/homebrew/spell-form/spell-roll-list';
 import { Grid } from '@/components/ui/grid';
 import { SPELL_SCHOOLS } from '@/constants/game';
+import { useDescriptionContext } from '@/hooks/homebrew/use-editor-session';
+import { useFormField } from '@/hooks/homebrew/use-form-field';
+import { describeSummon } from '@/rules/homebrew/describe-benefits';
 
 const SCHOOL_OPTIONS = createCapitalizedOptions(SPELL_SCHOOLS);
 const ATTACK_OPTIONS = [{ value: undefined, label: 'None' }, ...createCapitalizedOptions(['melee', 'ranged'])];
+
+function SummonRow(): ReactElement {
+  const { index } = useDescriptionContext();
+  const [summonId, setSummonId] = useFormField<string | undefined>('summonId');
+  const rows = summonId ? [{ text: describeSummon(summonId, index), onRemove: () => setSummonId(undefined) }] : [];
+  return <RemovableRows rows={rows} />;
+}
 
 export function SpellForm(): ReactElement {
   const isCantrip = useWatch({ name: 'level' }) === 0;
@@ -49,6 +60,7 @@ export function SpellForm(): ReactElement {
         )}
       </FormSection>
       <FormSection title="While it lasts">
+        <SummonRow />
         <ActiveEffectFields />
       </FormSection>
     </>

@@ -93,7 +93,7 @@ export const scenes: Scene[] = [
       await fillField(page, 'Search', 'pro');
       await capture('link');
       await tapControl(page, 'Prone', 'radio');
-      await tapControl(page, 'Preview What it does');
+      await tapControl(page, 'Preview: What it does');
       await scrollToText(page, 'What it does');
       await capture('casting');
       await tapControl(page, 'Add damage or healing');
@@ -127,6 +127,18 @@ export const scenes: Scene[] = [
       await tapControl(page, /^Action/);
       await scrollToText(page, 'Benefits');
       await capture('action');
+    },
+  },
+  {
+    name: 'homebrew-duplicate',
+    data: { isPaid: true },
+    async run({ page, capture }) {
+      await page.getByRole('searchbox').fill('Enlarge/Reduce');
+      await tapControl(page, /^Enlarge\/Reduce,/);
+      await tapControl(page, 'Duplicate as homebrew');
+      await capture('spell');
+      await scrollToText(page, 'While it lasts');
+      await capture('kept-mechanics');
     },
   },
   {
