@@ -8,7 +8,11 @@ import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useOpenBreakdown, useOpenOverlay } from '@/hooks/play/use-open-overlay';
+import { useLayout } from '@/hooks/use-layout';
 import type { Sheet, SheetAttack } from '@/types/sheet';
+
+/** With less room than this for the name, the numbers move to a line of their own. */
+const MIN_NAME_WIDTH = 110;
 
 interface AttackRowProps {
   sheet: Sheet;
@@ -19,11 +23,12 @@ interface AttackRowProps {
 
 export function AttackRow({ sheet, attack, isExtraAttack }: AttackRowProps): ReactElement {
   const openBreakdown = useOpenBreakdown();
+  const { fontScale } = useLayout();
   const openOverlay = useOpenOverlay();
   const openAttack = (): void => openOverlay({ kind: 'attack', attackId: attack.id, isExtraAttack });
   return (
     <View style={styles.row}>
-      <View style={styles.name}>
+      <View style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}>
         <ListRow title={attack.name} subtitle={summarizeAttack(attack)} onPress={openAttack} />
       </View>
       <Row style={styles.tiles}>
@@ -47,7 +52,7 @@ export function AttackRow({ sheet, attack, isExtraAttack }: AttackRowProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  name: { flexGrow: 1, flexBasis: 110 },
+  name: { flexGrow: 1 },
   tiles: { alignItems: 'stretch', gap: 6, paddingRight: SPACING.sm, paddingVertical: SPACING.sm },
   attackTile: { minWidth: 56 },
   damageTile: { minWidth: 100 },
