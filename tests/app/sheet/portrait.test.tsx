@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
+import { ThemeProvider } from '@/app/theme-provider';
 import { CharacterPortrait } from '@/components/characters/character-portrait';
 import { ServicesContext } from '@/hooks/use-services';
 import { incrementPortraitRevision } from '@/store/sync/portraits-status';
@@ -14,7 +15,9 @@ test('a portrait that is missing on this device appears once sync has downloaded
   render(
     <Provider store={store}>
       <ServicesContext value={services}>
-        <CharacterPortrait character={{ portraitId: 'photo', levels: [{ classId: 'bard' }] }} size={72} />
+        <ThemeProvider preference="dark">
+          <CharacterPortrait character={{ portraitId: 'photo', levels: [{ classId: 'bard' }] }} size={72} />
+        </ThemeProvider>
       </ServicesContext>
     </Provider>,
   );
