@@ -4,12 +4,15 @@ import { Platform } from 'react-native';
 
 import { registerApp } from '@/app/register-app';
 import { createDevAccountServices } from '@/dev/account-services';
+import { installBrowserPolyfills } from '@/dev/browser-polyfills';
 import { createBrowserFileService } from '@/dev/fakes/files';
 import { StaticPager } from '@/dev/fakes/static-pager';
 import { createStoragePortraitStore } from '@/dev/fakes/storage-portrait-store';
 import { createFakeSystemSearch } from '@/dev/fakes/system-search';
 import { createFileService } from '@/services/files';
 import { libraryPhotoPicker } from '@/services/portraits/photo-picker';
+
+installBrowserPolyfills();
 
 registerApp({
   services: {

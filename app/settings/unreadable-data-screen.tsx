@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Share } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -7,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { showToast } from '@/store/overlays';
 import type { UnreadableValue } from '@/store/persistence/status';
@@ -30,10 +30,13 @@ function getValueLabel({ key }: UnreadableValue): string {
 
 export function UnreadableDataScreen(): ReactElement {
   const dispatch = useAppDispatch();
+  const { files } = useServices();
   const values = useAppSelector((state) => state.storageStatus.unreadableValues);
 
   function shareValue({ rawValue }: UnreadableValue): void {
-    Share.share({ message: rawValue }).catch(() => dispatch(showToast("Sharing isn't available right now.")));
+    files
+      .shareJson('castquill-unreadable.json', rawValue)
+      .catch(() => dispatch(showToast("Sharing isn't available right now.")));
   }
 
   return (

@@ -12,19 +12,19 @@ const BENEFITS: { reason: PaywallReason; icon: IconName; title: string; text: st
     reason: 'characters',
     icon: 'account-group-outline',
     title: 'Unlimited characters',
-    text: 'A hero for every campaign and one-shot.',
+    text: 'A hero for every campaign.',
   },
   {
     reason: 'homebrew',
     icon: 'flask-outline',
     title: 'Your own homebrew',
-    text: 'Spells, subclasses, species, feats and more.',
+    text: 'Spells, subclasses and more.',
   },
   {
     reason: 'sync',
     icon: 'cloud-sync-outline',
     title: 'Sync on every device',
-    text: 'Build on your tablet, play on your phone.',
+    text: 'Pick up where you left off.',
   },
 ];
 

@@ -137,10 +137,7 @@ export const scenes: Scene[] = [
   {
     name: 'account-other',
     data: createSignedInData({ ownerAccountId: 'previous-account' }),
-    storageEntries: [
-      createSettingsEntry({ isOffline: true, isPanelHidden: false }),
-      ['record/character/cut', '{"data":{'],
-    ],
+    storageEntries: [createSettingsEntry({ isOffline: true }), ['record/character/cut', '{"data":{']],
     async run({ page, capture }) {
       await tapControl(page, 'OK');
       await tapControl(page, 'Settings');
@@ -148,16 +145,36 @@ export const scenes: Scene[] = [
       await tapControl(page, /^Data from another/);
       await capture('choice');
       await tapControl(page, 'Close');
-      await findControl(page, 'Developer tools').scrollIntoViewIfNeeded();
+      await findControl(page, 'Privacy policy', 'link').scrollIntoViewIfNeeded();
       await capture('settings-end');
       await tapControl(page, /^Unreadable data/);
       await capture('unreadable');
       await tapControl(page, 'Back');
       await tapControl(page, 'Licenses and attribution');
       await capture('licenses');
-      await tapControl(page, 'Back');
+    },
+  },
+  {
+    name: 'account-dev-panel',
+    storageEntries: [createSettingsEntry({ isPanelHidden: false })],
+    async run({ page, capture }) {
+      async function runAction(name: RegExp): Promise<void> {
+        await tapControl(page, 'Developer tools');
+        await tapControl(page, name);
+      }
+
+      await tapControl(page, 'Settings');
+      await runAction(/^Grant the monthly/);
+      await page.getByText('Monthly plan', { exact: true }).waitFor();
+      await runAction(/^Load sample/);
+      await runAction(/^Lapse/);
+      await page.getByText("You're on the free plan").waitFor();
       await tapControl(page, 'Developer tools');
-      await capture('dev-panel');
+      await capture('open');
+      await tapControl(page, 'Close');
+      await tapControl(page, 'Back');
+      await tapControl(page, 'Characters', 'tab');
+      await capture('lapsed');
     },
   },
 ];
