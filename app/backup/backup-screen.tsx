@@ -44,7 +44,7 @@ export function BackupScreen(): ReactElement {
 
   const problem = result && describeProblem(result.problem);
   return (
-    <Screen header={<ScreenHeader title="Backup" />}>
+    <Screen header={<ScreenHeader title="Backup" />} isFullWidth={isWide}>
       {importSummary && <Notice icon="check-circle-outline" tone="success" title="Imported" message={importSummary} />}
       <Grid columnCount={isWide ? 2 : 1} gap="lg">
         <ExportCard />

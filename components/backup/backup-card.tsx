@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Emblem } from '@/components/ui/emblem';
 import { Column, Row } from '@/components/ui/stack';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 
 interface BackupCardProps {
   emblemId: string;
@@ -16,10 +17,13 @@ interface BackupCardProps {
 }
 
 export function BackupCard({ emblemId, title, subtitle, message, children }: BackupCardProps): ReactElement {
+  const { isWide, isShort } = useLayout();
+  const hasBanner = isWide && !isShort;
   return (
     <Card style={styles.card}>
+      {hasBanner && <Emblem id={emblemId} style={styles.banner} />}
       <Row gap="md">
-        <Emblem id={emblemId} style={styles.emblem} />
+        {!hasBanner && <Emblem id={emblemId} style={styles.emblem} />}
         <Column isFlexible>
           <AppText variant="title" role="heading">
             {title}
@@ -39,6 +43,7 @@ export function BackupCard({ emblemId, title, subtitle, message, children }: Bac
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.md },
+  banner: { aspectRatio: 1.5, borderRadius: RADIUS.control },
   emblem: { width: 64, height: 64, borderRadius: RADIUS.control },
   message: { flexGrow: 1 },
 });

@@ -18,11 +18,13 @@ export interface RecordCounts {
 
 /** "2 characters · 1 homebrew", or "" when every count is 0. */
 export function describeCounts({ characterCount, homebrewCount, favoriteCount }: RecordCounts): string {
-  return joinFacts([
+  const counts = [
     characterCount > 0 && formatCount(characterCount, 'character'),
     homebrewCount > 0 && formatCount(homebrewCount, 'homebrew', 'homebrew'),
     favoriteCount > 0 && formatCount(favoriteCount, 'favorite'),
-  ]);
+  ];
+  // A no-break space keeps each number on the line of its noun.
+  return joinFacts(counts.map((count) => count && count.replace(' ', '\u00A0')));
 }
 
 export function countImportedRecords(preview: ImportPreview, choices: ImportChoices): RecordCounts {

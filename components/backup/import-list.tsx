@@ -71,12 +71,14 @@ export function ImportList({ preview, portraits, choices, header, onChoose }: Im
         existingSummary={existing && describeCharacter(existing)}
         picture={
           jpegBase64 ? (
-            <Image
-              source={{ uri: `data:image/jpeg;base64,${jpegBase64}` }}
-              recyclingKey={record.id}
-              alt=""
-              style={styles.picture}
-            />
+            <View aria-hidden>
+              <Image
+                source={{ uri: `data:image/jpeg;base64,${jpegBase64}` }}
+                recyclingKey={record.id}
+                alt=""
+                style={styles.picture}
+              />
+            </View>
           ) : (
             <CharacterPortrait character={record} size={PICTURE_SIZE} />
           )

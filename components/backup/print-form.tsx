@@ -93,7 +93,7 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
 
   if (!isSheet && cardCount === 0) {
     return (
-      <Screen header={header}>
+      <Screen header={header} isFullWidth={isWide}>
         {kindControl}
         <EmptyState
           icon="cards-outline"
@@ -106,7 +106,7 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
   }
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} isFullWidth={isWide}>
       {kindControl}
       <Grid columnCount={isWide ? 2 : 1} gap="lg">
         <Card style={styles.previewCard}>

@@ -9,6 +9,7 @@ import { CharacterPortrait } from '@/components/characters/character-portrait';
 import { SpellArt } from '@/components/spells/spell-art';
 import { ABILITIES } from '@/constants/game';
 import { FONTS, PALETTES } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import type { Character } from '@/types/character';
 import type { Sheet } from '@/types/sheet';
 import { formatClassLevels } from '@/utils/format';
@@ -17,6 +18,7 @@ import { PAGE_LAYOUTS } from '@/utils/print/paper';
 /** Paper is white in both themes. */
 const PAPER_COLORS = PALETTES.light;
 const PAGE_WIDTH = 210;
+const MAX_SCALE = 1.8;
 
 interface PrintPreviewProps {
   character: Character;
@@ -91,16 +93,21 @@ function CardsMiniature({ sheet, options }: PrintPreviewProps): ReactElement[] {
 /** A simplified drawing of the first page, which follows the options. */
 export function PrintPreview(props: PrintPreviewProps): ReactElement {
   const { width, height } = PAGE_LAYOUTS[props.options.paperSize];
+  const { isWide, isShort, contentWidth } = useLayout();
+  const pageHeight = (PAGE_WIDTH * height) / width;
+  const scale = isWide && !isShort ? Math.min(MAX_SCALE, (contentWidth * 0.4) / PAGE_WIDTH) : 1;
   return (
-    <View aria-hidden style={[styles.page, { height: (PAGE_WIDTH * height) / width }]}>
-      {props.options.kind === 'sheet' ? <SheetMiniature {...props} /> : <CardsMiniature {...props} />}
+    <View aria-hidden style={[styles.frame, { height: pageHeight * scale }]}>
+      <View style={[styles.page, { height: pageHeight, transform: [{ scale }] }]}>
+        {props.options.kind === 'sheet' ? <SheetMiniature {...props} /> : <CardsMiniature {...props} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
   page: {
-    alignSelf: 'center',
     width: PAGE_WIDTH,
     gap: 5,
     padding: 10,

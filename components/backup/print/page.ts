@@ -32,7 +32,7 @@ tr { break-inside: avoid; }
 .muted { color: var(--muted); }
 .rules > * + *, .rules li + li { margin-top: 0.3em; }
 .rules :is(h1, h2, h3, h4, h5, h6) { font-size: 1em; font-weight: 600; color: var(--gold-text); break-after: avoid; }
-.rules ul { padding-left: 1.2em; }
+.rules ul { padding-left: 1.5em; }
 .rules ol { padding-left: 1.9em; }
 .rules li::marker { color: var(--gold-text); }
 .rules table { width: auto; }
