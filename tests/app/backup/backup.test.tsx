@@ -153,12 +153,14 @@ test('a character without spells is told why there are no cards', async () => {
   expect(screen.getByText('No spells to print')).toBeOnTheScreen();
 });
 
-test('a failure to make the PDF is shown', async () => {
-  const services = await renderApp({ characters: [maelis] });
+test('a failure to make the PDF is shown and reported', async () => {
+  const reportError = jest.fn();
+  const services = await renderApp({ characters: [maelis] }, { crashReporter: { reportError } });
   services.files.printPdf = () => Promise.reject(new Error('Disk full'));
   await chooseCharacterAction('Maelis', /^Print/);
 
   await pressControl('Print');
 
   expect(await screen.findByText(/^Couldn't make the PDF/)).toBeOnTheScreen();
+  expect(reportError).toHaveBeenCalledWith(new Error('Disk full'));
 });
