@@ -2,12 +2,10 @@ import capitalize from 'lodash/capitalize';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { PreviewAction } from '@/components/homebrew/editor/preview-action';
+import { EditorPage } from '@/components/homebrew/editor/editor-page';
 import { FieldError } from '@/components/homebrew/fields/field-frame';
 import { FeatureForm } from '@/components/homebrew/forms/feature-form';
 import { AppButton } from '@/components/ui/app-button';
-import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
 import { useFieldError } from '@/hooks/homebrew/use-form-field';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ScreenProps } from '@/types/routes';
@@ -24,11 +22,6 @@ export function FeatureFormScreen({ route }: ScreenProps<'HomebrewFeatureForm'>)
     if (await trigger(path)) navigation.goBack();
   }
 
-  const header = (
-    <ScreenHeader title={capitalize(noun)} subtitle={entryName}>
-      <PreviewAction />
-    </ScreenHeader>
-  );
   const footer = (
     <>
       <FieldError message={error} />
@@ -36,8 +29,8 @@ export function FeatureFormScreen({ route }: ScreenProps<'HomebrewFeatureForm'>)
     </>
   );
   return (
-    <Screen header={header} footer={footer}>
+    <EditorPage title={capitalize(noun)} subtitle={entryName} footer={footer}>
       <FeatureForm path={path} noun={noun} />
-    </Screen>
+    </EditorPage>
   );
 }

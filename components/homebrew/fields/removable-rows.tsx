@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/row-group';
 
 export interface RemovableRow {
   text: string;
+  detail?: string;
   onRemove: () => void;
 }
 
@@ -17,10 +18,11 @@ export function RemovableRows({ rows }: { rows: RemovableRow[] }): ReactElement 
   return (
     <FieldFrame label="Kept from the original">
       <RowGroup>
-        {rows.map(({ text, onRemove }, index) => (
+        {rows.map(({ text, detail, onRemove }, index) => (
           <ListRow
             key={index}
             title={upperFirst(text)}
+            subtitle={detail}
             accessory={<IconAction icon="close" label={`Remove: ${text}`} color="secondaryText" onPress={onRemove} />}
           />
         ))}

@@ -24,7 +24,7 @@ export function HomebrewIntro({ isPaid }: { isPaid: boolean }): ReactElement {
     <View style={isRoomy && styles.centered}>
       <Grid columnCount={isWide ? 2 : 1} gap="lg">
         <Card isFlush isHighlighted style={styles.heroCard}>
-          <Emblem id="homebrew-hero" style={[styles.hero, isRoomy && styles.largeHero]} />
+          <Emblem id="homebrew-hero" style={[styles.hero, isRoomy && styles.largeHero, isShort && styles.shortHero]} />
           <Column gap="xs" style={styles.heroText}>
             <AppText variant="title" role="heading">
               Bring your own magic
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
   heroCard: { flexGrow: 1 },
   hero: { minHeight: 160, flexGrow: 1 },
   largeHero: { minHeight: 440 },
+  shortHero: { minHeight: 120, flexGrow: 0 },
   heroText: { padding: SPACING.md },
   offers: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -22,7 +22,8 @@ export function ActiveEffectFields(): ReactElement {
   const { index } = useDescriptionContext();
   const [activeEffect, setActiveEffect, setIsEnabled] = useOptionalFormField('activeEffect', NEW_ACTIVE_EFFECT);
   const variantRows = activeEffect?.variants?.map((variant) => ({
-    text: [variant.name, ...variant.effects.map((effect) => describeEffect(effect, index))].join(' · '),
+    text: variant.name,
+    detail: variant.effects.map((effect) => describeEffect(effect, index)).join(' · '),
     onRemove: () => {
       const variants = without(activeEffect.variants, variant);
       setActiveEffect({ ...activeEffect, variants: variants.length > 0 ? variants : undefined });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { MultiChipField, SingleChipField } from '@/components/homebrew/fields/chip-fields';
+import { FieldPair } from '@/components/homebrew/fields/field-pair';
 import { FormSwitch } from '@/components/homebrew/fields/form-controls';
 import { createOptions } from '@/components/homebrew/fields/options';
 import { StepperRow } from '@/components/homebrew/fields/stepper-row';
 import { FormTextField, WholeNumberField } from '@/components/homebrew/fields/text-fields';
-import { Grid } from '@/components/ui/grid';
 import { RowGroup } from '@/components/ui/row-group';
 import { CASTING_KIND_NAMES } from '@/constants/labels';
 import { useFormField } from '@/hooks/homebrew/use-form-field';
@@ -81,10 +81,10 @@ export function CastingFields(): ReactElement {
   return (
     <>
       <CastingTimeFields />
-      <Grid columnCount={2}>
+      <FieldPair>
         <FormTextField path="range" label="Range" limit="phrase" />
         <FormTextField path="duration" label="Duration" limit="phrase" />
-      </Grid>
+      </FieldPair>
       <RowGroup>
         <FormSwitch path="concentration" title="Concentration" />
         <FormSwitch path="ritual" title="Ritual" />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import { FieldPair } from '@/components/homebrew/fields/field-pair';
 import { FormDropdown, FormMultiChips } from '@/components/homebrew/fields/form-controls';
 import { FormSection } from '@/components/homebrew/fields/form-section';
 import { MarkdownField } from '@/components/homebrew/fields/markdown-field';
@@ -16,7 +17,6 @@ import { ActiveEffectFields } from '@/components/homebrew/spell-form/active-effe
 import { ArtField } from '@/components/homebrew/spell-form/art-field';
 import { CastingFields } from '@/components/homebrew/spell-form/casting-fields';
 import { SpellRollList } from '@/components/homebrew/spell-form/spell-roll-list';
-import { Grid } from '@/components/ui/grid';
 import { SPELL_SCHOOLS } from '@/constants/game';
 import { useDescriptionContext } from '@/hooks/homebrew/use-editor-session';
 import { useFormField } from '@/hooks/homebrew/use-form-field';
@@ -38,20 +38,20 @@ export function SpellForm(): ReactElement {
     <>
       <ArtField />
       <NameField />
-      <Grid columnCount={2}>
+      <FieldPair>
         <FormDropdown path="level" label="Level" options={SPELL_LEVEL_OPTIONS} />
         <FormDropdown path="school" label="School" options={SCHOOL_OPTIONS} />
-      </Grid>
+      </FieldPair>
       <FormMultiChips path="classes" label="Classes" options={CASTER_CLASS_OPTIONS} />
       <MarkdownField path="text" label="What it does" placeholder="Dice such as 3d8 become buttons that roll." />
       <FormSection title="Casting">
         <CastingFields />
       </FormSection>
       <FormSection title="Dice and scaling" hint="Play rolls these with the caster's own numbers.">
-        <Grid columnCount={2}>
+        <FieldPair>
           <FormDropdown path="attack" label="Attack roll" options={ATTACK_OPTIONS} />
           <FormDropdown path="save" label="Saving throw" options={SAVE_OPTIONS} />
-        </Grid>
+        </FieldPair>
         <SpellRollList isCantrip={isCantrip} />
         {isCantrip ? (
           <MarkdownField key="cantrip" path="cantripUpgrade" label="Cantrip upgrade" placeholder="Optional" />
