@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Portal, useTheme } from 'react-native-paper';
 
 import { ErrorBoundary } from '@/app/error-boundary';
@@ -16,11 +16,7 @@ import { Toast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
 
-interface AppShellProps {
-  children: ReactNode;
-}
-
-function ThemedNavigation({ children }: AppShellProps): ReactElement {
+function ThemedNavigation(): ReactElement {
   const { systemSearch } = useServices();
   const theme = THEMES[useTheme().dark ? 'dark' : 'light'].navigation;
   return (
@@ -32,19 +28,18 @@ function ThemedNavigation({ children }: AppShellProps): ReactElement {
         <TextDiceRollSheet />
         <AccountHost />
         <SystemSearchIndexer />
-        {children}
       </Portal.Host>
     </NavigationContainer>
   );
 }
 
-export function AppShell({ children }: AppShellProps): ReactElement {
+export function AppShell(): ReactElement {
   const { crashReporter } = useServices();
   const themePreference = useAppSelector((state) => state.preferences.theme);
   return (
     <ThemeProvider preference={themePreference}>
       <ErrorBoundary onError={crashReporter.reportError}>
-        <ThemedNavigation>{children}</ThemedNavigation>
+        <ThemedNavigation />
       </ErrorBoundary>
       <StorageAlerts />
       <Toast />

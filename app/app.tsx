@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,11 +14,9 @@ import type { Services } from '@/services';
 
 export interface AppProps {
   services: Services;
-  /** Rendered above the screens, with access to the store and to navigation. */
-  children?: ReactNode;
 }
 
-export function App({ services, children }: AppProps): ReactElement {
+export function App({ services }: AppProps): ReactElement {
   const startup = useStartup(services);
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -26,7 +24,7 @@ export function App({ services, children }: AppProps): ReactElement {
         <ServicesContext value={services}>
           {startup.status === 'ready' && (
             <Provider store={startup.store}>
-              <AppShell>{children}</AppShell>
+              <AppShell />
             </Provider>
           )}
           {startup.status === 'failed' && (

@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -43,24 +43,14 @@ function reportFailure(label: string, message: string): void {
   process.exitCode = 1;
 }
 
-async function runScene(
-  browser: Browser,
-  url: string,
-  scene: Scene,
-  size: string,
-  colorScheme: 'light' | 'dark',
-): Promise<void> {
+async function runScene(browser: Browser, url: string, scene: Scene, size: string): Promise<void> {
   const [width, height] = size.split('x').map(Number);
-  const directory = path.join(
-    options.output,
-    [size, colorScheme, ...(options['large-text'] ? ['large-text'] : [])].join('-'),
-  );
-  const label = `${scene.name} ${size} ${colorScheme}`;
-  mkdirSync(directory, { recursive: true });
+  const colorSchemes = options.themes.split(',').map((theme) => (theme === 'light' ? 'light' : 'dark'));
+  const label = `${scene.name} ${size}`;
   const page = await createDevice(browser, url, {
     ...scene,
     viewport: { width, height },
-    colorScheme,
+    colorScheme: colorSchemes[0],
     deviceScaleFactor: Number(options['pixel-ratio']),
   });
   page.on('pageerror', (error) => reportFailure(label, error.stack?.slice(0, 600) ?? error.message));
@@ -71,10 +61,16 @@ async function runScene(
   if (options['large-text']) await enlargeText(page);
 
   async function capture(stateName: string): Promise<void> {
-    await page.waitForTimeout(ANIMATION_WAIT_MS);
-    await page.screenshot({ path: path.join(directory, `${scene.name}-${stateName}.png`) });
-    if (options.accessibility)
-      (await listAccessibilityFaults(page)).forEach((fault) => reportFailure(`${label} ${stateName}`, fault));
+    for (const colorScheme of colorSchemes) {
+      const directoryName = [size, colorScheme, ...(options['large-text'] ? ['large-text'] : [])].join('-');
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_WAIT_MS);
+      await page.screenshot({ path: path.join(options.output, directoryName, `${scene.name}-${stateName}.png`) });
+      const faults = options.accessibility ? await listAccessibilityFaults(page) : [];
+      faults.forEach((fault) => reportFailure(`${label} ${colorScheme} ${stateName}`, fault));
+    }
+    // The next capture starts with the theme that is showing, which saves a switch.
+    colorSchemes.reverse();
   }
 
   try {
@@ -92,10 +88,7 @@ async function captureScreenshots(): Promise<void> {
   const preview = await startPreview();
   const browser = await launchBrowser();
   for (const scene of scenes) {
-    for (const size of options.sizes.split(',')) {
-      for (const theme of options.themes.split(','))
-        await runScene(browser, preview.url, scene, size, theme === 'light' ? 'light' : 'dark');
-    }
+    for (const size of options.sizes.split(',')) await runScene(browser, preview.url, scene, size);
   }
   await browser.close();
   preview.stop();
