@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { SyncBanner } from '@/components/account/sync-banner';
 import { CharacterGate } from '@/components/characters/character-gate';
 import { ConcentrationCheck } from '@/components/play/concentration-check';
+import { DoubleTapGuard } from '@/components/play/double-tap-guard';
 import { LastActionBar } from '@/components/play/last-action-bar';
 import { PlayHeader } from '@/components/play/play-header';
 import { PlayPanes } from '@/components/play/play-panes';
@@ -21,9 +22,11 @@ function ActivePlay({ character }: { character: Character }): ReactElement | nul
   return (
     <Screen header={<PlayHeader name={character.name} sheet={sheet} />} isScrollable={false}>
       <SyncBanner />
-      <PlayPanes sheet={sheet} />
-      <ConcentrationCheck sheet={sheet} />
-      <LastActionBar sheet={sheet} />
+      <DoubleTapGuard>
+        <PlayPanes sheet={sheet} />
+        <ConcentrationCheck sheet={sheet} />
+        <LastActionBar sheet={sheet} />
+      </DoubleTapGuard>
       <PlayOverlays characterId={character.id} />
     </Screen>
   );

@@ -16,7 +16,6 @@ import { ResourceSheet } from '@/components/play/sheets/resource-sheet';
 import { RestSheet } from '@/components/play/sheets/rest-sheet';
 import { ConcentrationSaveSheet, DeathSaveSheet } from '@/components/play/sheets/saving-throw-sheets';
 import { ActiveSpellSheet, SpellSheet } from '@/components/play/sheets/spell-sheet';
-import { TapShield } from '@/components/play/sheets/tap-shield';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { findAction, findCastable, findResource } from '@/rules';
 import { closeAllPlayOverlays, closePlayOverlay, type PlayOverlay } from '@/store/play/overlays';
@@ -102,7 +101,6 @@ export function PlayOverlays({ characterId }: { characterId: string }): ReactEle
   useEffect(() => () => void dispatch(closeAllPlayOverlays()), [dispatch]);
   return (
     <>
-      <TapShield isSheetOpen={overlays.length > 0} />
       {overlays.map((overlay) => (
         <OpenOverlay key={overlay.kind} characterId={characterId} overlay={overlay} />
       ))}

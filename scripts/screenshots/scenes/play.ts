@@ -5,13 +5,7 @@ import { findControl, tapControl } from '@/scripts/browser/device';
 import type { Scene, SceneContext } from '@/scripts/screenshots/scene';
 
 async function tapControls(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    // Playwright scrolls the page while it retries a tap that the shield absorbed.
-    await page
-      .getByTestId('tap-shield')
-      .waitFor({ state: (await page.getByRole('dialog').count()) > 0 ? 'attached' : 'detached' });
-    await tapControl(page, name);
-  }
+  for (const name of names) await tapControl(page, name);
 }
 
 async function takeDamage(page: Page, amount: number): Promise<void> {

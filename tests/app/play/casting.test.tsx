@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { GUARD_DURATION_MS } from '@/components/play/double-tap-guard';
 import { CLERIC, openPlay, pressControls, takeDamage } from '@/tests/app/play/support';
 import { findControl, flushUpdates, listControlNames, pressControl } from '@/tests/support/render-app';
 
@@ -32,6 +33,16 @@ test('a double tap spends one slot', async () => {
   });
   await flushUpdates();
   expect(listControlNames()).toContain('Spend Level 1 slot, 3 of 4 left');
+});
+
+test('the screen under the Cast sheet takes no touch for a moment after it closes', async () => {
+  const clock = { time: Date.parse('2026-06-01') };
+  await openPlay(CLERIC, {}, { getTime: () => clock.time });
+  const isCapturing = () => screen.getByTestId('double-tap-guard').props.onStartShouldSetResponderCapture();
+  await pressControls('Cast Cure Wounds', /^Level 1 slot,/);
+  expect(isCapturing()).toBe(true);
+  clock.time += GUARD_DURATION_MS;
+  expect(isCapturing()).toBe(false);
 });
 
 test('cancelling a second concentration spell spends nothing', async () => {
