@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, test } from 'vitest';
 
+import { type DjangoServer, startDjangoServer } from '@/scripts/browser/django-server';
 import { describeApiContract } from '@/tests/support/api-contract';
-import { type DjangoServer, startDjangoServer } from '@/tests/support/django-server';
 import { checkSimulation } from '@/tests/support/sync-simulation';
 
 let server: DjangoServer;

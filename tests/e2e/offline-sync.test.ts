@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, inject, test } from 'vitest';
 import { createDevSettingsEntry } from '@/dev/settings';
 import type { StoredData } from '@/dev/stored-data';
 import { findControl, launchBrowser, openDevice, tapControl } from '@/scripts/browser/device';
-import { type DjangoServer, startDjangoServer } from '@/tests/support/django-server';
+import { type DjangoServer, startDjangoServer } from '@/scripts/browser/django-server';
 import { EMAIL, WIZARD } from '@/tests/support/sync-devices';
 
 const BANNER_TEXT = 'Offline – will sync';

@@ -3,19 +3,43 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { createInterface } from 'node:readline';
-
-import { vi } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { createHttpApi } from '@/services/api/http-api';
+import type { Api } from '@/services/api/types';
 
 const PYTHON_COMMAND = ['-C', 'server', 'run', 'python'];
 const STARTUP_TIMEOUT_MS = 120_000;
 const MAIL_TIMEOUT_MS = 20_000;
+const POLL_INTERVAL_MS = 50;
 const MAIL_PATTERN = /^Mail to (\S+): .*?(\d{6})/;
 const DROP_DATABASE_SCRIPT = `import psycopg, sys
 psycopg.connect(sys.argv[1], autocommit=True).execute(f"DROP DATABASE IF EXISTS {sys.argv[2]} WITH (FORCE)")`;
 
-async function findFreePort() {
+export interface DjangoServer {
+  port: number;
+  api: Api;
+  /** Waits for the next sign-in code that the server mails to `email`. */
+  readCode: (email: string) => Promise<string>;
+  /** Ends the process and drops its database. */
+  stop: () => Promise<void>;
+}
+
+async function waitUntil<Value>(
+  description: string,
+  getValue: () => Value | undefined,
+  timeoutMs: number,
+): Promise<Value> {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = getValue();
+    if (value) return value;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`Timed out after ${timeoutMs} ms waiting for ${description}`);
+}
+
+async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
@@ -23,14 +47,14 @@ async function findFreePort() {
   return port;
 }
 
-function getDatabaseUrl(databaseName: string) {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL || 'postgres:///');
   url.pathname = `/${databaseName}`;
   return url.href;
 }
 
 /** Starts the Django dev server on loopback, with a database of its own on the PostgreSQL at `DATABASE_URL`. */
-export async function startDjangoServer() {
+export async function startDjangoServer(): Promise<DjangoServer> {
   const port = await findFreePort();
   const databaseName = `castquill_test_${randomUUID().replaceAll('-', '')}`;
   const child = spawn('poetry', [...PYTHON_COMMAND, '-m', 'dev', '--host', '127.0.0.1', '--port', String(port)], {
@@ -45,14 +69,18 @@ export async function startDjangoServer() {
   let log = '';
   child.stderr.on('data', (chunk) => (log += chunk));
 
-  await vi.waitUntil(() => child.exitCode !== null || log.includes('Uvicorn running'), STARTUP_TIMEOUT_MS);
+  await waitUntil(
+    'the Django server',
+    () => child.exitCode !== null || log.includes('Uvicorn running'),
+    STARTUP_TIMEOUT_MS,
+  );
   if (child.exitCode !== null) throw new Error(`The Django server exited with code ${child.exitCode}:\n${log}`);
 
   return {
     port,
     api: createHttpApi(`http://127.0.0.1:${port}`),
-    async readCode(email: string) {
-      const code = await vi.waitUntil(() => unreadCodes.get(email), MAIL_TIMEOUT_MS);
+    async readCode(email) {
+      const code = await waitUntil(`a code for ${email}`, () => unreadCodes.get(email), MAIL_TIMEOUT_MS);
       unreadCodes.delete(email);
       return code;
     },
@@ -63,5 +91,3 @@ export async function startDjangoServer() {
     },
   };
 }
-
-export type DjangoServer = Awaited<ReturnType<typeof startDjangoServer>>;
