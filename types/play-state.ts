@@ -1,3 +1,4 @@
+import type { Companion } from '@/types/creature';
 import type { Ability, ConditionId } from '@/types/game';
 import type { UserRecord } from '@/types/record';
 
@@ -6,6 +7,7 @@ export interface ActiveEffect {
   id: string;
   sourceKind: 'spell' | 'action';
   slotLevel?: number;
+  /** A variant of the effect, or the creature of a Beast form. */
   variantId?: string;
   /** The ability that `spellcasting` formulas read, when the character cast the spell. */
   spellAbility?: Ability;
@@ -37,4 +39,5 @@ export interface PlayState extends UserRecord {
   hitDiceUsed: Record<string, number>;
   activeEffects: ActiveEffect[];
   hasHeroicInspiration: boolean;
+  companions?: Companion[];
 }

@@ -17,8 +17,9 @@ import {
   rollD20Test,
   type D20Mode,
   type D20Result,
+  type DieMinimum,
 } from '@/rules';
-import type { RollMode, Sheet } from '@/types/sheet';
+import type { ComputedValue, RollMode, Sheet } from '@/types/sheet';
 
 const ROLL_MODE_NAMES: Record<RollMode['mode'], string> = {
   advantage: 'Advantage',
@@ -27,10 +28,11 @@ const ROLL_MODE_NAMES: Record<RollMode['mode'], string> = {
 };
 const ROLL_MODE_COLORS = { advantage: 'success', disadvantage: 'danger', autoFail: 'danger' } as const;
 
-interface D20RollerProps {
-  sheet: Sheet;
-  /** The key in `sheet.computedValues` of the test's bonus. */
-  valueKey: string;
+interface D20ValueRollerProps {
+  value: Pick<ComputedValue, 'label' | 'total' | 'bonusDice' | 'rollModes'>;
+  /** The lowest face that is a Critical Hit. Given only for an attack roll. */
+  criticalThreshold?: number;
+  minimum?: DieMinimum;
   accessory?: ReactNode;
   onRoll?: (result: D20Result, isCritical: boolean) => void;
 }
@@ -44,18 +46,22 @@ function RollModeNote({ rollMode: { mode, sourceLabel, circumstance } }: { rollM
   );
 }
 
-/** Rolls a D20 Test. It starts in the mode that the sheet gives, and the player can change that. */
-export function D20Roller({ sheet, valueKey, accessory, onRoll }: D20RollerProps): ReactElement {
+/** Rolls a D20 Test. It starts in the mode that `value` gives, and the player can change that. */
+export function D20ValueRoller({
+  value,
+  criticalThreshold,
+  minimum,
+  accessory,
+  onRoll,
+}: D20ValueRollerProps): ReactElement {
   const { getRandom } = useServices();
-  const value = sheet.computedValues[valueKey];
   const [mode, setMode] = useState<D20Mode>(getD20Mode(value.rollModes));
   const [lastRoll, setLastRoll] = useState<{ result: D20Result; isCritical: boolean; rollIndex: number }>();
-  const minimum = findD20Minimum(sheet, valueKey);
-  const isAttack = isAttackRollKey(valueKey);
+  const isAttack = criticalThreshold !== undefined;
 
   function handleRoll(): void {
     const result = rollD20Test(value, { mode, minimumFace: minimum?.minimumFace }, getRandom);
-    const isCritical = isAttack && result.naturalRoll >= getCriticalThreshold(sheet, valueKey);
+    const isCritical = isAttack && result.naturalRoll >= criticalThreshold;
     triggerHaptic(isCritical ? 'heavy' : 'light');
     setLastRoll({ result, isCritical, rollIndex: (lastRoll?.rollIndex ?? 0) + 1 });
     onRoll?.(result, isCritical);
@@ -103,5 +109,23 @@ export function D20Roller({ sheet, valueKey, accessory, onRoll }: D20RollerProps
         </Column>
       )}
     </RollerCard>
+  );
+}
+
+interface D20RollerProps extends Pick<D20ValueRollerProps, 'accessory' | 'onRoll'> {
+  sheet: Sheet;
+  /** The key in `sheet.computedValues` of the test's bonus. */
+  valueKey: string;
+}
+
+/** Rolls one of the character's own D20 Tests. */
+export function D20Roller({ sheet, valueKey, ...rollerProps }: D20RollerProps): ReactElement {
+  return (
+    <D20ValueRoller
+      {...rollerProps}
+      value={sheet.computedValues[valueKey]}
+      criticalThreshold={isAttackRollKey(valueKey) ? getCriticalThreshold(sheet, valueKey) : undefined}
+      minimum={findD20Minimum(sheet, valueKey)}
+    />
   );
 }

@@ -5,6 +5,8 @@ import { AbilityGrid } from '@/components/breakdown/ability-grid';
 import { SaveSection } from '@/components/breakdown/save-section';
 import { SkillSection } from '@/components/breakdown/skill-section';
 import { TraitSections } from '@/components/breakdown/trait-sections';
+import { CompanionSection } from '@/components/creatures/companion-section';
+import { FormCard } from '@/components/creatures/form-card';
 import { HitPointBar } from '@/components/play/combat/hit-point-bar';
 import { KeyNumbers } from '@/components/play/combat/key-numbers';
 import { LifeStatusCard } from '@/components/play/combat/life-status-card';
@@ -66,6 +68,7 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
     <Column gap="md" style={styles.summary}>
       {isShort && viewControl}
       <LifeStatusCard sheet={sheet} />
+      <FormCard sheet={sheet} />
       <KeyNumbers sheet={sheet} />
       {chips}
     </Column>
@@ -73,6 +76,7 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
   const combat = (
     <>
       {renderSummary(<StatusChips sheet={sheet} />)}
+      <CompanionSection sheet={sheet} />
       <ResourceSection sheet={sheet} />
       {!isWide && turnOptions}
     </>

@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
 
+import type { SummonCasting } from '@/rules/creatures/summons';
 import { startActiveEffect } from '@/rules/play/active-effects';
+import { summonCompanions } from '@/rules/play/companions';
 import { endConcentration } from '@/rules/play/concentration';
 import type { UseCount } from '@/rules/play/counts';
 import { getIncapacityReason } from '@/rules/play/life-status';
@@ -30,6 +32,8 @@ export interface CastInput {
   /** Switches on the spell's active effect for this character. */
   targetsSelf?: boolean;
   variantId?: string;
+  /** One entry for each creature that the spell summons. */
+  creatureIds?: string[];
 }
 
 /** Why the character cannot cast `spell` however it is paid for. */
@@ -42,6 +46,9 @@ export function getCastBlockReason(
   const incapacityReason = getIncapacityReason(playState, sheet);
   if (incapacityReason) return incapacityReason;
   if (noSpellcasting) return `No spellcasting: ${noSpellcasting}`;
+  if (sheet.form && (spell.components.costGp || spell.components.isConsumed)) {
+    return `No costly or consumed materials: ${sheet.form.actionName}`;
+  }
   return spell.concentration && noConcentration ? `No Concentration: ${noConcentration}` : undefined;
 }
 
@@ -51,7 +58,7 @@ export function isCastOnSelfOnly({ range }: Spell): boolean {
 
 /** A spell is taken to be aimed at others if it forces a save, gives a harmful condition or outlasts a Long Rest. */
 export function isCastOnSelfByDefault(spell: Spell): boolean {
-  if (!spell.activeEffect) return false;
+  if (!spell.activeEffect || spell.cannotTargetCaster) return false;
   const { conditions = [], endsOn } = spell.activeEffect;
   const isHarmful = spell.save !== undefined || conditions.some((conditionId) => conditionId !== 'invisible');
   return isCastOnSelfOnly(spell) || (!isHarmful && endsOn !== 'manual');
@@ -143,6 +150,20 @@ export function findCastOption(playState: PlayState, sheet: Sheet, input: CastIn
   return options.find(({ payment }) => isEqual(payment, input.payment));
 }
 
+/** Returns `undefined` when the cast summons nothing. */
+export function findSpellSummon(playState: PlayState, sheet: Sheet, input: CastInput): SummonCasting | undefined {
+  const castable = findCastable(sheet, input.castableId);
+  const option = findCastOption(playState, sheet, input);
+  if (!castable?.spell.summonId || !option) return undefined;
+  return {
+    summonId: castable.spell.summonId,
+    slotLevel: option.slotLevel,
+    spellAbility: castable.ability,
+    classId: castable.classId,
+    isOwnConcentration: castable.spell.concentration,
+  };
+}
+
 function paySpellCost(playState: PlayState, sheet: Sheet, payment: SpellPayment): PlayState {
   if (payment.kind === 'slot' || payment.kind === 'pact') return adjustSlots(playState, sheet, payment, -1);
   if (payment.kind === 'free' && payment.resourceId) return adjustResource(playState, sheet, payment.resourceId, -1);
@@ -157,9 +178,12 @@ export function castSpell(playState: PlayState, sheet: Sheet, input: CastInput):
 
   const { spell } = castable;
   const paidState = paySpellCost(playState, sheet, option.payment);
-  const nextState = spell.concentration
+  const castState = spell.concentration
     ? { ...endConcentration(paidState), concentratingOn: spell.id, concentrationSlotLevel: option.slotLevel }
     : paidState;
+  const casting = findSpellSummon(playState, sheet, input);
+  const nextState = casting ? summonCompanions(castState, sheet, casting, input.creatureIds) : castState;
+  if (!nextState) return playState;
   if (!spell.activeEffect || !input.targetsSelf) return nextState;
   return startActiveEffect(nextState, {
     id: spell.id,

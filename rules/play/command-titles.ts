@@ -73,5 +73,11 @@ export function getCommandTitle(command: PlayCommand, previousSheet: Sheet, next
       return 'Finished a Short Rest';
     case 'longRest':
       return 'Finished a Long Rest';
+    case 'damageCompanion':
+      return 'Damaged a companion';
+    case 'healCompanion':
+      return 'Healed a companion';
+    case 'dismissCompanion':
+      return 'Dismissed a companion';
   }
 }

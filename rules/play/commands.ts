@@ -1,6 +1,8 @@
-import { performAction, type ActionInput } from '@/rules/play/actions';
+import { findSummonOffer, type SummonOffer } from '@/rules/creatures/summons';
+import { findActionSummon, performAction, type ActionInput } from '@/rules/play/actions';
 import { endActiveEffect, startActiveEffect } from '@/rules/play/active-effects';
-import { castSpell, type CastInput } from '@/rules/play/casting';
+import { castSpell, findSpellSummon, type CastInput } from '@/rules/play/casting';
+import { damageCompanion, dismissCompanion, healCompanion, type CompanionHpInput } from '@/rules/play/companions';
 import { endConcentration } from '@/rules/play/concentration';
 import { addCondition, removeCondition, setExhaustionLevel } from '@/rules/play/conditions';
 import { applyDeathSave, setDeathSaveCount, type DeathSaveOutcome } from '@/rules/play/death-saves';
@@ -36,7 +38,11 @@ export type PlayCommand =
   | ({ type: 'cast' } & CastInput)
   | ({ type: 'performAction' } & ActionInput)
   | ({ type: 'shortRest' } & ShortRestOptions)
-  | { type: 'longRest' };
+  | { type: 'longRest' }
+  | ({ type: 'damageCompanion' | 'healCompanion' } & CompanionHpInput)
+  | { type: 'dismissCompanion'; companionId: string };
+
+export type SummonCommand = Extract<PlayCommand, { type: 'cast' | 'performAction' }>;
 
 export type SheetDeriver = (playState: PlayState) => Sheet;
 
@@ -82,7 +88,20 @@ function applyCommand(playState: PlayState, sheet: Sheet, command: PlayCommand):
       return applyShortRest(playState, sheet, command);
     case 'longRest':
       return applyLongRest(playState, sheet);
+    case 'damageCompanion':
+      return damageCompanion(playState, sheet, command);
+    case 'healCompanion':
+      return healCompanion(playState, sheet, command);
+    case 'dismissCompanion':
+      return dismissCompanion(playState, sheet, command.companionId);
   }
+}
+
+/** Returns what `command` lets the player summon, or `undefined` when it summons nothing. */
+export function findCommandOffer(playState: PlayState, sheet: Sheet, command: SummonCommand): SummonOffer | undefined {
+  const casting =
+    command.type === 'cast' ? findSpellSummon(playState, sheet, command) : findActionSummon(playState, sheet, command);
+  return casting && findSummonOffer(sheet, casting);
 }
 
 /** Reconciling can end an effect, which changes the sheet again, so it repeats until nothing changes. */

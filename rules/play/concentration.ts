@@ -18,6 +18,7 @@ export function findKnownSpell(sheet: Sheet, spellId: string | undefined): Spell
 export function endConcentration(playState: PlayState): PlayState {
   if (playState.concentratingOn === undefined) return playState;
   const { concentratingOn: _spellId, concentrationSlotLevel: _slotLevel, ...nextState } = playState;
+  nextState.companions &&= nextState.companions.filter(({ isOwnConcentration }) => !isOwnConcentration);
   return removeActiveEffects(nextState, ({ isOwnConcentration }) => isOwnConcentration === true);
 }
 

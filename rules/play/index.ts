@@ -5,6 +5,7 @@ export * from '@/rules/play/active-effects';
 export * from '@/rules/play/casting';
 export * from '@/rules/play/command-titles';
 export * from '@/rules/play/commands';
+export * from '@/rules/play/companions';
 export * from '@/rules/play/concentration';
 export * from '@/rules/play/conditions';
 export * from '@/rules/play/counts';

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
+import { removeCompanions } from '@/rules/play/companions';
 import { applyIncapacitation, endConcentration } from '@/rules/play/concentration';
 import { clampCount } from '@/rules/play/counts';
 import { getMaxHp } from '@/rules/play/create-play-state';
@@ -35,11 +36,17 @@ function endUnsustainableEffects(playState: PlayState, sheet: Sheet): PlayState 
   return sheet.flags.noConcentration === undefined ? playState : endConcentration(playState);
 }
 
+function removeBoundCompanions(playState: PlayState, sheet: Sheet): PlayState {
+  if (playState.lifeStatus !== 'dead') return playState;
+  return removeCompanions(playState, sheet, ({ definition }) => definition.endsOnSummonerDeath === true);
+}
+
 /**
  * Fits `playState` to `nextSheet`. Current HP rises by any gain in the maximum, counts are clamped, and concentration ends
  * if the sheet forbids it. Returns `playState` itself when nothing changes.
  */
 export function reconcilePlayState(playState: PlayState, previousSheet: Sheet, nextSheet: Sheet): PlayState {
   const healedState = applyHealing(playState, nextSheet, getMaxHp(nextSheet) - getMaxHp(previousSheet));
-  return endUnsustainableEffects(clampToSheet(healedState, nextSheet), nextSheet);
+  const clampedState = clampToSheet(healedState, nextSheet);
+  return removeBoundCompanions(endUnsustainableEffects(clampedState, nextSheet), nextSheet);
 }

@@ -1,4 +1,5 @@
 import { endMatchingEffects } from '@/rules/play/active-effects';
+import { restCompanions } from '@/rules/play/companions';
 import { endConcentration, findKnownSpell } from '@/rules/play/concentration';
 import { createSlotCounts, getMaxHp } from '@/rules/play/create-play-state';
 import { spendHitDie, type HitDieRoll } from '@/rules/play/hit-dice';
@@ -30,7 +31,7 @@ export function applyShortRest(playState: PlayState, sheet: Sheet, options: Shor
   if (getRestBlockReason(playState)) return playState;
 
   const exhaustionLevel = Math.max(0, playState.exhaustionLevel - (sheet.flags.exhaustionOnShortRest ? 1 : 0));
-  let nextState: PlayState = { ...playState, pactUsed: 0, exhaustionLevel };
+  let nextState: PlayState = { ...restCompanions(playState, sheet, 'short'), pactUsed: 0, exhaustionLevel };
   for (const { id, max, refresh, shortRestAmount } of sheet.resources) {
     nextState = adjustResource(nextState, sheet, id, refresh === 'short' ? max : shortRestAmount);
   }
@@ -58,5 +59,9 @@ export function applyLongRest(playState: PlayState, sheet: Sheet): PlayState {
     exhaustionLevel: Math.max(0, playState.exhaustionLevel - 1),
     hasHeroicInspiration: playState.hasHeroicInspiration || sheet.flags.inspirationOnLongRest !== undefined,
   };
-  return endMatchingEffects(restedState, sheet, ({ definition }) => definition.endsOn !== 'manual');
+  return endMatchingEffects(
+    restCompanions(restedState, sheet, 'long'),
+    sheet,
+    ({ definition }) => definition.endsOn !== 'manual',
+  );
 }

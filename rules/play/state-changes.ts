@@ -1,7 +1,9 @@
 import capitalize from 'lodash/capitalize';
 import difference from 'lodash/difference';
+import differenceBy from 'lodash/differenceBy';
 
 import { SPELL_LEVELS } from '@/constants/game';
+import { listCompanions } from '@/rules/creatures/summons';
 import { findKnownSpell } from '@/rules/play/concentration';
 import { getHitDiceCount } from '@/rules/play/hit-dice';
 import { getResourceCount } from '@/rules/play/resources';
@@ -55,9 +57,25 @@ function listStatusNames({ playState, sheet }: PlaySnapshot): string[] {
   const concentrationName = spellName ? `Concentration on ${spellName}` : 'Concentration';
   return [
     ...(playState.concentratingOn === undefined ? [] : [concentrationName]),
-    ...sheet.activeEffects.filter(({ isOwnConcentration }) => !isOwnConcentration).map(({ name }) => name),
+    ...sheet.activeEffects
+      .filter(({ id, isOwnConcentration }) => !isOwnConcentration && id !== sheet.form?.actionId)
+      .map(({ name }) => name),
+    ...(sheet.form ? [`${sheet.form.statBlock.name} form`] : []),
     ...playState.conditions.map((conditionId) => capitalize(conditionId)),
     ...(playState.hasHeroicInspiration ? ['Heroic Inspiration'] : []),
+  ];
+}
+
+function listCompanionChanges(previous: PlaySnapshot, next: PlaySnapshot): StateChange[] {
+  const previousCompanions = listCompanions(previous.sheet, previous.playState.companions);
+  const nextCompanions = listCompanions(next.sheet, next.playState.companions);
+  return [
+    ...differenceBy(previousCompanions, nextCompanions, 'id').map(({ name }) => ({ label: name, event: 'leaves' })),
+    ...nextCompanions.flatMap(({ id, name, hp }): StateChange[] => {
+      const before = previousCompanions.find((companion) => companion.id === id)?.hp;
+      if (before === undefined) return [{ label: name, event: 'appears' }];
+      return before === hp ? [] : [{ label: `${name} HP`, before, after: hp }];
+    }),
   ];
 }
 
@@ -77,6 +95,7 @@ export function listStateChanges(previous: PlaySnapshot, next: PlaySnapshot): St
     ...countChanges,
     ...difference(previousNames, nextNames).map((label) => ({ label, event: 'ends' })),
     ...difference(nextNames, previousNames).map((label) => ({ label, event: 'starts' })),
+    ...listCompanionChanges(previous, next),
     ...(lifeStatus === previous.playState.lifeStatus
       ? []
       : [{ label: 'You are', event: LIFE_STATUS_EVENTS[lifeStatus] }]),

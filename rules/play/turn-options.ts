@@ -8,7 +8,9 @@ type TurnOptions = Pick<Sheet, 'attacks' | 'actions' | 'spells'>;
 /** A Reaction makes one melee attack, and a Bonus Action makes the Light property's extra attack. */
 function filterAttacks({ attacks }: Sheet, filter: TurnFilter): Sheet['attacks'] {
   if (filter === 'reaction') {
-    return attacks.filter(({ weapon }) => !weapon?.isRanged).map((attack) => ({ ...attack, attackCount: 1 }));
+    return attacks
+      .filter(({ weapon, formAction }) => !weapon?.isRanged && formAction?.attack?.kind !== 'ranged')
+      .map((attack) => ({ ...attack, attackCount: 1 }));
   }
   if (filter !== 'bonus') return attacks;
   return attacks.flatMap((attack) =>

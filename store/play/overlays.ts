@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { SummonCommand } from '@/rules';
+
 /** A sheet that opens above the Play screen. */
 export type PlayOverlay =
   | { kind: 'breakdown'; valueKey: string }
@@ -10,6 +12,10 @@ export type PlayOverlay =
   | { kind: 'effects' }
   | { kind: 'rest' }
   | { kind: 'log' }
+  | { kind: 'form' }
+  | { kind: 'summon'; command: SummonCommand }
+  | { kind: 'companion'; companionId: string }
+  | { kind: 'companionHitPoints'; companionId: string }
   | { kind: 'newCounter' }
   | { kind: 'resource'; resourceId: string }
   | { kind: 'resourceAmount'; resourceId: string }

@@ -1,11 +1,13 @@
 import isEqual from 'lodash/isEqual';
 
 import {
+  findCommandOffer,
   formatStateChange,
   getCommandTitle,
   getConcentrationDc,
   getDamageTaken,
   listStateChanges,
+  needsSummonInput,
   type PlayCommand,
   type PlaySnapshot,
 } from '@/rules';
@@ -19,6 +21,7 @@ import {
   type LogEntry,
   type PlayLog,
 } from '@/store/play/log';
+import { openPlayOverlay } from '@/store/play/overlays';
 import { getCommandResult, selectPlaySnapshot } from '@/store/play/selectors';
 import { selectRecord } from '@/store/records/selectors';
 import { saveRecords } from '@/store/records/thunks';
@@ -51,6 +54,18 @@ function savePlayState(playState: PlayState, log: PlayLog): AppThunk {
     dispatch(saveRecords([{ kind: 'playState', record: playState }]));
     const savedAt = selectRecord(getState(), 'playState', playState.id)?.updatedAt;
     dispatch(setPlayLog({ characterId: playState.id, log: { ...log, savedAt } }));
+  };
+}
+
+/** Opens the creature picker if `command` summons and does not say what. Returns whether it did. */
+export function requestSummonInput(characterId: string, command: PlayCommand): AppThunk<boolean> {
+  return (dispatch, getState) => {
+    if ((command.type !== 'cast' && command.type !== 'performAction') || command.creatureIds) return false;
+    const snapshot = selectPlaySnapshot(getState(), characterId);
+    const offer = snapshot && findCommandOffer(snapshot.playState, snapshot.sheet, command);
+    if (!offer || !needsSummonInput(offer)) return false;
+    dispatch(openPlayOverlay({ kind: 'summon', command }));
+    return true;
   };
 }
 

@@ -19,6 +19,18 @@ const activeEffectSchema = z.object({
   isOwnConcentration: z.boolean().optional(),
 });
 
+const companionSchema = z.object({
+  id: z.string(),
+  summonId: z.string(),
+  creatureId: z.string(),
+  ordinal: countSchema,
+  hp: countSchema,
+  slotLevel: spellLevelSchema,
+  spellAbility: abilitySchema.optional(),
+  classId: z.string().optional(),
+  isOwnConcentration: z.boolean().optional(),
+});
+
 export const playStateSchema: z.ZodType<PlayState> = z.object({
   ...userRecordShape,
   characterId: recordIdSchema,
@@ -37,4 +49,5 @@ export const playStateSchema: z.ZodType<PlayState> = z.object({
   hitDiceUsed: countsByIdSchema,
   activeEffects: z.array(activeEffectSchema),
   hasHeroicInspiration: z.boolean(),
+  companions: z.array(companionSchema).optional(),
 });

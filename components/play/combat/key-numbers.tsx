@@ -1,7 +1,9 @@
+import capitalize from 'lodash/capitalize';
 import type { ReactElement } from 'react';
 
 import { ValueTile } from '@/components/breakdown/value-tile';
 import { Grid } from '@/components/ui/grid';
+import { SPEED_KINDS } from '@/constants/game';
 import { useOpenBreakdown } from '@/hooks/play/use-open-overlay';
 import type { Sheet } from '@/types/sheet';
 
@@ -21,13 +23,20 @@ function listCastingTiles({ spellcasting }: Sheet): Tile[] {
   ];
 }
 
+/** A Fly Speed always shows. The others show in a Beast form, which is often taken for them. */
+function listSpecialSpeedTiles({ computedValues, form }: Sheet): Tile[] {
+  const kinds = form ? SPEED_KINDS.filter((kind) => kind !== 'walk') : ['fly'];
+  return kinds
+    .filter((kind) => computedValues[`speed.${kind}`].total > 0)
+    .map((kind) => [`speed.${kind}`, capitalize(kind)]);
+}
+
 function listTiles(sheet: Sheet): Tile[] {
-  const flyTiles: Tile[] = sheet.computedValues['speed.fly'].total > 0 ? [['speed.fly', 'Fly']] : [];
   const tiles: Tile[] = [
     ['ac', 'Armor'],
     ['initiative', 'Init'],
     ['speed.walk', 'Speed'],
-    ...flyTiles,
+    ...listSpecialSpeedTiles(sheet),
     ...listCastingTiles(sheet),
   ];
   const fillerTiles: Tile[] = [

@@ -71,7 +71,7 @@ export function StatusChips({ sheet }: { sheet: Sheet }): ReactElement {
     <Row isWrapping>
       {concentratingOn !== undefined && <ConcentrationChip sheet={sheet} spellId={concentratingOn} />}
       {sheet.activeEffects
-        .filter(({ isOwnConcentration }) => !isOwnConcentration)
+        .filter(({ id, isOwnConcentration }) => !isOwnConcentration && id !== sheet.form?.actionId)
         .map((effect) => (
           <EffectChip key={effect.id} characterId={sheet.characterId} effect={effect} />
         ))}

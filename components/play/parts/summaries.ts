@@ -68,7 +68,16 @@ export function summarizeAction(snapshot: PlaySnapshot, { definition, dcKey, rol
 }
 
 /** "2 attacks · 20/60 ft. · Vex". */
-export function summarizeAttack({ weapon, mastery, attackCount }: SheetAttack): string {
+export function summarizeAttack({ weapon, mastery, attackCount, formAction }: SheetAttack): string {
+  if (formAction?.attack) {
+    const addedRolls = formAction.rolls.slice(1).filter(({ label }) => !label);
+    return joinFacts([
+      attackCount > 1 && formatCount(attackCount, 'attack'),
+      `${formAction.attack.range} ft.`,
+      ...addedRolls.map((roll) => `plus ${formatRollSummary(roll)}`),
+      formAction.limit,
+    ]);
+  }
   const reach = weapon?.properties.includes('reach') ? '10 ft.' : '5 ft.';
   return joinFacts([
     attackCount > 1 && formatCount(attackCount, 'attack'),

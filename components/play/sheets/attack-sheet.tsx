@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { AmountRoller } from '@/components/dice/amount-roller';
 import { CriticalSwitch } from '@/components/dice/critical-switch';
 import { D20Roller } from '@/components/dice/d20-roller';
 import { WeaponDamageRoller } from '@/components/dice/weapon-damage-roller';
 import { RuleCard } from '@/components/glossary/rule-card';
+import { RulesText } from '@/components/markdown/rules-text';
 import { ExtraDamageRollers } from '@/components/play/parts/extra-damage-rollers';
 import { BreakdownAction } from '@/components/play/parts/roll-panels';
 import { RuleChips } from '@/components/play/parts/rule-chips';
@@ -25,7 +27,7 @@ interface AttackSheetProps extends OverlayProps {
 export function AttackSheet({ sheet, attack, isExtraAttack, onClose }: AttackSheetProps): ReactElement {
   const openBreakdown = useOpenBreakdown();
   const [isCritical, setIsCritical] = useState(false);
-  const { name, weapon, mastery, attackKey, damageKey, dcKey } = attack;
+  const { name, weapon, mastery, attackKey, damageKey, dcKey, formAction } = attack;
   return (
     <ModalSheet title={name} subtitle={summarizeAttack(attack)} onClose={onClose}>
       <D20Roller
@@ -41,6 +43,10 @@ export function AttackSheet({ sheet, attack, isExtraAttack, onClose }: AttackShe
         isCritical={isCritical}
         accessory={<BreakdownAction sheet={sheet} valueKey={damageKey} />}
       />
+      {formAction?.rolls.slice(1).map((roll, index) => (
+        <AmountRoller key={index} roll={roll} isCritical={isCritical} />
+      ))}
+      {formAction?.text !== undefined && <RulesText markdown={formAction.text} />}
       <ExtraDamageRollers entries={listWeaponExtraDamage(sheet)} isCritical={isCritical} />
       <CriticalSwitch isCritical={isCritical} onChange={setIsCritical} />
       {dcKey && (
@@ -48,7 +54,11 @@ export function AttackSheet({ sheet, attack, isExtraAttack, onClose }: AttackShe
           <ValueRow sheet={sheet} onOpenValue={openBreakdown} valueKey={dcKey} />
         </RowGroup>
       )}
-      <RuleChips entryIds={weapon ? weapon.properties.map((property) => `${property}-property`) : ['unarmed-strike']} />
+      {!formAction && (
+        <RuleChips
+          entryIds={weapon ? weapon.properties.map((property) => `${property}-property`) : ['unarmed-strike']}
+        />
+      )}
       {mastery && <RuleCard entryId={`${mastery}-mastery`} />}
     </ModalSheet>
   );

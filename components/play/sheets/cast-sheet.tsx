@@ -90,7 +90,7 @@ export function CastSheet({
           At higher levels: {convertToPlainText(spell.higherLevels)}
         </AppText>
       )}
-      {spell.activeEffect && !isCastOnSelfOnly(spell) && (
+      {spell.activeEffect && !isCastOnSelfOnly(spell) && !spell.cannotTargetCaster && (
         <RowGroup>
           <SwitchRow
             title="Apply it to me"

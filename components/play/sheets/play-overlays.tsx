@@ -1,6 +1,11 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { BreakdownSheet } from '@/components/breakdown/breakdown-sheet';
+import { CompanionHitPointSheet } from '@/components/creatures/companion-hit-point-sheet';
+import { CompanionSheet } from '@/components/creatures/companion-sheet';
+import { FormPickerSheet } from '@/components/creatures/form-picker-sheet';
+import { FormSheet } from '@/components/creatures/form-sheet';
+import { SummonSheet } from '@/components/creatures/summon-sheet';
 import { ActionInputSheet } from '@/components/play/sheets/action-input-sheet';
 import { ActionSheet } from '@/components/play/sheets/action-sheet';
 import { AttackSheet } from '@/components/play/sheets/attack-sheet';
@@ -17,7 +22,7 @@ import { RestSheet } from '@/components/play/sheets/rest-sheet';
 import { ConcentrationSaveSheet, DeathSaveSheet } from '@/components/play/sheets/saving-throw-sheets';
 import { ActiveSpellSheet, SpellSheet } from '@/components/play/sheets/spell-sheet';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { findAction, findCastable, findResource } from '@/rules';
+import { findAction, findCastable, findCommandOffer, findCompanion, findResource } from '@/rules';
 import { closeAllPlayOverlays, closePlayOverlay, type PlayOverlay } from '@/store/play/overlays';
 import { selectPlaySnapshot } from '@/store/play/selectors';
 
@@ -51,6 +56,18 @@ function renderOverlay(overlay: PlayOverlay, props: OverlayProps): ReactElement 
       return <LogSheet {...props} />;
     case 'newCounter':
       return <CounterSheet {...props} />;
+    case 'form':
+      return sheet.form && <FormSheet {...props} form={sheet.form} />;
+    case 'summon': {
+      const offer = findCommandOffer(props.playState, sheet, overlay.command);
+      return offer && <SummonSheet {...props} command={overlay.command} offer={offer} />;
+    }
+    case 'companion':
+    case 'companionHitPoints': {
+      const companion = findCompanion(props.playState, sheet, overlay.companionId);
+      const Sheet = overlay.kind === 'companion' ? CompanionSheet : CompanionHitPointSheet;
+      return companion && <Sheet {...props} companion={companion} />;
+    }
     case 'activeSpell':
       return <ActiveSpellSheet {...props} spellId={overlay.spellId} />;
     case 'resource':
@@ -73,6 +90,7 @@ function renderOverlay(overlay: PlayOverlay, props: OverlayProps): ReactElement 
     }
     case 'actionInput': {
       const action = findAction(sheet, overlay.actionId);
+      if (action?.forms) return <FormPickerSheet {...props} action={action} />;
       return action && <ActionInputSheet {...props} action={action} />;
     }
     case 'action': {

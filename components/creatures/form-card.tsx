@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppButton } from '@/components/ui/app-button';
+import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { SPACING } from '@/constants/theme';
+import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
+import { usePlayCommand } from '@/hooks/play/use-play-command';
+import type { Sheet } from '@/types/sheet';
+
+/** Says which Beast the numbers below belong to, and reverts in one tap. Renders nothing outside a form. */
+export function FormCard({ sheet: { characterId, form, flags } }: { sheet: Sheet }): ReactElement | null {
+  const executeCommand = usePlayCommand(characterId);
+  const openOverlay = useOpenOverlay();
+  if (!form) return null;
+  const { actionId, actionName, statBlock } = form;
+  return (
+    <Card isFlush isHighlighted>
+      <ListRow
+        icon="paw"
+        title={statBlock.name}
+        subtitle={flags.noSpellcasting ? `${actionName} · No spellcasting` : actionName}
+        aria-label={`${actionName}: ${statBlock.name} stat block`}
+        hasChevron
+        onPress={() => openOverlay({ kind: 'form' })}
+        accessory={
+          <AppButton
+            label="Revert"
+            accessibilityLabel="Revert to your own form"
+            isCompact
+            onPress={() => executeCommand({ type: 'endEffect', effectId: actionId })}
+            style={styles.button}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginRight: SPACING.xs },
+});
