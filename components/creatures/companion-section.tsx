@@ -14,12 +14,8 @@ import type { Sheet } from '@/types/sheet';
 
 function CompanionRow({ companion }: { companion: ResolvedCompanion }): ReactElement {
   const openOverlay = useOpenOverlay();
-  const { id: companionId, name, hp, definition, statBlock, isOwnConcentration } = companion;
-  const subtitle = joinFacts([
-    !name.startsWith(definition.name) && definition.name,
-    `AC ${statBlock.ac}`,
-    isOwnConcentration && 'Concentration',
-  ]);
+  const { id: companionId, name, hp, definition, statBlock } = companion;
+  const subtitle = joinFacts([!name.startsWith(definition.name) && definition.name, `AC ${statBlock.ac}`]);
   return (
     <ListRow
       title={name}
@@ -61,5 +57,5 @@ export function CompanionSection({ sheet }: { sheet: Sheet }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  button: { marginRight: SPACING.xs, marginVertical: SPACING.xs },
+  button: { minWidth: 108, marginRight: SPACING.xs, marginVertical: SPACING.xs },
 });

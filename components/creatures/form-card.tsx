@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { joinFacts } from '@/components/breakdown/join-facts';
 import { AppButton } from '@/components/ui/app-button';
 import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -15,12 +16,15 @@ export function FormCard({ sheet: { characterId, form, flags } }: { sheet: Sheet
   const openOverlay = useOpenOverlay();
   if (!form) return null;
   const { actionId, actionName, statBlock } = form;
+  const status = joinFacts([actionName, flags.noSpellcasting && 'No spells']);
+  const features = [...statBlock.actions.filter(({ attack }) => !attack), ...(statBlock.traits ?? [])];
+  const featureNames = features.map(({ name }) => name).join(', ');
   return (
     <Card isFlush isHighlighted>
       <ListRow
         icon="paw"
         title={statBlock.name}
-        subtitle={flags.noSpellcasting ? `${actionName} · No spellcasting` : actionName}
+        subtitle={[status, featureNames].filter(Boolean).join('\n')}
         aria-label={`${actionName}: ${statBlock.name} stat block`}
         hasChevron
         onPress={() => openOverlay({ kind: 'form' })}

@@ -55,6 +55,7 @@ export function FormPickerSheet({
                   control={
                     <AppButton
                       label="Shift"
+                      variant="outlined"
                       accessibilityLabel={`Shift into ${form.name}`}
                       isCompact
                       isDisabled={blockReason !== undefined}
@@ -73,7 +74,7 @@ export function FormPickerSheet({
         )}
         <AppButton
           label={hasForms ? 'Change known forms' : 'Choose forms'}
-          variant={hasForms ? 'outlined' : 'primary'}
+          variant={hasForms ? 'text' : 'primary'}
           onPress={editKnownForms}
         />
       </ModalSheet>

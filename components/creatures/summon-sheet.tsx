@@ -37,7 +37,15 @@ export function SummonSheet({ sheet, command, offer, onClose }: SummonSheetProps
 
   function renderControl({ id, name }: StatBlock): ReactElement {
     if (!isGroup) {
-      return <AppButton label="Summon" accessibilityLabel={`Summon ${name}`} isCompact onPress={() => summon([id])} />;
+      return (
+        <AppButton
+          label="Summon"
+          accessibilityLabel={`Summon ${name}`}
+          variant="outlined"
+          isCompact
+          onPress={() => summon([id])}
+        />
+      );
     }
     const otherIds = without(creatureIds, id);
     const count = creatureIds.length - otherIds.length;
@@ -59,6 +67,9 @@ export function SummonSheet({ sheet, command, offer, onClose }: SummonSheetProps
         subtitle={isGroup ? `${calculateSummonCost(offer, creatureIds)} of ${capacity} chosen` : 'Choose its form'}
         onClose={onClose}
       >
+        <AppText variant="caption" color="secondaryText">
+          Tap a name for its stat block. Nothing is spent yet.
+        </AppText>
         <RowGroup>
           {forms.map(({ statBlock, cost }) => (
             <CreatureRow
@@ -75,9 +86,6 @@ export function SummonSheet({ sheet, command, offer, onClose }: SummonSheetProps
             />
           ))}
         </RowGroup>
-        <AppText variant="caption" color="secondaryText" isCentered>
-          Tap a name for its stat block. Nothing is spent until you summon.
-        </AppText>
         {isGroup && (
           <AppButton
             label={creatureIds.length > 0 ? `Summon ${formatCount(creatureIds.length, 'creature')}` : 'Summon'}

@@ -102,8 +102,8 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
         {!isShort && viewControl}
         <HitPointBar sheet={sheet} />
       </Column>
-      {/* Dropping to 0 HP returns to the top, where the death saves are. */}
-      <Pane key={String(isDown)} view={view} combat={combat} overview={overview} />
+      {/* Dropping to 0 HP returns to the top, where the death saves are. So does a change of form. */}
+      <Pane key={`${isDown}/${sheet.form?.statBlock.id}`} view={view} combat={combat} overview={overview} />
     </SplitView>
   );
 }

@@ -56,7 +56,9 @@ export function findCreatureSave(statBlock: StatBlock, ability: Ability): number
   return statBlock.saves?.[ability] ?? findCreatureModifier(statBlock, ability);
 }
 
+/** Returns undefined for a stat block that belongs to a spell, since that creature acts on its summoner's Initiative. */
 export function findCreatureInitiative(statBlock: StatBlock): number | undefined {
+  if (statBlock.challengeRating === undefined) return undefined;
   return statBlock.initiative ?? findCreatureModifier(statBlock, 'dex');
 }
 

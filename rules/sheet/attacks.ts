@@ -111,7 +111,13 @@ function computeDamageBonus(context: SheetContext, profile: AttackProfile, key: 
   const effects = listAttackEffects(context, profile.id, profile.tags, [key, 'damage']);
   return computeValue(
     context,
-    { label: `${profile.name} damage`, format: 'bonus', glossaryId: 'damage-roll', terms },
+    {
+      label: `${profile.name} damage`,
+      format: 'bonus',
+      glossaryId: 'damage-roll',
+      terms,
+      minimum: isFlat ? 0 : undefined,
+    },
     effects,
   );
 }

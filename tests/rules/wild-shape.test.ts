@@ -154,3 +154,7 @@ test('Beast Spells allows every spell but one with a costly material', () => {
   expect(findCastProblem(wolf, 'cure-wounds')).toBeUndefined();
   expect(findCastProblem(wolf, 'revivify')).toBe('No costly or consumed materials: Wild Shape');
 });
+
+test("a weak form's Unarmed Strike deals no less than 0", () => {
+  expect(getTotal(takeForm(startDruid(3), 'spider'), 'damage.unarmed-strike')).toBe(0);
+});

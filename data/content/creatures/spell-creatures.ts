@@ -172,7 +172,7 @@ export const draconicSpirit: Creature = {
     },
   ],
   actions: [
-    { name: 'Multiattack', attackCount: HALF_SLOT_LEVEL, text: 'Each is a Rend, and Breath Weapon comes on top.' },
+    { name: 'Multiattack', attackCount: HALF_SLOT_LEVEL, text: 'All with Rend, plus one Breath Weapon.' },
     {
       name: 'Rend',
       attack: createMeleeAttack('summoner', 10),

@@ -35,15 +35,14 @@ function createScene(name: string, character: Character, shots: Shot[]): Scene {
 }
 
 const WIZARD_SPELL_IDS = { wizard: ['find-familiar', 'animate-objects', 'summon-dragon'] };
-const REVERT = 'Revert to your own form';
 
 export const scenes: Scene[] = [
   createScene('druid', createCharacter({ druid: 8 }), [
     ['1-forms', ['Use Wild Shape']],
     ['2-preview', [/^Brown Bear stat block/]],
-    ['3-spider', ['Close', 'Shift into Spider'], REVERT],
+    ['3-spider', ['Close', 'Shift into Spider']],
     ['4-attacks', [], /^Bite/],
-    ['5-bite', [/^Bite/, 'Roll Bite attack']],
+    ['5-bite', [/^Bite(?! attack| damage)/, 'Roll Bite attack']],
     ['6-stat-block', ['Close', /^Wild Shape: Spider/]],
     ['7-known-forms', ['Change form', 'Change known forms']],
     ['8-option', ['About Giant Toad']],
