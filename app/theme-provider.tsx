@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { THEMES } from '@/app/themes';
@@ -19,6 +19,11 @@ interface ThemeProviderProps {
 export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = preference === 'system' ? systemScheme : preference;
+
+  useEffect(() => {
+    // The keyboard, pickers and share sheet follow this.
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[scheme].background);

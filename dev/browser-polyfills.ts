@@ -1,7 +1,8 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
-/** React Native for Web has only the older name of this function, and the bottom sheet's text input calls the newer one. */
+/** Adds the functions of React Native that the app and its libraries call and React Native for Web lacks. */
 export function installBrowserPolyfills(): void {
   const inputState = TextInput.State as unknown as Record<string, unknown>;
   inputState.currentlyFocusedInput ??= inputState.currentlyFocusedField;
+  Appearance.setColorScheme ??= () => undefined;
 }

@@ -6,9 +6,11 @@ interface OverlaysState {
   /** Dice tapped in rules text, such as `8d6` or `1d4 + 1`. */
   diceExpression?: string;
   toastMessage?: string;
+  /** How many sheets and dialogs are open. */
+  modalCount: number;
 }
 
-const initialState: OverlaysState = { ruleIds: [] };
+const initialState: OverlaysState = { ruleIds: [], modalCount: 0 };
 
 const overlaysSlice = createSlice({
   name: 'overlays',
@@ -29,6 +31,9 @@ const overlaysSlice = createSlice({
     closeDiceRoll(state) {
       state.diceExpression = undefined;
     },
+    changeModalCount(state, action: PayloadAction<1 | -1>) {
+      state.modalCount += action.payload;
+    },
     showToast(state, action: PayloadAction<string>) {
       state.toastMessage = action.payload;
     },
@@ -38,6 +43,14 @@ const overlaysSlice = createSlice({
   },
 });
 
-export const { openRule, returnToPreviousRule, closeRules, openDiceRoll, closeDiceRoll, showToast, hideToast } =
-  overlaysSlice.actions;
+export const {
+  openRule,
+  returnToPreviousRule,
+  closeRules,
+  openDiceRoll,
+  closeDiceRoll,
+  changeModalCount,
+  showToast,
+  hideToast,
+} = overlaysSlice.actions;
 export const overlaysReducer = overlaysSlice.reducer;

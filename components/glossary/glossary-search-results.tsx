@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MatchSnippet } from '@/components/search/match-snippet';
 import { AppText } from '@/components/ui/app-text';
@@ -21,11 +21,6 @@ export function GlossarySearchResults({ results, onSearch }: GlossarySearchResul
   const dispatch = useAppDispatch();
   const { nameMatches, textMatches, query, suggestion } = results;
   const entries = [...nameMatches, ...textMatches];
-
-  function openEntry(entryId: string): void {
-    Keyboard.dismiss();
-    dispatch(openRule(entryId));
-  }
 
   if (entries.length === 0) {
     const action = suggestion
@@ -51,7 +46,7 @@ export function GlossarySearchResults({ results, onSearch }: GlossarySearchResul
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item }) => (
         <View style={styles.item}>
-          <Card aria-label={`${item.title}, ${item.category}`} onPress={() => openEntry(item.id)}>
+          <Card aria-label={`${item.title}, ${item.category}`} onPress={() => dispatch(openRule(item.id))}>
             <AppText variant="label" color="goldText">
               {item.category}
             </AppText>

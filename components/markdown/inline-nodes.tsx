@@ -1,6 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use } from 'react';
-import { Keyboard, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { CloseSheetContext } from '@/components/ui/modal-sheet';
 import { FONTS } from '@/constants/theme';
@@ -17,7 +17,6 @@ export function ContentLinkText({ link, children }: { link: ContentLink; childre
   const closeSheet = use(CloseSheetContext);
 
   function handlePress(): void {
-    Keyboard.dismiss();
     if (link.kind === 'rule') {
       dispatch(openRule(link.id));
       return;

@@ -1,7 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import xor from 'lodash/xor';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppChip } from '@/components/ui/app-chip';
@@ -49,17 +49,13 @@ export function SpellFilterBar({ filters, onChange, hidesClassFilter }: SpellFil
     const { title, options } = LIST_FILTERS[key];
     const labels = options.filter(({ value }) => getValues(key).includes(value)).map(({ label }) => label);
     const label = labels.length > 1 ? `${title} · ${labels.length}` : (labels[0] ?? title);
-    function handlePress(): void {
-      Keyboard.dismiss();
-      setOpenKey(key);
-    }
     return (
       <AppChip
         label={label}
         icon="menu-down"
         accessibilityLabel={[`${title} filter`, ...labels].join(', ')}
         isSelected={labels.length > 0}
-        onPress={handlePress}
+        onPress={() => setOpenKey(key)}
       />
     );
   }

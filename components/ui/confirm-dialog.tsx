@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
+import { useModalPresence } from '@/hooks/use-modal-presence';
 import { usePalette } from '@/hooks/use-palette';
+
+const MAX_DIALOG_WIDTH = 420;
 
 interface ConfirmDialogProps {
   title: string;
@@ -29,10 +32,22 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const palette = usePalette();
+  // Sizes are in points, because on iOS Paper resolves a percentage against the dialog's own content.
+  const { width, height } = useWindowDimensions();
+  useModalPresence();
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { borderColor: palette.gold }]}>
-        <ScrollView role="alertdialog" aria-label={title} style={styles.scroll} contentContainerStyle={styles.content}>
+      <Dialog
+        visible
+        onDismiss={onCancel}
+        style={[styles.dialog, { width: Math.min(MAX_DIALOG_WIDTH, width * 0.88), borderColor: palette.gold }]}
+      >
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          style={[styles.scroll, { maxHeight: height * 0.75 }]}
+          contentContainerStyle={styles.content}
+        >
           <Column gap="sm">
             <AppText variant="title" role="heading">
               {title}
@@ -50,7 +65,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, maxHeight: '85%', borderRadius: 16, borderWidth: 1 },
+  dialog: { alignSelf: 'center', borderRadius: 16, borderWidth: 1 },
   scroll: { marginTop: 0 },
   content: { gap: SPACING.lg, padding: 20 },
   actions: { justifyContent: 'flex-end' },

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { IconAction } from '@/components/ui/icon-action';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useModalPresence } from '@/hooks/use-modal-presence';
 import { usePalette } from '@/hooks/use-palette';
 
 const MAX_SHEET_WIDTH = 560;
@@ -36,6 +37,13 @@ interface ModalSheetProps {
   children: ReactNode;
 }
 
+const HeaderContext = createContext<ReactNode>(null);
+
+/** The header is the sheet's handle, not a sticky header, whose buttons lose taps on Android once it is stuck. */
+function SheetHandle(): ReactNode {
+  return use(HeaderContext);
+}
+
 function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessible={false} />;
 }
@@ -55,56 +63,56 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   useBackButton(onBack);
+  useModalPresence();
+
+  const header = (
+    <View style={styles.header}>
+      <View style={[styles.handle, { backgroundColor: palette.secondaryText }]} />
+      <Row gap="xs">
+        {leading}
+        <Column isFlexible>
+          <AppText variant="title" role="heading">
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="secondaryText">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {trailing}
+        <IconAction icon="close" label="Close" color="secondaryText" onPress={onClose} />
+      </Row>
+    </View>
+  );
+  const marginHorizontal = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
 
   return (
     <Portal>
-      <View role="dialog" aria-label={title} aria-modal style={StyleSheet.absoluteFill}>
-        <BottomSheet
-          onClose={onClose}
-          enablePanDownToClose
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={insets.top}
-          maxDynamicContentSize={height - insets.top - SPACING.xl}
-          keyboardBlurBehavior="restore"
-          animationConfigs={ANIMATION_CONFIG}
-          backdropComponent={renderBackdrop}
-          backgroundComponent={null}
-          handleComponent={null}
-          style={[
-            styles.sheet,
-            {
-              marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2),
-              backgroundColor: palette.background,
-              borderColor: palette.gold,
-            },
-          ]}
-        >
-          <BottomSheetScrollView key={scrollKey} keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-            <View style={[styles.header, { backgroundColor: palette.background }]}>
-              <View style={[styles.handle, { backgroundColor: palette.secondaryText }]} />
-              <Row gap="xs">
-                {leading}
-                <Column isFlexible>
-                  <AppText variant="title" role="heading">
-                    {title}
-                  </AppText>
-                  {subtitle ? (
-                    <AppText variant="caption" color="secondaryText">
-                      {subtitle}
-                    </AppText>
-                  ) : null}
-                </Column>
-                {trailing}
-                <IconAction icon="close" label="Close" color="secondaryText" onPress={onClose} />
-              </Row>
-            </View>
-            <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-              <CloseSheetContext value={onClose}>{children}</CloseSheetContext>
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+      <View role="dialog" aria-label={title} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        <HeaderContext value={header}>
+          <BottomSheet
+            onClose={onClose}
+            enablePanDownToClose
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            topInset={insets.top}
+            maxDynamicContentSize={height - insets.top - SPACING.xl}
+            keyboardBlurBehavior="restore"
+            animationConfigs={ANIMATION_CONFIG}
+            backdropComponent={renderBackdrop}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            style={[styles.sheet, { marginHorizontal, backgroundColor: palette.background, borderColor: palette.gold }]}
+          >
+            <BottomSheetScrollView key={scrollKey} keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
+                <CloseSheetContext value={onClose}>{children}</CloseSheetContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </HeaderContext>
       </View>
     </Portal>
   );

@@ -42,7 +42,11 @@ export function Screen({ header, footer, isScrollable = true, isFullWidth, child
     paddingBottom: insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: palette.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.fill, { backgroundColor: palette.background }]}
+    >
       <View style={[styles.fill, insetStyle]}>
         {header}
         {isScrollable ? (

@@ -33,9 +33,11 @@ export function Stepper({
         isDisabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <AppText variant="value" isCentered aria-live="polite" style={styles.value}>
-        {formatValue(value)}
-      </AppText>
+      <View aria-live="polite" style={styles.value}>
+        <AppText variant="value" isCentered>
+          {formatValue(value)}
+        </AppText>
+      </View>
       <IconAction
         icon="plus-circle-outline"
         label={`Increase ${label}`}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { CloseSheetContext } from '@/components/ui/modal-sheet';
 import { Column } from '@/components/ui/stack';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-palette';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'mode' | 'render' | 'style'> {
@@ -24,6 +25,7 @@ export function TextField({ label, error, hint, multiline, ...inputProps }: Text
   const palette = usePalette();
   // The sheet's own input moves the sheet above the keyboard.
   const sheetProps = use(CloseSheetContext) ? { render: renderSheetInput } : undefined;
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <Column gap="xs">

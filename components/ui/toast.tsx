@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { RADIUS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { hideToast } from '@/store/overlays';
 
@@ -12,6 +13,7 @@ const DURATION_MS = 3500;
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const message = useAppSelector((state) => state.overlays.toastMessage);
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <Snackbar

@@ -5,7 +5,13 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
-  BottomSheetBackdrop: () => null,
+  // The supplied mock does not render the handle, which holds a sheet's title and buttons.
+  default: ({ handleComponent: Handle, children }) => (
+    <>
+      <Handle />
+      {children}
+    </>
+  ),
 }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
