@@ -8,17 +8,20 @@ import type { AccountServices } from '@/services/account/types';
 import { createHttpApi } from '@/services/api/http-api';
 import { createBilling } from '@/services/billing/billing';
 
-export function createAccountServices(): AccountServices {
-  const crashReporter = createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN });
-  const serverUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled; see .env.example');
-  const api = createHttpApi(serverUrl);
+/** A reserved name that never resolves. */
+const PLACEHOLDER_SERVER_URL = 'https://unconfigured.invalid';
+
+/** A release bundled without `EXPO_PUBLIC_API_URL` keeps its free features, and sells nothing that it cannot verify. */
+export function createAccountServices(serverUrl = process.env.EXPO_PUBLIC_API_URL): AccountServices {
+  const api = createHttpApi(serverUrl || PLACEHOLDER_SERVER_URL);
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  const billing = createBilling({ platform, platformStore: loadPlatformStore(), api, tokenStore: secureTokenStore });
+  const rejectPlans = (): Promise<never> => Promise.reject(new Error('EXPO_PUBLIC_API_URL was not set when bundling'));
   return {
     api,
-    billing: createBilling({ platform, platformStore: loadPlatformStore(), api, tokenStore: secureTokenStore }),
+    billing: serverUrl ? billing : { ...billing, getPlans: rejectPlans },
     tokenStore: secureTokenStore,
     deviceEvents: systemDeviceEvents,
-    crashReporter,
+    crashReporter: createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
   };
 }
