@@ -7,11 +7,15 @@ import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { signOut } from '@/store/account/thunks';
 import { assignRecordsToAccount, replaceRecordsWithAccount, selectHasUnsyncedData } from '@/store/sync/ownership';
 
+const REMOVAL_MESSAGE =
+  'It stays in the other account, and comes back when you sign in there. If that account has been deleted, export a backup first.';
+
 /** Asks what to do with records that were synced with another account than the one that is signed in. */
 export function OtherAccountNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
   const session = useAppSelector((state) => state.account.session);
   const hasUnsyncedData = useAppSelector(selectHasUnsyncedData);
+  const hasReplacedVersions = useAppSelector((state) => state.sync.recoverableVersions.length > 0);
   const [step, setStep] = useState<'idle' | 'choosing' | 'confirmingRemoval'>('idle');
   if (!session) return null;
 
@@ -51,7 +55,7 @@ export function OtherAccountNotice(): ReactElement | null {
       {step === 'confirmingRemoval' && (
         <ConfirmDialog
           title="Remove it from this device?"
-          message="It stays in the other account, and comes back when you sign in there. If that account has been deleted, export a backup first."
+          message={hasReplacedVersions ? `${REMOVAL_MESSAGE} Its replaced versions are discarded.` : REMOVAL_MESSAGE}
           confirmLabel="Remove"
           isDestructive
           onConfirm={() => void dispatch(replaceRecordsWithAccount(session.accountId))}

@@ -20,7 +20,11 @@ function describeIncorrectCode(attemptsRemaining = 0): string {
 
 export function describeSignInError(error: unknown): SignInError {
   if (!(error instanceof ApiError))
-    return { kind: 'server', title: "Couldn't sign in", message: 'Ask for a new code and try again.' };
+    return {
+      kind: 'server',
+      title: "Couldn't sign in",
+      message: 'This device may be full. Free up some space, then ask for a new code.',
+    };
   switch (error.code) {
     case 'invalid_request':
       return INVALID_EMAIL_ERROR;

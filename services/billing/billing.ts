@@ -3,7 +3,7 @@ import maxBy from 'lodash/maxBy';
 import type { TokenStore } from '@/services/account/types';
 import { hasErrorCode } from '@/services/api/api-error';
 import type { Api, Entitlement, Receipt } from '@/services/api/types';
-import type { Billing, PlanId, PlatformStore, StoreTransaction } from '@/services/billing/types';
+import type { Billing, DeviceEntitlement, PlanId, PlatformStore, StoreTransaction } from '@/services/billing/types';
 
 export const PRODUCT_IDS: Record<PlanId, string> = { yearly: 'castquill.yearly', monthly: 'castquill.monthly' };
 
@@ -21,7 +21,8 @@ export function createBilling({ platform, platformStore, api, tokenStore }: Bill
   async function verifyTransaction(transaction: StoreTransaction, token?: string): Promise<Entitlement | undefined> {
     try {
       const entitlement = await api.verifyReceipt({ platform, receipt: transaction.receipt }, token);
-      await platformStore.finishTransaction(transaction.id);
+      // A transaction that stays unfinished is listed again, and finished then.
+      await platformStore.finishTransaction(transaction.id).catch(() => undefined);
       return entitlement;
     } catch (error) {
       if (token && hasErrorCode(error, 'unauthenticated')) return verifyTransaction(transaction);
@@ -30,24 +31,32 @@ export function createBilling({ platform, platformStore, api, tokenStore }: Bill
     }
   }
 
-  async function getEntitlement(): Promise<Entitlement | undefined> {
-    const token = await tokenStore.read();
-    let transactions: StoreTransaction[];
-    try {
-      transactions = await platformStore.listTransactions();
-    } catch (error) {
-      // Without the store, the account can prove a subscription but not the lack of one.
-      const entitlement = token ? await api.getEntitlement(token) : undefined;
-      if (entitlement?.expiresAt) return entitlement;
-      throw error;
-    }
+  async function verifyTransactions(token?: string): Promise<Entitlement | undefined> {
     const entitlements: Entitlement[] = [];
-    for (const transaction of transactions) {
+    for (const transaction of await platformStore.listTransactions()) {
       const entitlement = await verifyTransaction(transaction, token);
       if (entitlement) entitlements.push(entitlement);
     }
-    if (entitlements.length === 0 && token) return api.getEntitlement(token);
     return maxBy(entitlements, ({ expiresAt }) => (expiresAt ? Date.parse(expiresAt) : 0));
+  }
+
+  async function getAccountEntitlement(token: string): Promise<DeviceEntitlement> {
+    return { ...(await api.getEntitlement(token)), isAccountOnly: true };
+  }
+
+  async function getEntitlement(): Promise<DeviceEntitlement | undefined> {
+    const token = await tokenStore.read();
+    if (!token) return verifyTransactions();
+    let receiptEntitlement: Entitlement | undefined;
+    try {
+      receiptEntitlement = await verifyTransactions(token);
+    } catch (error) {
+      // Without the store, the account can prove a subscription but not the lack of one.
+      const entitlement = hasErrorCode(error, 'unreachable') ? undefined : await getAccountEntitlement(token);
+      if (entitlement?.expiresAt) return entitlement;
+      throw error;
+    }
+    return receiptEntitlement ?? getAccountEntitlement(token);
   }
 
   return {

@@ -34,8 +34,13 @@ export interface Plan extends Omit<StoreProduct, 'id'> {
   id: PlanId;
 }
 
+export interface DeviceEntitlement extends Entitlement {
+  /** Whether it came from the account, with no receipt of this device. */
+  isAccountOnly?: boolean;
+}
+
 export type PurchaseResult =
-  | { status: 'verified'; entitlement: Entitlement }
+  | { status: 'verified'; entitlement: DeviceEntitlement }
   /** `unverified`: the store has charged, but the server has not confirmed it yet. */
   | { status: 'unverified' | 'pending' | 'cancelled' };
 
@@ -45,12 +50,12 @@ export interface Billing {
   getPlans(): Promise<Plan[]>;
   /** Rejects when the store reports a failure. */
   purchase(planId: PlanId): Promise<PurchaseResult>;
-  restore(): Promise<Entitlement | undefined>;
+  restore(): Promise<DeviceEntitlement | undefined>;
   /**
    * Verifies this device's receipts and the account with the server. Resolves to `undefined`, without a request, when
    * there is neither. Rejects when the answer is unknown.
    */
-  getEntitlement(): Promise<Entitlement | undefined>;
+  getEntitlement(): Promise<DeviceEntitlement | undefined>;
   /** Returns a function that unsubscribes. */
   subscribeToPurchases(listener: () => void): () => void;
 }

@@ -1,5 +1,4 @@
-import type { Entitlement } from '@/services/api/types';
-import type { PlanId, PurchaseResult } from '@/services/billing/types';
+import type { DeviceEntitlement, PlanId, PurchaseResult } from '@/services/billing/types';
 import type { AppThunk, RootState } from '@/store';
 import { selectCorrectedTime, setServerOffset } from '@/store/clock';
 import { selectAccess } from '@/store/entitlement/access';
@@ -16,12 +15,14 @@ export function getTimeUntilExpiry(state: RootState, expiresAt: string, deviceTi
 }
 
 /** Stores an answer that the server has just given. */
-export function storeEntitlement(entitlement: Entitlement): AppThunk {
+export function storeEntitlement(entitlement: DeviceEntitlement): AppThunk {
   return (dispatch, getState, { getTime }) => {
     const { expiresAt, lastVerifiedAt } = entitlement;
-    // The server grants no expired plan, so a long-past `expiresAt` means that this device's clock is wrong.
-    if (expiresAt !== null && getTimeUntilExpiry(getState(), expiresAt, getTime()) < -CLOCK_TOLERANCE_MS)
-      dispatch(setServerOffset(Date.parse(lastVerifiedAt) - getTime()));
+    const time = selectCorrectedTime(getState(), getTime());
+    // The server's clock is between these two times. A device whose clock is outside them is wrong.
+    const isClockSlow = time < Date.parse(lastVerifiedAt) - CLOCK_TOLERANCE_MS;
+    const isClockFast = expiresAt !== null && time > Date.parse(expiresAt) + CLOCK_TOLERANCE_MS;
+    if (isClockSlow || isClockFast) dispatch(setServerOffset(Date.parse(lastVerifiedAt) - getTime()));
     dispatch(setEntitlement({ ...entitlement, isExpired: false }));
     dispatch(checkExpiry());
   };

@@ -16,6 +16,7 @@ export interface Rejection {
 /** What sync has met since launch. It is not stored. */
 interface SyncActivity {
   isRunning: boolean;
+  isRepairAttempted: boolean;
   failure?: SyncFailure;
   /** Rises each time the player asks for a sync. */
   requestCount: number;
@@ -28,6 +29,7 @@ interface SyncActivity {
 
 const initialState: SyncActivity = {
   isRunning: false,
+  isRepairAttempted: false,
   requestCount: 0,
   rejections: {},
   rejectedPortraitIds: [],
@@ -40,6 +42,9 @@ const syncActivitySlice = createSlice({
   reducers: {
     setSyncRunning(state, action: PayloadAction<boolean>) {
       state.isRunning = action.payload;
+    },
+    markRepairAttempted(state) {
+      state.isRepairAttempted = true;
     },
     setSyncFailure(state, action: PayloadAction<SyncFailure | undefined>) {
       state.failure = action.payload;
@@ -63,6 +68,13 @@ const syncActivitySlice = createSlice({
   extraReducers: (builder) => builder.addCase(setSession, ({ requestCount }) => ({ ...initialState, requestCount })),
 });
 
-export const { setSyncRunning, setSyncFailure, requestSync, rejectRecord, rejectPortrait, setUnconfirmedRecords } =
-  syncActivitySlice.actions;
+export const {
+  setSyncRunning,
+  markRepairAttempted,
+  setSyncFailure,
+  requestSync,
+  rejectRecord,
+  rejectPortrait,
+  setUnconfirmedRecords,
+} = syncActivitySlice.actions;
 export const syncActivityReducer = syncActivitySlice.reducer;

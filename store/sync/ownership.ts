@@ -1,20 +1,37 @@
 import type { AppThunk, RootState } from '@/store';
+import { expireSession } from '@/store/account/slice';
+import { selectCharacters } from '@/store/characters';
 import { eraseEntries, type EntryUpdate, putEntries } from '@/store/records/slice';
 import { listEntries, selectPendingEntries } from '@/store/sync/queue';
 import { discardVersion } from '@/store/sync/recoverable-versions';
-import { resetSyncOwner } from '@/store/sync/slice';
+import { markOwnerPossiblyDeleted, resetSyncOwner } from '@/store/sync/slice';
 
 function eraseRecords(updates: EntryUpdate[]): AppThunk {
   return (dispatch) => void dispatch(eraseEntries(updates.map(({ kind, entry }) => ({ kind, id: entry.data.id }))));
 }
 
-function selectHasLiveRecords(state: RootState): boolean {
-  return listEntries(state.records).some(({ entry }) => !entry.data.deleted);
+/** A pending tombstone counts: it is a deletion that the owner's account has yet to receive. */
+function selectHasOwnedRecords(state: RootState): boolean {
+  return listEntries(state.records).some(({ entry }) => !entry.data.deleted || entry.isPending);
 }
 
-/** Whether this device holds anything that the owner's account does not. */
+/** Whether this device may hold anything that the owner's account does not. */
 export function selectHasUnsyncedData(state: RootState): boolean {
-  return selectPendingEntries(state).some(({ entry }) => !entry.data.deleted);
+  const { mayOwnerBeDeleted = false, uploadedPortraitIds } = state.sync;
+  return (
+    mayOwnerBeDeleted ||
+    selectPendingEntries(state).some(({ entry }) => !entry.data.deleted) ||
+    selectCharacters(state).some(({ portraitId }) => portraitId && !uploadedPortraitIds.includes(portraitId))
+  );
+}
+
+/** A 401 may mean that the account was deleted elsewhere, which leaves this device with the only copy. */
+export function handleRefusedToken(): AppThunk {
+  return (dispatch, getState) => {
+    const { account, sync } = getState();
+    if (account.session?.accountId === sync.ownerAccountId) dispatch(markOwnerPossiblyDeleted());
+    dispatch(expireSession());
+  };
 }
 
 /** Queues every record for `accountId`. Tombstones are dropped, so that they delete nothing in that account. */
@@ -48,8 +65,6 @@ export function prepareAccountSwitch(accountId: string): AppThunk {
     const state = getState();
     const { ownerAccountId } = state.sync;
     if (ownerAccountId === null || ownerAccountId === accountId) return;
-    if (!selectHasLiveRecords(state)) dispatch(assignRecordsToAccount(accountId));
-    // The owner's session ended with a 401, perhaps because the account was deleted, so this may be the only copy.
-    else if (state.account.session?.accountId === ownerAccountId) dispatch(assignRecordsToAccount(ownerAccountId));
+    if (!selectHasOwnedRecords(state)) dispatch(assignRecordsToAccount(accountId));
   };
 }

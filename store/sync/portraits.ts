@@ -11,19 +11,17 @@ import type { CallServer } from '@/store/sync/connection';
 import { incrementPortraitRevision } from '@/store/sync/portraits-status';
 import { setPortraitUploaded } from '@/store/sync/slice';
 
-function listPortraitIds(owners: { portraitId?: string }[]): string[] {
+/** The portraits of characters and of their recoverable versions. */
+export function selectUsedPortraitIds(state: RootState): string[] {
+  const owners = [...selectCharacters(state), ...state.sync.recoverableVersions];
   return uniq(compact(owners.map(({ portraitId }) => portraitId)));
-}
-
-function selectUsedPortraitIds(state: RootState): string[] {
-  return listPortraitIds([...selectCharacters(state), ...state.sync.recoverableVersions]);
 }
 
 export function uploadPortraits(callServer: CallServer): AppThunk<Promise<void>> {
   return async (dispatch, getState, { portraits }) => {
     const state = getState();
     const skippedIds = [...state.sync.uploadedPortraitIds, ...state.syncActivity.rejectedPortraitIds];
-    for (const portraitId of difference(listPortraitIds(selectCharacters(state)), skippedIds)) {
+    for (const portraitId of difference(selectUsedPortraitIds(state), skippedIds)) {
       const jpegBase64 = await portraits.read(portraitId);
       if (jpegBase64 === undefined) continue;
       try {

@@ -1,16 +1,26 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { RootState } from '@/store';
 import { getRecordKey } from '@/store/persistence/format';
-import type { EntryUpdate, RecordsState } from '@/store/records/slice';
+import type { EntryUpdate, RecordEntry, RecordsState } from '@/store/records/slice';
 import { RECORD_KINDS } from '@/store/schemas/record';
+import type { RecordKind } from '@/types/record';
 
-export function listEntries(records: RecordsState): EntryUpdate[] {
-  return RECORD_KINDS.flatMap((kind) => Object.values(records[kind]).map((entry) => ({ kind, entry }) as EntryUpdate));
+function tagEntries(entries: Record<string, RecordEntry>, kind: RecordKind): EntryUpdate[] {
+  return Object.values(entries).map((entry) => ({ kind, entry }) as EntryUpdate);
 }
 
+export function listEntries(records: RecordsState): EntryUpdate[] {
+  return RECORD_KINDS.flatMap((kind) => tagEntries(records[kind], kind));
+}
+
+/** Memoized for each kind, so that a tap in Play does not scan the homebrew library. */
+const listPendingEntries = weakMapMemoize((entries: Record<string, RecordEntry>, kind: RecordKind) =>
+  tagEntries(entries, kind).filter(({ entry }) => entry.isPending),
+);
+
 export const selectPendingEntries = createSelector([(state: RootState) => state.records], (records) =>
-  listEntries(records).filter(({ entry }) => entry.isPending),
+  RECORD_KINDS.flatMap((kind) => listPendingEntries(records[kind], kind)),
 );
 
 /** The pending records, less those the server has refused and those that would overwrite a newer app's data. */

@@ -39,12 +39,17 @@ function keepVersion(versionId: string, record: RecoverableRecord, isSeen: boole
   };
 }
 
-/** Keeps the losing versions on this device until the player restores or discards them. */
-export function keepConflicts(conflicts: SyncConflict[]): AppThunk<Promise<void>> {
+/** Keeps the losing versions until the player restores or discards them. Resolves to `false` if storage fails. */
+export function keepConflicts(conflicts: SyncConflict[]): AppThunk<Promise<boolean>> {
   return async (dispatch) => {
-    for (const { id, record } of conflicts) {
-      const result = parseServerRecord(record);
-      if (result.isValid) await dispatch(keepVersion(id, result.data as RecoverableRecord, false));
+    try {
+      for (const { id, record } of conflicts) {
+        const result = parseServerRecord(record);
+        if (result.isValid) await dispatch(keepVersion(id, result.data as RecoverableRecord, false));
+      }
+      return true;
+    } catch {
+      return false;
     }
   };
 }
@@ -64,8 +69,13 @@ export function restoreVersion(version: RecoverableVersion): AppThunk<Promise<vo
     const result = parseRecord(version.kind, envelope?.schemaVersion, envelope?.data);
     if (!result.isValid) throw new Error(`The stored data of version ${version.id} is ${result.reason}`);
 
-    const current = selectRecord(getState(), version.kind, version.recordId);
-    if (current) await dispatch(keepVersion(createId(), current, true));
+    const getCurrent = (): RecoverableRecord | undefined => selectRecord(getState(), version.kind, version.recordId);
+    let keptRecord: RecoverableRecord | undefined;
+    // A pull may replace the current version while it is being written.
+    while (keptRecord !== getCurrent()) {
+      keptRecord = getCurrent();
+      if (keptRecord) await dispatch(keepVersion(createId(), keptRecord, true));
+    }
     const record = result.data;
     dispatch('entry' in record ? saveRecords([{ kind: 'homebrew', record }]) : storeCharacter(record));
     // A device that discarded this version may have deleted its portrait from the server.

@@ -1,12 +1,13 @@
 import { ApiError, hasErrorCode } from '@/services/api/api-error';
 import type { AppThunk } from '@/store';
-import { expireSession } from '@/store/account/slice';
 import { setSyncFailure, setSyncRunning } from '@/store/sync/activity';
 import { type CallServer, SyncCancelledError } from '@/store/sync/connection';
+import { handleRefusedToken } from '@/store/sync/ownership';
 import { deleteUnusedServerPortraits, downloadPortraits, uploadPortraits } from '@/store/sync/portraits';
 import { pullChanges } from '@/store/sync/pull';
 import { pushChanges } from '@/store/sync/push';
-import { resetSyncOwner, setLastSyncedAt } from '@/store/sync/slice';
+import { repairDamagedRecords } from '@/store/sync/repair';
+import { completeSync, resetSyncOwner } from '@/store/sync/slice';
 import { selectSyncBlocker } from '@/store/sync/status';
 
 function openConnection(): AppThunk<CallServer> {
@@ -30,6 +31,7 @@ function exchangeChanges(callServer: CallServer): AppThunk<Promise<void>> {
   return async (dispatch) => {
     // Pulling first reveals the server's clock, and any record of a newer app that a push would overwrite.
     await dispatch(pullChanges(callServer));
+    await dispatch(repairDamagedRecords(callServer));
     // Portraits go first, so that they are there when another device pulls. Their failure holds back no record.
     const [portraitUpload] = await Promise.allSettled([dispatch(uploadPortraits(callServer))]);
     // The server does not notify a device of the conflicts that its own push caused.
@@ -44,7 +46,7 @@ function handleSyncError(error: unknown): AppThunk {
   return (dispatch, _getState, { crashReporter }) => {
     if (error instanceof SyncCancelledError) return;
     if (!(error instanceof ApiError)) crashReporter.reportError(error);
-    if (hasErrorCode(error, 'unauthenticated')) dispatch(expireSession());
+    if (hasErrorCode(error, 'unauthenticated')) dispatch(handleRefusedToken());
     else dispatch(setSyncFailure(hasErrorCode(error, 'subscription_inactive') ? 'paused' : 'offline'));
   };
 }
@@ -59,7 +61,7 @@ export function runSync(): AppThunk<Promise<void>> {
     try {
       await dispatch(exchangeChanges(dispatch(openConnection())));
       dispatch(setSyncFailure(undefined));
-      dispatch(setLastSyncedAt(new Date(getTime()).toISOString()));
+      dispatch(completeSync(new Date(getTime()).toISOString()));
     } catch (error) {
       dispatch(handleSyncError(error));
     }

@@ -5,10 +5,19 @@ import { type EntryUpdate, putEntries, type RecordEntry } from '@/store/records/
 import { parseRecord, type ParseResult, RECORD_KINDS, SCHEMA_VERSION } from '@/store/schemas/record';
 import { setRecordUnreadable } from '@/store/sync/slice';
 
+/** Matches a surrogate pair, so that the second alternative finds only lone surrogates and NUL. */
+const UNSTORABLE_TEXT_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF\0]/g;
+
+/** The server refuses NUL and lone surrogates, which a paste or a length limit that splits an emoji can leave unseen. */
+function replaceUnstorableText(_key: string, value: unknown): unknown {
+  if (typeof value !== 'string') return value;
+  return value.replace(UNSTORABLE_TEXT_PATTERN, (_match, surrogatePair?: string) => surrogatePair ?? '\uFFFD');
+}
+
 /** A tombstone carries no data, so that the server does not keep what the player deleted. */
 export function toPushedRecord({ kind, entry }: EntryUpdate): PushedRecord {
   const { id, updatedAt, deleted } = entry.data;
-  const data = deleted ? {} : { ...entry.data };
+  const data = deleted ? {} : JSON.parse(JSON.stringify(entry.data, replaceUnstorableText));
   return {
     kind,
     id,

@@ -19,6 +19,8 @@ export const syncSchema = z.object({
   isEnabled: z.boolean(),
   /** The account that this device's records have been synced with. */
   ownerAccountId: z.string().nullable(),
+  /** Whether the owner has refused this device's token since the last sync, as a deleted account does. */
+  mayOwnerBeDeleted: z.boolean().optional(),
   /** The last `nextSince`, and the `SCHEMA_VERSION` that read the records before it. */
   cursor: z.object({ since: z.string(), schemaVersion: z.int() }).nullable(),
   lastSyncedAt: z.string().nullable(),
@@ -60,8 +62,12 @@ const syncSlice = createSlice({
       if (state.cursor?.since === action.payload && state.cursor.schemaVersion === SCHEMA_VERSION) return;
       state.cursor = { since: action.payload, schemaVersion: SCHEMA_VERSION };
     },
-    setLastSyncedAt(state, action: PayloadAction<string>) {
+    completeSync(state, action: PayloadAction<string>) {
       state.lastSyncedAt = action.payload;
+      state.mayOwnerBeDeleted = false;
+    },
+    markOwnerPossiblyDeleted(state) {
+      state.mayOwnerBeDeleted = true;
     },
     setPortraitUploaded(state, action: PayloadAction<{ portraitId: string; isUploaded: boolean }>) {
       const { portraitId, isUploaded } = action.payload;
@@ -91,7 +97,8 @@ export const {
   setSyncEnabled,
   resetSyncOwner,
   advanceCursor,
-  setLastSyncedAt,
+  completeSync,
+  markOwnerPossiblyDeleted,
   setPortraitUploaded,
   setRecordUnreadable,
   addRecoverableVersion,

@@ -179,6 +179,7 @@ export function describeApiContract(getServer: () => TestServer) {
       ['record_future_dated', { updatedAt: new Date(Date.now() + DAY_MS).toISOString() }],
       ['record_too_large', { data: { notes: 'é'.repeat(200_000) } }],
       ['record_invalid', { data: { notes: '\0' } }],
+      ['record_invalid', { data: { notes: '\uD83D' } }],
     ])('%s rejects one record and no other', async (code, overrides) => {
       const { api, token } = await openSubscriber();
       const { results } = await api.pushRecords(token, [createPushedRecord(overrides), createPushedRecord()]);

@@ -51,7 +51,7 @@ export async function checkSimulation(server: TestServer, seed: number, stepCoun
     device.store.dispatch(storeCharacter({ ...character, id, notes: character.notes + markers.at(-1) }));
   }
 
-  function deleteCharacter(device: TestDevice) {
+  function removeAnyCharacter(device: TestDevice) {
     const character = pickItem(selectCharacters(device.getState()));
     if (!character) return;
     deletedText += character.notes;
@@ -83,7 +83,7 @@ export async function checkSimulation(server: TestServer, seed: number, stepCoun
     ...times(5, () => (device: TestDevice) => device.sync()),
     (device) => device.store.dispatch(toggleFavorite('spell', pickItem(SPELL_IDS))),
     (device) => device.restart(),
-    deleteCharacter,
+    removeAnyCharacter,
     restoreAnyVersion,
   ];
   for (let index = 0; index < stepCount; index += 1) await pickItem(steps)(pickItem(devices));

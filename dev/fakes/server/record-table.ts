@@ -6,6 +6,8 @@ import type { ErrorCode, PullResponse, PushedRecord, PushResult, SyncConflict, S
 const MAX_RECORD_BYTES = 256 * 1024;
 const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 const MAX_PAGE_ENTRIES = 200;
+/** How `JSON.stringify` writes NUL and a lone surrogate. */
+const UNSTORABLE_TEXT_PATTERN = /\\u(0000|d[89a-f])/;
 const CONFLICT_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
 interface Row {
@@ -25,7 +27,7 @@ export interface RecordTable {
 function findRejectionCode(record: SyncRecord, time: number): ErrorCode | undefined {
   const json = JSON.stringify(record.data);
   if (Date.parse(record.updatedAt) > time + MAX_CLOCK_SKEW_MS) return 'record_future_dated';
-  if (json.includes('\\u0000')) return 'record_invalid';
+  if (UNSTORABLE_TEXT_PATTERN.test(json)) return 'record_invalid';
   return new TextEncoder().encode(json).length > MAX_RECORD_BYTES ? 'record_too_large' : undefined;
 }
 

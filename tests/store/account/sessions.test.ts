@@ -4,6 +4,7 @@ import { deleteAccount, removeOrphanedToken, signOut } from '@/store/account/thu
 import { selectCharacters } from '@/store/characters';
 import { selectAccess } from '@/store/entitlement/access';
 import { purchasePlan } from '@/store/entitlement/thunks';
+import { flushStorage } from '@/store/persistence/thunks';
 import { assignRecordsToAccount, replaceRecordsWithAccount } from '@/store/sync/ownership';
 import { selectSyncStatus } from '@/store/sync/status';
 import { createTestServer } from '@/tests/support/account-services';
@@ -138,4 +139,72 @@ test('records are never replaced after their account was deleted from another de
   await tablet.store.dispatch(replaceRecordsWithAccount(tablet.getState().account.session?.accountId ?? ''));
 
   expect(tablet.getWizard()).toEqual(WIZARD);
+});
+
+test('signing out of a refused session does not make its records replaceable', async () => {
+  const { phone, tablet } = await openDevicePair(createTestServer());
+  await phone.store.dispatch(deleteAccount());
+  await tablet.sync();
+  await tablet.store.dispatch(signOut());
+  await tablet.signIn();
+  await tablet.store.dispatch(replaceRecordsWithAccount(tablet.getState().account.session?.accountId ?? ''));
+
+  expect(tablet.getWizard()).toEqual(WIZARD);
+});
+
+test('a queued deletion survives a 401 and a visit to another account', async () => {
+  const server = createTestServer();
+  const { phone, tablet } = await openDevicePair(server);
+  await phone.services.tokenStore.write('revoked');
+  phone.editWizard({ deleted: true });
+  await phone.sync();
+  await phone.signIn(OTHER_EMAIL);
+  await phone.store.dispatch(signOut());
+  await phone.signIn();
+  await phone.sync();
+  await tablet.sync();
+
+  expect(tablet.getWizard()).toBeUndefined();
+});
+
+test('records are never replaced while a portrait is only on this device', async () => {
+  const { phone } = await openDevicePair(createTestServer());
+  await phone.services.portraits.write('refused', btoa('text'));
+  phone.editWizard({ portraitId: 'refused' });
+  await phone.sync();
+  await phone.store.dispatch(replaceRecordsWithAccount('other-account'));
+
+  expect(phone.getWizard()?.portraitId).toBe('refused');
+});
+
+test("a full device never pairs the stored session with another account's token", async () => {
+  const server = createTestServer();
+  const { phone } = await openDevicePair(server);
+  const otherToken = await subscribeAccount(server, OTHER_EMAIL);
+  phone.editWizard({ name: 'Private' });
+  await phone.store.dispatch(flushStorage());
+  phone.services.storage.remainingWriteCount = 0;
+  await phone.store.dispatch(signOut());
+  await Promise.allSettled([phone.signIn(OTHER_EMAIL)]);
+  await phone.restart();
+  await phone.sync();
+
+  expect((await server.api.pullRecords(otherToken)).records).toEqual([]);
+});
+
+test("signing out drops the account's subscription on a device without a store", async () => {
+  const { phone } = await openDevicePair(createTestServer());
+  await phone.services.platformStore.state.update({ behavior: 'unavailable' });
+  await phone.store.dispatch(signOut());
+
+  expect(selectAccess(phone.getState()).isPaid).toBe(false);
+});
+
+test('signing out works when the secure store fails', async () => {
+  const { phone } = await openDevicePair(createTestServer());
+  const rejectCall = () => Promise.reject(new Error('The keystore is unavailable'));
+  Object.assign(phone.services.tokenStore, { read: rejectCall, remove: rejectCall });
+  await phone.store.dispatch(signOut());
+
+  expect(phone.getState().account.session).toBeNull();
 });

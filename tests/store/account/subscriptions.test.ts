@@ -1,11 +1,21 @@
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
+import { ApiError } from '@/services/api/api-error';
 import { selectCharacters } from '@/store/characters';
+import { setServerOffset } from '@/store/clock';
 import { selectAccess } from '@/store/entitlement/access';
 import { startEntitlementMonitor } from '@/store/entitlement/monitor';
 import { purchasePlan, refreshEntitlement, restorePurchases } from '@/store/entitlement/thunks';
 import { createTestServer } from '@/tests/support/account-services';
-import { DAY_MS, openDevice, subscribeAccount, type TestDevice, WIZARD } from '@/tests/support/sync-devices';
+import {
+  createReceipt,
+  DAY_MS,
+  openDevice,
+  requestSession,
+  subscribeAccount,
+  type TestDevice,
+  WIZARD,
+} from '@/tests/support/sync-devices';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -112,6 +122,51 @@ test('a clock that is two years fast does not lock a subscriber out', async () =
   await subscribeAccount(server);
   const device = await openDevice(server, {}, () => Date.now() + 730 * DAY_MS);
   await device.signIn();
+
+  expect(isPaid(device)).toBe(true);
+});
+
+test('an outdated clock correction does not extend a subscription', async () => {
+  const device = await openDevice(createTestServer());
+  device.store.dispatch(setServerOffset(-730 * DAY_MS));
+  await device.store.dispatch(purchasePlan('monthly'));
+  await device.services.platformStore.cancelSubscription();
+  await startMonitor(device);
+  await vi.advanceTimersByTimeAsync(31 * DAY_MS);
+
+  expect(isPaid(device)).toBe(false);
+});
+
+test('a verified purchase unlocks even if the store fails to finish it', async () => {
+  const device = await openDevice(createTestServer());
+  device.services.platformStore.finishTransaction = () => Promise.reject(new Error('The store disconnected'));
+
+  expect(await device.store.dispatch(purchasePlan('yearly'))).toBe('verified');
+});
+
+test("the account's subscription counts while the server cannot reach the store", async () => {
+  const server = createTestServer();
+  const device = await openDevice(server);
+  await device.signIn();
+  await subscribeAccount(server);
+  await device.services.platformStore.grantPlan('yearly');
+  device.services.network.intercept = (send, name) =>
+    name === 'verifyReceipt' ? Promise.reject(new ApiError('store_unavailable')) : send(server.api);
+  await device.store.dispatch(refreshEntitlement());
+
+  expect(isPaid(device)).toBe(true);
+});
+
+test('a renewal that the server learns of minutes after expiry unlocks an open app', async () => {
+  const server = createTestServer();
+  const { token } = await requestSession(server);
+  await server.api.verifyReceipt(createReceipt(Date.now() + DAY_MS, 'renewing'), token);
+  const device = await openDevice(server);
+  await device.signIn();
+  await startMonitor(device);
+  await vi.advanceTimersByTimeAsync(DAY_MS + 5 * 60_000);
+  await server.api.verifyReceipt(createReceipt(Date.now() + 30 * DAY_MS, 'renewing'), token);
+  await vi.advanceTimersByTimeAsync(5 * 60_000);
 
   expect(isPaid(device)).toBe(true);
 });

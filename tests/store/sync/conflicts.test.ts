@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { createSampleHomebrew } from '@/dev/sample-homebrew';
 import { ApiError } from '@/services/api/api-error';
-import { removeCharacter } from '@/store/characters';
+import { removeCharacter, storeCharacter } from '@/store/characters';
 import { selectHomebrewRecords } from '@/store/content';
 import { saveRecords } from '@/store/records/thunks';
 import { discardVersion, getVersionKey, restoreVersion } from '@/store/sync/recoverable-versions';
@@ -113,4 +113,49 @@ test("a lost reply does not turn the device's next edit into a conflict", async 
 
   expect(phone.getState().records.character[WIZARD.id].isPending).toBe(false);
   expect(listVersions(phone)).toEqual([]);
+});
+
+test('an edit made while a restore is writing stays recoverable', async () => {
+  const { phone } = await createConflict();
+  const { storage } = phone.services;
+  const { multiSet } = storage;
+  await phone.restart();
+  storage.multiSet = (entries) => {
+    storage.multiSet = multiSet;
+    phone.editWizard({ name: 'Latest' });
+    return multiSet(entries);
+  };
+  await phone.store.dispatch(restoreVersion(listVersions(phone)[0]));
+
+  expect(listVersions(phone).map(({ name }) => name)).toContain('Latest');
+});
+
+/** The phone's storage is full, and the server holds a conflict that the phone has not pulled. */
+async function createConflictForFullDevice() {
+  const { phone, tablet } = await openDevicePair(createTestServer());
+  phone.editWizard(LEVEL_4);
+  await phone.sync();
+  tablet.editWizard({ name: 'Renamed' });
+  await tablet.sync();
+  await phone.restart();
+  phone.services.storage.remainingWriteCount = 0;
+  return { phone, tablet };
+}
+
+test('a device too full to keep a conflict still pushes its edits', async () => {
+  const { phone, tablet } = await createConflictForFullDevice();
+  phone.store.dispatch(storeCharacter({ ...WIZARD, id: 'second' }));
+  await phone.sync();
+  await tablet.sync();
+
+  expect(tablet.getState().records.character.second).toBeDefined();
+});
+
+test('a conflict that did not fit on the device arrives once there is space', async () => {
+  const { phone } = await createConflictForFullDevice();
+  await phone.sync();
+  phone.services.storage.remainingWriteCount = Infinity;
+  await phone.sync();
+
+  expect(listVersions(phone)).toMatchObject([{ summary: 'Wizard 4' }]);
 });

@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { ApiError } from '@/services/api/api-error';
+import { storeCharacter } from '@/store/characters';
 import { removeUnusedPortraitFiles } from '@/store/sync/portraits';
 import { selectPortraitRevision } from '@/store/sync/portraits-status';
 import { selectSyncProblems } from '@/store/sync/problems';
 import { createTestServer } from '@/tests/support/account-services';
-import { openDevice, openDevicePair, openSyncedDevice, type TestDevice } from '@/tests/support/sync-devices';
+import { openDevice, openDevicePair, openSyncedDevice, type TestDevice, WIZARD } from '@/tests/support/sync-devices';
 
 const JPEG = '/9j/AAAA';
 
@@ -76,4 +77,26 @@ test('an outage of portrait storage holds back no record', async () => {
 
   expect(tablet.getWizard()?.portraitId).toBe('first');
   expect(phone.getState().syncActivity.failure).toBe('offline');
+});
+
+test("a copy's portrait is uploaded again after another device has replaced the original's", async () => {
+  const server = createTestServer();
+  const { phone, tablet, token } = await openDevicePair(server);
+  await setPortrait(phone, 'first');
+  await tablet.sync();
+  await setPortrait(phone, 'second');
+  tablet.store.dispatch(storeCharacter({ ...WIZARD, id: 'copy', portraitId: 'first' }));
+  await tablet.sync();
+
+  expect(await server.api.downloadPortrait(token, 'first')).toBe(JPEG);
+});
+
+test("a deleted character's portrait is deleted from the server", async () => {
+  const server = createTestServer();
+  const { phone, token } = await openDevicePair(server);
+  await setPortrait(phone, 'first');
+  phone.editWizard({ deleted: true });
+  await phone.sync();
+
+  await expect(server.api.downloadPortrait(token, 'first')).rejects.toMatchObject({ code: 'not_found' });
 });

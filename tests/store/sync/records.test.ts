@@ -8,6 +8,7 @@ import { ApiError } from '@/services/api/api-error';
 import { removeCharacter, selectCharacters, storeCharacter } from '@/store/characters';
 import { selectHomebrewRecords } from '@/store/content';
 import { selectIsFavorite, toggleFavorite } from '@/store/favorites';
+import { getRecordKey } from '@/store/persistence/format';
 import { selectRecord } from '@/store/records/selectors';
 import { selectSyncProblems } from '@/store/sync/problems';
 import { selectPendingEntries } from '@/store/sync/queue';
@@ -114,22 +115,22 @@ test('nothing is sent while sync is off', async () => {
 });
 
 test.each([
-  ['refused', '\0'],
-  ['tooLarge', 'x'.repeat(300_000)],
-])('a record that is %s is reported and blocks no other', async (reason, notes) => {
+  ['characters', 'x'.repeat(300_000)],
+  ['bytes', 'é'.repeat(200_000)],
+])('a record with too many %s is reported and blocks no other', async (_unit, notes) => {
   const { phone, tablet } = await openDevicePair(createTestServer());
   phone.editWizard({ notes });
   phone.store.dispatch(storeCharacter({ ...WIZARD, id: 'second' }));
   await phone.sync();
   await tablet.sync();
 
-  expect(selectSyncProblems(phone.getState())).toMatchObject([{ name: 'Maelis', reason }]);
+  expect(selectSyncProblems(phone.getState())).toMatchObject([{ name: 'Maelis', reason: 'tooLarge' }]);
   expect(selectCharacters(tablet.getState())).toHaveLength(2);
 });
 
 test('a rejected record syncs after the next edit', async () => {
   const { phone } = await openDevicePair(createTestServer());
-  phone.editWizard({ notes: '\0' });
+  phone.editWizard({ notes: 'é'.repeat(200_000) });
   await phone.sync();
   phone.editWizard({ notes: 'Fixed' });
   await phone.sync();
@@ -171,4 +172,37 @@ test('a record from a newer app is never overwritten', async () => {
   expect((await server.api.pullRecords(token)).records).toMatchObject([newerRecord]);
   expect(phone.getWizard()?.name).toBe('Renamed');
   expect(selectSyncProblems(phone.getState())).toMatchObject([{ reason: 'newerVersion' }]);
+});
+
+test.each([
+  ['half an emoji', '🐉🐉'.slice(0, 3), '🐉\uFFFD'],
+  ['a NUL character', 'a\0b', 'a\uFFFDb'],
+])('text with %s still syncs', async (_description, notes, expectedNotes) => {
+  const { phone, tablet } = await openDevicePair(createTestServer());
+  phone.editWizard({ notes });
+  await phone.sync();
+  await tablet.sync();
+
+  expect(tablet.getWizard()?.notes).toBe(expectedNotes);
+});
+
+test("a record that is damaged in storage is repaired from the server's copy", async () => {
+  const { phone } = await openDevicePair(createTestServer());
+  await phone.restart();
+  phone.services.storage.values.set(getRecordKey('character', WIZARD.id), '{"data":{');
+  await phone.restart();
+  await phone.sync();
+
+  expect(phone.getWizard()).toEqual(WIZARD);
+});
+
+test('a damaged record that the server lacks is looked for once per launch', async () => {
+  const { phone } = await openDevicePair(createTestServer());
+  phone.services.storage.values.set(getRecordKey('character', 'unsynced'), '{"data":{');
+  await phone.restart();
+  await phone.sync();
+  phone.services.network.requestNames = [];
+  await phone.sync();
+
+  expect(phone.services.network.requestNames).toEqual(['pullRecords']);
 });
