@@ -8,7 +8,7 @@ type ControlName = string | RegExp;
 /** One screenshot: the controls to tap, then the control to bring into view. */
 type Shot = [name: string, controlNames: ControlName[], scrollTarget?: ControlName];
 
-function createCharacter(
+function createSceneCharacter(
   classLevels: SampleCharacterOptions['classLevels'],
   fields: Partial<Character> = {},
 ): Character {
@@ -37,7 +37,7 @@ function createScene(name: string, character: Character, shots: Shot[]): Scene {
 const WIZARD_SPELL_IDS = { wizard: ['find-familiar', 'animate-objects', 'summon-dragon'] };
 
 export const scenes: Scene[] = [
-  createScene('druid', createCharacter({ druid: 8 }), [
+  createScene('druid', createSceneCharacter({ druid: 8 }), [
     ['1-forms', ['Use Wild Shape']],
     ['2-preview', [/^Brown Bear stat block/]],
     ['3-spider', ['Close', 'Shift into Spider']],
@@ -47,12 +47,12 @@ export const scenes: Scene[] = [
     ['7-known-forms', ['Change form', 'Change known forms']],
     ['8-option', ['About Giant Toad']],
   ]),
-  createScene('no-forms', createCharacter({ druid: 2 }, { selections: { 'druid/known-forms': [] } }), [
+  createScene('no-forms', createSceneCharacter({ druid: 2 }, { selections: { 'druid/known-forms': [] } }), [
     ['1-empty', ['Use Wild Shape']],
   ]),
   createScene(
     'wizard',
-    createCharacter({ wizard: 11 }, { preparedSpellIds: WIZARD_SPELL_IDS, copiedSpellIds: WIZARD_SPELL_IDS }),
+    createSceneCharacter({ wizard: 11 }, { preparedSpellIds: WIZARD_SPELL_IDS, copiedSpellIds: WIZARD_SPELL_IDS }),
     [
       ['1-familiar', ['Cast Find Familiar', /^Ritual/]],
       [
