@@ -30,6 +30,11 @@ function mapIds(data: unknown, mapId: MapId, key = ''): unknown {
   );
 }
 
+/** Whether `id` is one segment, which is what `remapIds` replaces. */
+export function isRemappableId(id: string): boolean {
+  return id.match(ID_SEGMENT_PATTERN)?.[0] === id;
+}
+
 export function remapIds<Data>(data: Data, newIds: ReadonlyMap<string, string>): Data {
   return newIds.size === 0 ? data : (mapIds(data, (id) => newIds.get(id) ?? id) as Data);
 }

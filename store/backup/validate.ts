@@ -1,4 +1,3 @@
-import attempt from 'lodash/attempt';
 import get from 'lodash/get';
 import truncate from 'lodash/truncate';
 import { z } from 'zod';
@@ -7,12 +6,19 @@ import { officialContent } from '@/data/content';
 import { getContentIndex } from '@/rules';
 import { findEntry } from '@/rules/homebrew/kinds';
 import { type Backup, jpegBase64Schema } from '@/store/backup/format';
+import { isRemappableId } from '@/store/backup/references';
 import { recordIdSchema } from '@/store/schemas/common';
 import { parseRecord } from '@/store/schemas/record';
+import { countJsonBytes, exceedsDepth, MAX_RECORD_BYTES, MAX_RECORD_DEPTH } from '@/store/schemas/record-size';
 import type { RecordKind, RecordsByKind } from '@/types/record';
 
-/** Android cannot read back a stored value of about 2 MB, and one character takes up to three bytes. */
-const MAX_RECORD_LENGTH = 600_000;
+/** A character can outgrow sync on a device and must still be restored. Android reads stored values up to 2 MB. */
+const MAX_BYTES_BY_KIND: Record<RecordKind, number> = {
+  character: 1_800_000,
+  playState: MAX_RECORD_BYTES,
+  favorite: MAX_RECORD_BYTES,
+  homebrew: MAX_RECORD_BYTES,
+};
 const MAX_PART_NAME_LENGTH = 60;
 
 const recordListSchema = z.array(z.unknown());
@@ -42,18 +48,18 @@ function findInvalidIndex<Kind extends RecordKind>(
   records: unknown[],
   isConsistent: (record: RecordsByKind[Kind]) => boolean,
 ): number {
-  // Records are stored in plain objects, where an id such as "constructor" is already taken.
-  const usedIds = new Set(Object.getOwnPropertyNames(Object.prototype));
+  const usedIds = new Set<string>();
 
   function isValid(data: unknown): boolean {
+    // The depth comes first, because parsing is recursive.
+    if (exceedsDepth(data, MAX_RECORD_DEPTH) || countJsonBytes(data) > MAX_BYTES_BY_KIND[kind]) return false;
     const result = parseRecord(kind, schemaVersion, data);
     if (!result.isValid || result.data.deleted || usedIds.has(result.data.id)) return false;
     usedIds.add(result.data.id);
-    return isConsistent(result.data) && JSON.stringify(data).length <= MAX_RECORD_LENGTH;
+    return isConsistent(result.data);
   }
 
-  // Deeply nested data overflows the stack, which `attempt` returns as an error.
-  return records.findIndex((data) => attempt(isValid, data) !== true);
+  return records.findIndex((data) => !isValid(data));
 }
 
 function describeRecord(noun: string, name: unknown, index: number): string {
@@ -80,7 +86,7 @@ export function findDamagedPart(data: unknown, schemaVersion: number): string | 
     'homebrew',
     schemaVersion,
     homebrew,
-    ({ kind, id }) => findEntry(kind, id, getContentIndex(officialContent)) === undefined,
+    ({ kind, id }) => isRemappableId(id) && findEntry(kind, id, getContentIndex(officialContent)) === undefined,
   );
   if (homebrewIndex >= 0) {
     return describeRecord('homebrew entry', get(homebrew[homebrewIndex], 'entry.name'), homebrewIndex);

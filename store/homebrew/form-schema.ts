@@ -7,6 +7,7 @@ import { collectNameKeys, getNameKey } from '@/rules/homebrew/names';
 import { listAvailableResources } from '@/rules/homebrew/resources';
 import { listEntryNodes } from '@/rules/homebrew/traverse';
 import { ENTRY_SCHEMAS } from '@/store/schemas/homebrew';
+import { countJsonBytes, exceedsDepth, MAX_RECORD_DEPTH } from '@/store/schemas/record-size';
 import type { Content } from '@/types/content';
 import type { HomebrewKind } from '@/types/record';
 
@@ -36,8 +37,11 @@ export function createFormSchema(kind: HomebrewKind, entryId: string, content: C
     for (const path of listBrokenCostPaths(tagEntry(kind, entry), content)) {
       report(path, 'What this spends is gone. Pick something else to spend.');
     }
-    if (new TextEncoder().encode(JSON.stringify(entry)).length > MAX_ENTRY_BYTES) {
+    if (countJsonBytes(entry) > MAX_ENTRY_BYTES) {
       report(['id'], `This ${kind} is too long to save. Shorten some of its text.`);
+    }
+    if (exceedsDepth({ entry }, MAX_RECORD_DEPTH)) {
+      report(['id'], `This ${kind} has too many choices inside choices. Remove a layer.`);
     }
   });
 }

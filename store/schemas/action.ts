@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { ACTION_TYPES } from '@/constants/game';
-import { abilityOrSpellcastingSchema, abilitySchema, countSchema, damageTypeSchema } from '@/store/schemas/common';
+import {
+  abilityOrSpellcastingSchema,
+  abilitySchema,
+  countSchema,
+  damageTypeSchema,
+  idSchema,
+} from '@/store/schemas/common';
 import { nameSchema, sentenceSchema } from '@/store/schemas/content-text';
 import { activeEffectDefSchema, amountSchema, diceFormulaSchema, stateRequirementSchema } from '@/store/schemas/effect';
 import { rollKindSchema, spellLevelSchema } from '@/store/schemas/spell';
@@ -12,7 +18,7 @@ const amountOrAllSchema = z.union([amountSchema, z.literal('all')]);
 const costSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('resource'),
-    resourceId: z.string(),
+    resourceId: idSchema,
     amount: z.union([countSchema, z.literal('chosen')]),
   }),
   z.object({ kind: z.literal('slot'), isPactOnly: z.boolean().optional(), minLevel: spellLevelSchema.optional() }),
@@ -21,8 +27,8 @@ const costSchema = z.discriminatedUnion('kind', [
 
 const gainSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('heroicInspiration') }),
-  z.object({ kind: z.literal('resource'), resourceId: z.string(), amount: amountOrAllSchema }),
-  z.object({ kind: z.literal('resourceUpTo'), resourceId: z.string(), amount: amountSchema }),
+  z.object({ kind: z.literal('resource'), resourceId: idSchema, amount: amountOrAllSchema }),
+  z.object({ kind: z.literal('resourceUpTo'), resourceId: idSchema, amount: amountSchema }),
   z.object({ kind: z.literal('pactSlots'), amount: amountOrAllSchema }),
   z.object({ kind: z.literal('recoverSlots'), levelBudget: amountSchema, maxSlotLevel: spellLevelSchema }),
   z.object({ kind: z.literal('createSlot'), level: spellLevelSchema }),
@@ -38,7 +44,7 @@ const featureRollSchema = z.object({
 });
 
 export const actionSchema: z.ZodType<ActionDef, ActionDef> = z.object({
-  id: z.string(),
+  id: idSchema,
   name: nameSchema,
   actionType: z.enum(ACTION_TYPES),
   summary: sentenceSchema,
@@ -47,10 +53,10 @@ export const actionSchema: z.ZodType<ActionDef, ActionDef> = z.object({
   requires: z.array(stateRequirementSchema).optional(),
   costs: z.array(costSchema).optional(),
   gains: z.array(gainSchema).optional(),
-  requiresEmptyResourceId: z.string().optional(),
+  requiresEmptyResourceId: idSchema.optional(),
   save: z.object({ ability: abilitySchema, dcAbility: abilityOrSpellcastingSchema }).optional(),
   rolls: z.array(featureRollSchema).optional(),
   activeEffect: activeEffectDefSchema.optional(),
-  formChoiceId: z.string().optional(),
-  summonId: z.string().optional(),
+  formChoiceId: idSchema.optional(),
+  summonId: idSchema.optional(),
 });

@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { COIN_KINDS, MAX_CHARACTER_LEVEL } from '@/constants/game';
 import {
   abilitySchema,
+  boundedIntegerSchema,
   countSchema,
   idListSchema,
+  idSchema,
   recordIdSchema,
   timestampSchema,
   userRecordShape,
@@ -15,8 +17,8 @@ import type { Character } from '@/types/character';
 const idListsSchema = z.record(z.string(), idListSchema);
 
 const inventoryItemSchema = z.object({
-  id: z.string(),
-  itemId: z.string().optional(),
+  id: idSchema,
+  itemId: idSchema.optional(),
   quantity: countSchema,
   isEquipped: z.boolean(),
   isAttuned: z.boolean().optional(),
@@ -35,17 +37,19 @@ const inventoryItemSchema = z.object({
 export const characterSchema: z.ZodType<Character> = z.object({
   ...userRecordShape,
   name: z.string(),
-  speciesId: z.string(),
-  backgroundId: z.string(),
-  abilities: z.record(abilitySchema, z.int()),
+  speciesId: idSchema,
+  backgroundId: idSchema,
+  abilities: z.record(abilitySchema, boundedIntegerSchema),
   scoreMethod: z.enum(['standardArray', 'pointBuy', 'manual']),
-  levels: z.array(z.object({ classId: z.string(), hitDieRoll: z.int().optional() })).max(MAX_CHARACTER_LEVEL),
+  levels: z
+    .array(z.object({ classId: idSchema, hitDieRoll: boundedIntegerSchema.optional() }))
+    .max(MAX_CHARACTER_LEVEL),
   selections: idListsSchema,
   preparedSpellIds: idListsSchema,
   copiedSpellIds: idListsSchema,
   items: z.array(inventoryItemSchema),
   coins: z.record(z.enum(COIN_KINDS), countSchema),
-  adjustments: z.array(z.object({ id: z.string(), target: z.string(), label: z.string(), value: z.int() })),
+  adjustments: z.array(z.object({ id: idSchema, target: idSchema, label: z.string(), value: boundedIntegerSchema })),
   customCounters: z.array(resourceSchema),
   roundsHalfCastersDown: z.boolean(),
   portraitId: recordIdSchema.optional(),
@@ -55,8 +59,8 @@ export const characterSchema: z.ZodType<Character> = z.object({
   builder: z
     .object({
       stepIndex: countSchema,
-      classPackageId: z.string().optional(),
-      backgroundPackageId: z.string().optional(),
+      classPackageId: idSchema.optional(),
+      backgroundPackageId: idSchema.optional(),
     })
     .optional(),
   createdAt: timestampSchema,

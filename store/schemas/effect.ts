@@ -4,36 +4,38 @@ import { CONDITION_IDS, DAMAGE_TYPES } from '@/constants/game';
 import {
   abilityOrSpellcastingSchema,
   abilitySchema,
+  boundedIntegerSchema,
   conditionIdSchema,
   damageTypeSchema,
   diceSchema,
+  idSchema,
   restKindSchema,
 } from '@/store/schemas/common';
 import { sentenceSchema } from '@/store/schemas/content-text';
 import type { ActiveEffectDef, Amount, Effect } from '@/types/effect';
 import type { ResourceDef } from '@/types/feature';
 
-const MAX_MAGNITUDE = 100_000;
+const MAX_MULTIPLIER = 100;
 
-const numberSchema = z.number().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE);
-const stepsSchema = z.record(z.string(), numberSchema);
+const multiplierSchema = z.number().min(-MAX_MULTIPLIER).max(MAX_MULTIPLIER);
+const stepsSchema = z.record(z.string(), boundedIntegerSchema);
 
 const formulaBase = z.object({
-  multiplier: numberSchema.optional(),
+  multiplier: multiplierSchema.optional(),
   roundsUp: z.boolean().optional(),
-  offset: numberSchema.optional(),
-  minimum: numberSchema.optional(),
+  offset: boundedIntegerSchema.optional(),
+  minimum: boundedIntegerSchema.optional(),
 });
 
 export const amountSchema: z.ZodType<Amount, Amount> = z.union([
-  numberSchema,
+  boundedIntegerSchema,
   z.discriminatedUnion('from', [
     formulaBase.extend({ from: z.literal(['proficiency', 'characterLevel', 'slotLevel', 'spentAmount']) }),
     formulaBase.extend({ from: z.literal('abilityModifier'), ability: abilityOrSpellcastingSchema }),
-    formulaBase.extend({ from: z.literal('classLevel'), classId: z.string() }),
-    formulaBase.extend({ from: z.literal('levelTable'), classId: z.string().optional(), steps: stepsSchema }),
+    formulaBase.extend({ from: z.literal('classLevel'), classId: idSchema }),
+    formulaBase.extend({ from: z.literal('levelTable'), classId: idSchema.optional(), steps: stepsSchema }),
     formulaBase.extend({ from: z.literal('slotTable'), steps: stepsSchema }),
-    formulaBase.extend({ from: z.literal('value'), key: z.string() }),
+    formulaBase.extend({ from: z.literal('value'), key: idSchema }),
     formulaBase.extend({ from: z.literal('sum'), parts: z.array(z.lazy(() => amountSchema)) }),
   ]),
 ]);
@@ -70,9 +72,9 @@ const effectBase = z.object({
   attackTags: z.array(z.array(attackTagSchema)).optional(),
   spellMatch: z
     .object({
-      classId: z.string(),
+      classId: idSchema,
       school: z.string(),
-      spellId: z.string(),
+      spellId: idSchema,
       damageType: damageTypeSchema,
       minLevel: z.int(),
       maxLevel: z.int(),
@@ -81,25 +83,26 @@ const effectBase = z.object({
     .optional(),
 });
 
+const numericEffectBase = effectBase.extend({
+  target: idSchema,
+  cap: boundedIntegerSchema.optional(),
+  isOncePerCast: z.boolean().optional(),
+});
+
 export const effectSchema: z.ZodType<Effect, Effect> = z.discriminatedUnion('op', [
-  effectBase.extend({
-    op: z.literal(['set', 'add', 'extend', 'max', 'multiply', 'override']),
-    target: z.string(),
-    value: amountSchema,
-    cap: z.number().optional(),
-    isOncePerCast: z.boolean().optional(),
-  }),
-  effectBase.extend({ op: z.literal('armorFormula'), base: z.int(), abilities: z.array(abilitySchema) }),
+  numericEffectBase.extend({ op: z.literal(['set', 'add', 'extend', 'max', 'override']), value: amountSchema }),
+  numericEffectBase.extend({ op: z.literal('multiply'), value: multiplierSchema }),
+  effectBase.extend({ op: z.literal('armorFormula'), base: boundedIntegerSchema, abilities: z.array(abilitySchema) }),
   effectBase.extend({
     op: z.literal('bonusDie'),
-    target: z.string(),
+    target: idSchema,
     dice: diceSchema,
     isPenalty: z.boolean().optional(),
     damageType: damageTypeSchema.optional(),
   }),
   effectBase.extend({
     op: z.literal(['advantage', 'disadvantage', 'autoFail', 'proficiency', 'expertise', 'halfProficiency']),
-    target: z.string(),
+    target: idSchema,
   }),
   effectBase.extend({
     op: z.literal(['resistance', 'immunity', 'vulnerability']),
@@ -131,7 +134,7 @@ export const effectSchema: z.ZodType<Effect, Effect> = z.discriminatedUnion('op'
 
 export const activeEffectDefSchema: z.ZodType<ActiveEffectDef, ActiveEffectDef> = z.object({
   effects: z.array(effectSchema),
-  variants: z.array(z.object({ id: z.string(), name: z.string(), effects: z.array(effectSchema) })).optional(),
+  variants: z.array(z.object({ id: idSchema, name: z.string(), effects: z.array(effectSchema) })).optional(),
   conditions: z.array(conditionIdSchema).optional(),
   endsOn: z.enum(['short', 'long', 'manual']),
   endsWhenIncapacitated: z.boolean().optional(),
@@ -139,7 +142,7 @@ export const activeEffectDefSchema: z.ZodType<ActiveEffectDef, ActiveEffectDef> 
 });
 
 export const resourceSchema = z.object({
-  id: z.string(),
+  id: idSchema,
   name: z.string(),
   kind: z.enum(['counter', 'dice', 'pool']),
   max: amountSchema,

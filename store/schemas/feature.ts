@@ -3,11 +3,15 @@ import { z } from 'zod';
 import { FEAT_CATEGORIES, MAX_CHARACTER_LEVEL, SKILL_IDS, SPELL_SCHOOLS } from '@/constants/game';
 import { MAX_FEATURE_COUNT, MAX_OPTION_COUNT } from '@/rules/homebrew/limits';
 import { actionSchema } from '@/store/schemas/action';
-import { abilitySchema, countSchema, idListSchema, restKindSchema } from '@/store/schemas/common';
+import { abilitySchema, countSchema, idListSchema, idSchema, restKindSchema } from '@/store/schemas/common';
 import { markdownSchema, nameSchema, rulesTextSchema } from '@/store/schemas/content-text';
 import { amountSchema, effectSchema, resourceSchema } from '@/store/schemas/effect';
 import { spellLevelSchema } from '@/store/schemas/spell';
 import type { ChoiceDef, ChoiceOptionDef, FeatureDef } from '@/types/feature';
+
+const MAX_SCORE_CAP = 30;
+
+const abilityScoreSchema = countSchema.max(MAX_SCORE_CAP);
 
 export const levelSchema = z.int().min(1).max(MAX_CHARACTER_LEVEL);
 export const skillIdSchema = z.enum(SKILL_IDS);
@@ -17,7 +21,7 @@ const spellGrantTermsShape = {
     .union([
       z.literal('atWill'),
       z.object({ count: amountSchema, refresh: restKindSchema }),
-      z.object({ resourceId: z.string() }),
+      z.object({ resourceId: idSchema }),
     ])
     .optional(),
   isFreeOnly: z.boolean().optional(),
@@ -25,7 +29,7 @@ const spellGrantTermsShape = {
 
 const spellGrantSchema = z.object({
   ...spellGrantTermsShape,
-  spellId: z.string().min(1, 'Pick a spell.'),
+  spellId: idSchema.min(1, 'Pick a spell.'),
   minLevel: z.int().optional(),
 });
 
@@ -43,7 +47,7 @@ const spellFilterSchema = z.object({
 });
 
 const choiceBase = z.object({
-  id: z.string(),
+  id: idSchema,
   name: nameSchema,
   count: amountSchema,
   suggested: idListSchema.optional(),
@@ -62,8 +66,8 @@ const choiceSchema: z.ZodType<ChoiceDef, ChoiceDef> = z.discriminatedUnion('kind
   choiceBase.extend({
     kind: z.literal('abilityIncrease'),
     abilities: z.array(abilitySchema).min(1, 'Pick at least one ability.'),
-    maxPerAbility: countSchema,
-    cap: countSchema,
+    maxPerAbility: abilityScoreSchema,
+    cap: abilityScoreSchema,
   }),
   choiceBase.extend({
     kind: z.literal('feat'),
@@ -94,14 +98,14 @@ export const benefitsShape = {
 };
 
 const choiceOptionSchema: z.ZodType<ChoiceOptionDef, ChoiceOptionDef> = z.object({
-  id: z.string(),
+  id: idSchema,
   name: nameSchema,
   text: markdownSchema.optional(),
   minLevel: z.int().optional(),
-  creatureId: z.string().optional(),
+  creatureId: idSchema.optional(),
   ...benefitsShape,
 });
 
 export const featureListSchema: z.ZodType<FeatureDef[], FeatureDef[]> = z
-  .array(z.object({ id: z.string(), level: levelSchema, name: nameSchema, text: rulesTextSchema, ...benefitsShape }))
+  .array(z.object({ id: idSchema, level: levelSchema, name: nameSchema, text: rulesTextSchema, ...benefitsShape }))
   .max(MAX_FEATURE_COUNT);

@@ -2,7 +2,15 @@ import { z } from 'zod';
 
 import { CASTING_KINDS, SPELL_SCHOOLS } from '@/constants/game';
 import { MAX_LENGTHS, MAX_ROLL_COUNT } from '@/rules/homebrew/limits';
-import { abilitySchema, damageTypeSchema, diceSchema, idListSchema, recordIdSchema } from '@/store/schemas/common';
+import {
+  abilitySchema,
+  boundedIntegerSchema,
+  damageTypeSchema,
+  diceSchema,
+  idListSchema,
+  idSchema,
+  recordIdSchema,
+} from '@/store/schemas/common';
 import {
   createRequiredTextSchema,
   markdownSchema,
@@ -24,12 +32,12 @@ const spellRollSchema = z.object({
   kind: rollKindSchema,
   label: sentenceSchema.optional(),
   dice: diceSchema.optional(),
-  bonus: z.int().optional(),
+  bonus: boundedIntegerSchema.optional(),
   addsSpellcastingModifier: z.boolean().optional(),
   damageTypes: z.array(damageTypeSchema).optional(),
   repeatCount: rollCountSchema.optional(),
   perSlotLevel: z
-    .object({ diceCount: rollCountSchema, bonus: z.int(), repeatCount: rollCountSchema })
+    .object({ diceCount: rollCountSchema, bonus: boundedIntegerSchema, repeatCount: rollCountSchema })
     .partial()
     .optional(),
   cantripScaling: z
@@ -66,8 +74,8 @@ export const spellSchema: z.ZodType<Spell, Spell> = z.object({
   rolls: z.array(spellRollSchema).max(MAX_ROLL_COUNT).optional(),
   activeEffect: activeEffectDefSchema.optional(),
   cannotTargetCaster: z.boolean().optional(),
-  summonId: z.string().optional(),
-  imageKey: z.string(),
+  summonId: idSchema.optional(),
+  imageKey: idSchema,
   source: z.literal('homebrew'),
   ownerId: z.string().optional(),
   updatedAt: z.string(),

@@ -37,5 +37,6 @@ export function FormDropdown<Value>({ path, ...fieldProps }: FormOptionsProps<Va
 
 export function FormSwitch({ path, ...rowProps }: { path: string; title: string; subtitle?: string }): ReactElement {
   const [isOn, setIsOn] = useFormField<boolean | undefined>(path);
-  return <SwitchRow {...rowProps} isOn={isOn ?? false} onChange={setIsOn} />;
+  const error = useFieldError(path);
+  return <SwitchRow {...rowProps} subtitle={error ?? rowProps.subtitle} isOn={isOn ?? false} onChange={setIsOn} />;
 }

@@ -86,13 +86,29 @@ test.each([
 });
 
 test('a record too large for device storage is rejected', async () => {
-  const json = editBackup('characters[0].notes', 'x'.repeat(700_000));
+  const json = editBackup('characters[0].notes', 'x'.repeat(2_000_000));
 
   expect(await findProblem(json)).toEqual({ cause: 'damaged', part: 'the character “Maelis”' });
 });
 
-test('homebrew cannot take the id of a bundled entry', async () => {
-  const json = VERSION_1_JSON.replaceAll('ember-psalm', 'fireball');
+test('homebrew too large to sync is rejected', async () => {
+  const json = editBackup('homebrew[0].entry.unknownField', '火'.repeat(90_000));
+
+  expect(await findProblem(json)).toEqual({ cause: 'damaged', part: 'the homebrew entry “Ember Psalm”' });
+});
+
+test.each([31, 100_000])('homebrew with a field nested %i levels deep is rejected', async (depth) => {
+  const nestedJson = '['.repeat(depth) + ']'.repeat(depth);
+  const json = editBackup('homebrew[0].entry.unknownField', 'NESTED').replace('"NESTED"', nestedJson);
+
+  expect(await findProblem(json)).toEqual({ cause: 'damaged', part: 'the homebrew entry “Ember Psalm”' });
+});
+
+test.each([
+  ['of a bundled entry', 'fireball'],
+  ['with a colon, which a copy could not remap', 'ember:psalm'],
+])('homebrew cannot take an id %s', async (_description, id) => {
+  const json = VERSION_1_JSON.replaceAll('ember-psalm', id);
 
   expect(await findProblem(json)).toEqual({ cause: 'damaged', part: 'the homebrew entry “Ember Psalm”' });
 });

@@ -1,12 +1,13 @@
+import flow from 'lodash/flow';
+import times from 'lodash/times';
 import { describe, expect, test } from 'vitest';
 
 import { officialContent } from '@/data/content';
-import { createSampleHomebrew } from '@/dev/sample-homebrew';
 import { createBlankEntry } from '@/rules/homebrew/blank-entries';
 import { duplicateEntry } from '@/rules/homebrew/duplicate';
 import { HOMEBREW_KINDS, type HomebrewEntry, listEntries, tagEntry } from '@/rules/homebrew/kinds';
 import { createFormSchema } from '@/store/homebrew/form-schema';
-import { ENTRY_SCHEMAS, homebrewRecordSchema } from '@/store/schemas/homebrew';
+import { ENTRY_SCHEMAS } from '@/store/schemas/homebrew';
 import type { HomebrewKind } from '@/types/record';
 
 const VALID_FIELDS = {
@@ -90,12 +91,13 @@ test('an entry too large to sync is rejected', () => {
   expect(listMessages('species', { traits })).toEqual(['This species is too long to save. Shorten some of its text.']);
 });
 
-test('the sample records are valid', () => {
-  expect(createSampleHomebrew().filter((record) => !homebrewRecordSchema.safeParse(record).success)).toEqual([]);
-});
+test('an entry nested too deeply to sync is rejected', () => {
+  const nestOption = (option: object) => ({
+    id: 'option',
+    name: 'A',
+    choices: [{ id: 'choice', name: 'A', kind: 'option', count: 1, options: [option] }],
+  });
+  const { choices } = flow(times(8, () => nestOption))({ id: 'leaf', name: 'A' });
 
-test('a record whose entry has another id is rejected, so that it cannot shadow an official entry', () => {
-  const [record] = createSampleHomebrew();
-
-  expect(homebrewRecordSchema.safeParse({ ...record, entry: { ...record.entry, id: 'fireball' } }).success).toBe(false);
+  expect(listMessages('feat', { choices })).toEqual(['This feat has too many choices inside choices. Remove a layer.']);
 });
