@@ -1,9 +1,8 @@
-import MarkdownIt from 'markdown-it';
-
+import { createMarkdownParser } from '@/utils/markdown-parser';
 import type { Html } from '@/utils/print/html';
 
-/** Only these constructs are parsed. HTML and images stay plain text, and a link keeps only its words. */
-const markdownParser = MarkdownIt('zero').enable(['heading', 'list', 'table', 'emphasis', 'link', 'newline', 'escape']);
+/** On paper, a link keeps only its words. */
+const markdownParser = createMarkdownParser();
 markdownParser.renderer.rules.link_open = () => '';
 markdownParser.renderer.rules.link_close = () => '';
 

@@ -8,13 +8,13 @@ import { listCardSpells } from '@/components/backup/print/card-layout';
 import type { PrintFonts } from '@/components/backup/print/page';
 import { renderSheetDocument, type SheetDocumentInput } from '@/components/backup/print/sheet-document';
 import { EMBLEM_IMAGES } from '@/data/illustrations/emblem-images';
-import { HOMEBREW_BACKGROUNDS, HOMEBREW_MOTIFS } from '@/data/illustrations/homebrew-art';
 import { SPELL_IMAGES } from '@/data/illustrations/spell-images';
 import type { Services } from '@/services';
 import type { FileService, PrintDocument } from '@/services/files/types';
 import type { Character } from '@/types/character';
 import type { Sheet } from '@/types/sheet';
 import { createFileName } from '@/utils/backup/file-name';
+import { getHomebrewArtParts } from '@/utils/homebrew-art';
 import { PAGE_LAYOUTS, type PaperSize } from '@/utils/print/paper';
 
 export type DocumentKind = 'sheet' | 'cards';
@@ -43,10 +43,9 @@ async function loadPortrait({ files, portraits }: PrintServices, { portraitId, l
 async function loadSpellPicture(files: FileService, imageKey: string): Promise<SpellPicture> {
   const image = SPELL_IMAGES[imageKey];
   if (image) return { uri: await files.loadImage(image.source) };
-  const [backgroundId, motifId] = imageKey.split('/');
-  const { source, motifColors } = HOMEBREW_BACKGROUNDS.find(({ id }) => id === backgroundId) ?? HOMEBREW_BACKGROUNDS[0];
-  const { path } = HOMEBREW_MOTIFS.find(({ id }) => id === motifId) ?? HOMEBREW_MOTIFS[0];
-  return { uri: await files.loadImage(source), motif: { path, color: motifColors[0] } };
+  const { background, motif } = getHomebrewArtParts(imageKey);
+  const uri = await files.loadImage(background.source);
+  return { uri, motif: { path: motif.path, color: background.motifColors[0] } };
 }
 
 async function loadSpellPictures(files: FileService, sheet: Sheet): Promise<Map<string, SpellPicture>> {
