@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { BackupCard } from '@/components/backup/backup-card';
 import { ExportCard } from '@/components/backup/export-card';
+import { FailureNotice } from '@/components/backup/failure-notice';
 import { ImportReview } from '@/components/backup/import-review';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -11,6 +12,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useBackupPicker } from '@/hooks/backup/use-backup-picker';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import { MAX_BACKUP_MEGABYTES } from '@/store/backup/format';
 import { describeProblem } from '@/store/backup/problems';
@@ -20,6 +22,7 @@ export function BackupScreen(): ReactElement {
   const { result, isReading, pickBackup, clearResult } = useBackupPicker();
   const [importSummary, setImportSummary] = useState<string>();
   usePreventRemove(result?.isValid === true, clearResult);
+  useAnnouncement(importSummary && `Imported ${importSummary}`);
 
   function finishImport(summary: string): void {
     setImportSummary(summary);
@@ -42,7 +45,6 @@ export function BackupScreen(): ReactElement {
     );
   }
 
-  const problem = result && describeProblem(result.problem);
   return (
     <Screen header={<ScreenHeader title="Backup" />} isFullWidth={isWide}>
       {importSummary && <Notice icon="check-circle-outline" tone="success" title="Imported" message={importSummary} />}
@@ -53,15 +55,8 @@ export function BackupScreen(): ReactElement {
           title="Import"
           subtitle={`A Castquill file, up to ${MAX_BACKUP_MEGABYTES} MB`}
           message="Restore a backup, or add a character or homebrew that a friend shared. You see what's inside before anything changes."
+          notice={result && <FailureNotice {...describeProblem(result.problem)} />}
         >
-          {problem && (
-            <Notice
-              icon="alert-circle-outline"
-              tone="danger"
-              title={problem.title}
-              message={`${problem.message} Nothing was imported.`}
-            />
-          )}
           <AppButton
             label="Choose a file"
             variant="outlined"

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -13,10 +13,12 @@ interface BackupCardProps {
   title: string;
   subtitle: string;
   message: string;
+  /** Shown in place of `message`. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
-export function BackupCard({ emblemId, title, subtitle, message, children }: BackupCardProps): ReactElement {
+export function BackupCard({ emblemId, title, subtitle, message, notice, children }: BackupCardProps): ReactElement {
   const { isWide, isShort } = useLayout();
   const hasBanner = isWide && !isShort;
   return (
@@ -33,9 +35,7 @@ export function BackupCard({ emblemId, title, subtitle, message, children }: Bac
           </AppText>
         </Column>
       </Row>
-      <AppText color="secondaryText" style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.message}>{notice ?? <AppText color="secondaryText">{message}</AppText>}</View>
       {children}
     </Card>
   );

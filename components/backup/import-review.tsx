@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { formatDate } from '@/components/account/labels';
 import { countImportedRecords, describeCounts } from '@/components/backup/describe-records';
+import { FailureNotice } from '@/components/backup/failure-notice';
 import { ImportList } from '@/components/backup/import-list';
 import { AppButton } from '@/components/ui/app-button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
@@ -12,6 +13,7 @@ import { Column } from '@/components/ui/stack';
 import { useImport } from '@/hooks/backup/use-import';
 import type { Backup } from '@/store/backup/format';
 import { getImportAction } from '@/store/backup/preview';
+import { IMPORT_FAILURE_TEXTS } from '@/store/backup/problems';
 import { formatCount } from '@/utils/format';
 
 interface ImportReviewProps {
@@ -23,7 +25,7 @@ interface ImportReviewProps {
 }
 
 export function ImportReview({ backup, fileName, onImported, onCancel }: ImportReviewProps): ReactElement {
-  const { preview, choices, needsSubscription, status, chooseAction, startImport } = useImport(backup);
+  const { preview, choices, needsSubscription, isImporting, failure, chooseAction, startImport } = useImport(backup);
   const [isConfirming, setIsConfirming] = useState(false);
   const summary = describeCounts(countImportedRecords(preview, choices));
   const items = [...preview.characters, ...preview.homebrew];
@@ -61,19 +63,12 @@ export function ImportReview({ backup, fileName, onImported, onCancel }: ImportR
     <AppButton label="Done" onPress={onCancel} />
   ) : (
     <Column gap="sm">
-      {status === 'writeFailed' && (
-        <Notice
-          icon="alert-circle-outline"
-          tone="danger"
-          title="Couldn't save the import"
-          message="Nothing was changed. Free up some space and try again."
-        />
-      )}
+      {failure && <FailureNotice {...IMPORT_FAILURE_TEXTS[failure]} />}
       <AppButton
         label={needsSubscription ? 'Subscribe and import' : 'Import'}
         icon={needsSubscription ? 'lock-outline' : 'tray-arrow-down'}
         isDisabled={summary === ''}
-        isLoading={status === 'importing'}
+        isLoading={isImporting}
         onPress={replacedCount > 0 ? () => setIsConfirming(true) : confirmImport}
       />
     </Column>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { usePaywall } from '@/hooks/use-paywall';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import type { Backup } from '@/store/backup/format';
-import { importBackup } from '@/store/backup/import';
+import { importBackup, type ImportFailure } from '@/store/backup/import';
 import {
   type ImportAction,
   type ImportChoices,
@@ -16,7 +16,9 @@ interface ImportFlow {
   preview: ImportPreview;
   choices: ImportChoices;
   needsSubscription: boolean;
-  status: 'idle' | 'importing' | 'writeFailed';
+  isImporting: boolean;
+  /** Why the last attempt changed nothing. */
+  failure?: ImportFailure;
   chooseAction: (itemKey: string, action: ImportAction) => void;
   /** Opens the Paywall when the tier has no room, and continues if the player subscribes there. */
   startImport: (onImported: () => void) => void;
@@ -26,16 +28,19 @@ export function useImport(backup: Backup): ImportFlow {
   const dispatch = useAppDispatch();
   const openPaywall = usePaywall();
   const [choices, setChoices] = useState<ImportChoices>({});
-  const [status, setStatus] = useState<ImportFlow['status']>('idle');
+  const [isImporting, setIsImporting] = useState(false);
+  const [failure, setFailure] = useState<ImportFailure>();
   const preview = useAppSelector((state) => selectImportPreview(state, backup));
   const needsSubscription = useAppSelector((state) => selectNeedsSubscription(state, backup, choices));
 
   function startImport(onImported: () => void): void {
-    setStatus('importing');
+    setIsImporting(true);
+    setFailure(undefined);
     void dispatch(importBackup(backup, choices)).then((outcome) => {
       if (outcome === 'imported') return onImported();
-      setStatus(outcome === 'writeFailed' ? outcome : 'idle');
+      setIsImporting(false);
       if (outcome === 'needsSubscription') openPaywall('characters', () => startImport(onImported));
+      else setFailure(outcome);
     });
   }
 
@@ -43,7 +48,8 @@ export function useImport(backup: Backup): ImportFlow {
     preview,
     choices,
     needsSubscription,
-    status,
+    isImporting,
+    failure,
     chooseAction: (itemKey, action) => setChoices({ ...choices, [itemKey]: action }),
     startImport,
   };

@@ -12,10 +12,16 @@ export function collectNameKeys(entries: HomebrewEntry[], ownId?: string): Set<s
 }
 
 /** Returns "Name (copy)", "Name (copy 2)" and so on: the first whose key is not in `usedNameKeys`. */
-export function createCopyName(name: string, usedNameKeys: ReadonlySet<string>): string {
+export function createCopyName(
+  name: string,
+  usedNameKeys: ReadonlySet<string>,
+  maxLength: number = MAX_LENGTHS.name,
+): string {
   for (let copyNumber = 1; ; copyNumber += 1) {
     const suffix = copyNumber === 1 ? ' (copy)' : ` (copy ${copyNumber})`;
-    const copyName = name.slice(0, MAX_LENGTHS.name - suffix.length) + suffix;
+    // The server refuses text with half of a surrogate pair.
+    const stem = name.slice(0, maxLength - suffix.length).replace(/[\uD800-\uDBFF]$/, '');
+    const copyName = (stem.trimEnd() + suffix).trimStart();
     if (!usedNameKeys.has(getNameKey(copyName))) return copyName;
   }
 }

@@ -1,22 +1,25 @@
-import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 
-import type { AppThunk, RootState } from '@/store';
+import type { AppThunk } from '@/store';
 import type { Backup } from '@/store/backup/format';
 import { planImport } from '@/store/backup/plan';
 import { type ImportChoices, selectNeedsSubscription } from '@/store/backup/preview';
-import { selectCharacters } from '@/store/characters';
 import { flushStorage } from '@/store/persistence/thunks';
 import { type EntryUpdate, eraseEntries, putEntries } from '@/store/records/slice';
 import { saveRecords } from '@/store/records/thunks';
+import { parseRecord, SCHEMA_VERSION } from '@/store/schemas/record';
+import { selectUsedPortraitIds } from '@/store/sync/portraits';
 import type { TaggedRecord } from '@/types/record';
 
-/** Only `imported` changes the device. */
-export type ImportOutcome = 'imported' | 'needsSubscription' | 'writeFailed';
+export type ImportFailure = 'copyFailed' | 'writeFailed';
 
-function selectPortraitIds(state: RootState): string[] {
-  return compact(selectCharacters(state).map(({ portraitId }) => portraitId));
+/** Only `imported` changes the device. */
+export type ImportOutcome = 'imported' | 'needsSubscription' | ImportFailure;
+
+/** A homebrew id that is also a word of the format, such as "fire", corrupts the records in which it is remapped. */
+function isStorable({ kind, record }: TaggedRecord): boolean {
+  return parseRecord(kind, SCHEMA_VERSION, record).isValid;
 }
 
 /** Saves `records` in one write. If that fails, restores the previous entries and resolves to `false`. */
@@ -40,7 +43,8 @@ export function importBackup(backup: Backup, choices: ImportChoices): AppThunk<P
   return async (dispatch, getState, { createId, portraits }) => {
     if (selectNeedsSubscription(getState(), backup, choices)) return 'needsSubscription';
     const plan = planImport(getState(), backup, choices, createId);
-    const prunableIds = selectPortraitIds(getState());
+    if (!plan.records.every(isStorable)) return 'copyFailed';
+    const prunableIds = selectUsedPortraitIds(getState());
     try {
       // Portraits go first, so that no saved character lacks its picture. One that is already here never changes.
       for (const portraitId of difference([...plan.portraits.keys()], await portraits.listIds())) {
@@ -52,7 +56,7 @@ export function importBackup(backup: Backup, choices: ImportChoices): AppThunk<P
       return 'writeFailed';
     } finally {
       // A file that cannot be deleted only wastes space, so the failure is not shown.
-      for (const portraitId of difference(prunableIds, selectPortraitIds(getState()))) {
+      for (const portraitId of difference(prunableIds, selectUsedPortraitIds(getState()))) {
         await portraits.remove(portraitId).catch(() => undefined);
       }
     }

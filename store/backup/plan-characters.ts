@@ -13,8 +13,6 @@ import {
 import type { Character } from '@/types/character';
 import type { PlayState } from '@/types/play-state';
 
-const MAX_COPY_STEM_LENGTH = MAX_CHARACTER_NAME_LENGTH - ' (copy 99)'.length;
-
 export interface CharacterPlan {
   character: Character;
   playState?: PlayState;
@@ -26,11 +24,6 @@ interface PlanContext {
   existingCharacters: Character[];
   portraits: Backup['portraits'];
   createId: () => string;
-}
-
-function createCharacterCopyName(name: string, usedNameKeys: Set<string>): string {
-  const stem = name.slice(0, MAX_COPY_STEM_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
-  return createCopyName(stem.trimEnd(), usedNameKeys).trimStart();
 }
 
 export function planCharacters(
@@ -61,7 +54,7 @@ export function planCharacters(
     if (action !== 'keepBoth') return [{ character, playState, jpegBase64 }];
 
     const id = createId();
-    const name = createCharacterCopyName(record.name, nameKeys);
+    const name = createCopyName(record.name, nameKeys, MAX_CHARACTER_NAME_LENGTH);
     nameKeys.add(getNameKey(name));
     return [
       {

@@ -1,6 +1,3 @@
-import isEqual from 'lodash/isEqual';
-
-import { deriveSheet, reconcilePlayState } from '@/rules';
 import type { RootState } from '@/store';
 import type { Backup } from '@/store/backup/format';
 import { type CharacterPlan, planCharacters } from '@/store/backup/plan-characters';
@@ -11,7 +8,8 @@ import { selectCharacters } from '@/store/characters';
 import { selectContent, selectHomebrewRecords } from '@/store/content';
 import { selectRecord } from '@/store/records/selectors';
 import { putEntries, recordsReducer } from '@/store/records/slice';
-import type { Character } from '@/types/character';
+import { listRefittedPlayStates } from '@/store/refit-play-states';
+import type { Content } from '@/types/content';
 import type { HomebrewRecord, TaggedRecord } from '@/types/record';
 
 export interface ImportPlan {
@@ -28,23 +26,10 @@ function listCharacterRecords(state: RootState, { character, playState }: Charac
   return nextPlayState ? [characterRecord, { kind: 'playState', record: nextPlayState }] : [characterRecord];
 }
 
-/** Returns the play states of `characters` that must change to fit their maximums once `homebrew` is saved. */
-function listReconciledPlayStates(
-  state: RootState,
-  characters: Character[],
-  homebrew: HomebrewRecord[],
-): TaggedRecord[] {
-  if (homebrew.length === 0) return [];
+/** Returns the content as it will be once `homebrew` is saved. */
+function selectContentWith(state: RootState, homebrew: HomebrewRecord[]): Content {
   const update = putEntries(homebrew.map((data) => ({ kind: 'homebrew', entry: { data, isPending: true } })));
-  const previousContent = selectContent(state);
-  const content = selectContent({ ...state, records: recordsReducer(state.records, update) });
-  return characters.flatMap((character): TaggedRecord[] => {
-    const playState = selectRecord(state, 'playState', character.id);
-    if (!playState) return [];
-    const previousSheet = deriveSheet(character, previousContent, playState);
-    const record = reconcilePlayState(playState, previousSheet, deriveSheet(character, content, playState));
-    return isEqual(record, playState) ? [] : [{ kind: 'playState', record }];
-  });
+  return selectContent({ ...state, records: recordsReducer(state.records, update) });
 }
 
 /** Returns everything that importing `backup` writes. It changes nothing itself. */
@@ -64,12 +49,14 @@ export function planImport(
   }));
   const plans = planCharacters(characterItems, choices, { existingCharacters, portraits: backup.portraits, createId });
   const keptCharacters = existingCharacters.filter(({ id }) => !plans.some(({ character }) => character.id === id));
+  const refittedPlayStates =
+    homebrew.length > 0 ? listRefittedPlayStates(state, keptCharacters, selectContentWith(state, homebrew)) : [];
 
   return {
     records: [
       ...homebrew.map((record): TaggedRecord => ({ kind: 'homebrew', record })),
       ...plans.flatMap((plan) => listCharacterRecords(state, plan)),
-      ...listReconciledPlayStates(state, keptCharacters, homebrew),
+      ...refittedPlayStates,
       ...remapIds(preview.favorites, newIds).map((record): TaggedRecord => ({ kind: 'favorite', record })),
     ],
     portraits: new Map(

@@ -1,4 +1,5 @@
 import { BACKUP_FILE_SUFFIX, MAX_BACKUP_MEGABYTES } from '@/store/backup/format';
+import type { ImportFailure } from '@/store/backup/import';
 
 /** Why a file cannot be imported. */
 export type BackupProblem =
@@ -6,7 +7,17 @@ export type BackupProblem =
   /** `part` names the invalid record or field in the player's words. */
   | { cause: 'damaged'; part: string };
 
-export function describeProblem(problem: BackupProblem): { title: string; message: string } {
+export interface ProblemText {
+  title: string;
+  message: string;
+}
+
+export const IMPORT_FAILURE_TEXTS: Record<ImportFailure, ProblemText> = {
+  copyFailed: { title: "Couldn't keep both", message: 'Choose Replace or Skip instead.' },
+  writeFailed: { title: "Couldn't save the import", message: 'Free up some space and try again.' },
+};
+
+export function describeProblem(problem: BackupProblem): ProblemText {
   switch (problem.cause) {
     case 'unreadable':
       return {

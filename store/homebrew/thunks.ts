@@ -1,4 +1,3 @@
-import { deriveSheet, reconcilePlayState } from '@/rules';
 import type { TaggedEntry } from '@/rules/homebrew/kinds';
 import { prepareEntry } from '@/rules/homebrew/prepare-entry';
 import type { AppThunk } from '@/store';
@@ -7,21 +6,16 @@ import { selectIsFavorite, toggleFavorite } from '@/store/favorites';
 import { selectCharactersUsingEntry } from '@/store/homebrew/selectors';
 import { selectRecord } from '@/store/records/selectors';
 import { deleteRecords, saveRecords } from '@/store/records/thunks';
-import type { HomebrewRecord, TaggedRecord } from '@/types/record';
+import { listRefittedPlayStates } from '@/store/refit-play-states';
+import type { HomebrewRecord } from '@/types/record';
 
 /** Runs `change`, then fits the play states of the characters that used `entryId` to their new maximums. */
 function changeEntry(entryId: string, change: AppThunk): AppThunk {
   return (dispatch, getState) => {
     const previousState = getState();
     dispatch(change);
-    const [previousContent, content] = [previousState, getState()].map((state) => selectContent(state));
-    const records = selectCharactersUsingEntry(previousState, entryId).flatMap((character): TaggedRecord[] => {
-      const playState = selectRecord(previousState, 'playState', character.id);
-      if (!playState) return [];
-      const previousSheet = deriveSheet(character, previousContent, playState);
-      const record = reconcilePlayState(playState, previousSheet, deriveSheet(character, content, playState));
-      return record === playState ? [] : [{ kind: 'playState', record }];
-    });
+    const characters = selectCharactersUsingEntry(previousState, entryId);
+    const records = listRefittedPlayStates(previousState, characters, selectContent(getState()));
     if (records.length > 0) dispatch(saveRecords(records));
   };
 }

@@ -9,6 +9,7 @@ import type { Scene } from '@/scripts/screenshots/scene';
 import type { HomebrewRecord } from '@/types/record';
 
 const BACKUP_BYTES = readFileSync('tests/fixtures/backup-v1.castquill.json');
+const FAIL_STORAGE_WRITES_SCRIPT = `void (Storage.prototype.setItem = () => { throw new Error('Storage is full'); })`;
 
 const [maelis] = createSampleCharacters();
 const [spell, identicalSpell] = createSampleHomebrew();
@@ -60,6 +61,18 @@ export const scenes: Scene[] = [
       await capture('confirm');
       await tapControl(page, 'Replace');
       await capture('imported');
+    },
+  },
+  {
+    name: 'backup-full-storage',
+    data: { isPaid: true },
+    async run({ page, capture }) {
+      await openBackup(page);
+      await chooseFile(page, BACKUP_BYTES);
+      await page.evaluate(FAIL_STORAGE_WRITES_SCRIPT);
+      await tapControl(page, 'Import');
+      await page.getByText("Couldn't save the import").waitFor();
+      await capture('write-failed');
     },
   },
   {

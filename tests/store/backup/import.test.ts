@@ -151,6 +151,25 @@ describe('colliding homebrew', () => {
     expect(getMaxHp(store, zoe.id)).toBe(54);
   });
 
+  test('whose id is a word of the format is not copied into unreadable records', async () => {
+    const renamedIds = new Map([['ember-psalm', 'fire']]);
+    const homebrew = remapIds(editHomebrew('ember-psalm', { range: 'Touch' }), renamedIds);
+    const { store } = await openTestStore({ isPaid: true, homebrew });
+    const { records } = store.getState();
+
+    expect(await store.dispatch(importBackup(remapIds(backup, renamedIds), {}))).toBe('copyFailed');
+    expect(store.getState().records).toBe(records);
+  });
+
+  test('gets a copy name that splits no emoji', async () => {
+    const name = '🔥'.repeat(30);
+    const { store } = await openTestStore({ isPaid: true, homebrew: editHomebrew('ember-psalm', { name, level: 9 }) });
+
+    await store.dispatch(importBackup({ ...backup, homebrew: editHomebrew('ember-psalm', { name }) }, {}));
+
+    expect(listHomebrewNames(store)).toContain(`${'🔥'.repeat(26)} (copy)`);
+  });
+
   test('with the name of a bundled entry is renamed', async () => {
     const { store } = await openTestStore({ isPaid: true });
 
