@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { type DiscardPrompt, useDiscardGuard } from '@/hooks/use-discard-guard';
 import { usePaywall } from '@/hooks/use-paywall';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { type HomebrewEntry, tagEntry } from '@/rules/homebrew/kinds';
@@ -18,8 +17,7 @@ export interface EntryForm {
   form: UseFormReturn<HomebrewEntry>;
   /** Validates, saves and leaves the editor. After a lapse it opens the Paywall first and keeps the form. */
   save: () => void;
-  /** Set while an attempt to leave with unsaved changes awaits the player's answer. */
-  discardPrompt?: { onConfirm: () => void; onCancel: () => void };
+  discardPrompt?: DiscardPrompt;
 }
 
 export function useEntryForm(kind: HomebrewKind, initialEntry: HomebrewEntry): EntryForm {
@@ -28,25 +26,19 @@ export function useEntryForm(kind: HomebrewKind, initialEntry: HomebrewEntry): E
   const openPaywall = usePaywall();
   const content = useAppSelector(selectContent);
   const isPaid = useAppSelector((state) => selectAccess(state).isPaid);
-  const isSavedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
 
   // `raw` keeps the fields that this version's schema does not know.
   const resolver = zodResolver(createFormSchema(kind, initialEntry.id, content), undefined, { raw: true });
   const form = useForm<HomebrewEntry>({ defaultValues: initialEntry, resolver });
   const { isDirty } = useFormState({ control: form.control });
-
-  usePreventRemove(isDirty, ({ data }) => {
-    if (isSavedRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
-  });
+  const { discardPrompt, leaveUnguarded } = useDiscardGuard(isDirty);
 
   function storeEntry(entry: HomebrewEntry): void {
-    if (isSavedRef.current) return;
-    isSavedRef.current = true;
-    dispatch(saveHomebrewEntry(tagEntry(kind, entry)));
-    dispatch(showToast(`${entry.name.trim()} is saved in Homebrew.`));
-    navigation.goBack();
+    leaveUnguarded(() => {
+      dispatch(saveHomebrewEntry(tagEntry(kind, entry)));
+      dispatch(showToast(`${entry.name.trim()} is saved in Homebrew.`));
+      navigation.goBack();
+    });
   }
 
   function save(): void {
@@ -55,12 +47,5 @@ export function useEntryForm(kind: HomebrewKind, initialEntry: HomebrewEntry): E
     )();
   }
 
-  const discardPrompt = blockedAction && {
-    onConfirm: () => {
-      setBlockedAction(undefined);
-      navigation.dispatch(blockedAction);
-    },
-    onCancel: () => setBlockedAction(undefined),
-  };
   return { form, save, discardPrompt };
 }

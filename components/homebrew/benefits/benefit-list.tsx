@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { ActionForm } from '@/components/homebrew/benefits/action-form';
 import { AddBenefitSheet } from '@/components/homebrew/benefits/add-benefit-sheet';
@@ -60,11 +59,6 @@ export function BenefitList({ path, isEffectsOnly }: BenefitListProps): ReactEle
   const [isAdding, setIsAdding] = useState(false);
   const openState = { openPath, onOpen: setOpenPath };
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsAdding(true);
-  }
-
   function addBenefit(templateId: BenefitTemplateId): void {
     const name: string = getValues(joinPath(path, 'name')) ?? '';
     const { listName, item } = BENEFIT_TEMPLATES[templateId]({ id: createScopedId(), name });
@@ -108,7 +102,7 @@ export function BenefitList({ path, isEffectsOnly }: BenefitListProps): ReactEle
         renderForm={(props) => <ChoiceForm {...props} />}
       />
       <CastingChangeRows path={path} />
-      <AppButton label="Add a benefit" icon="plus" variant="outlined" onPress={openMenu} />
+      <AppButton label="Add a benefit" icon="plus" variant="outlined" onPress={() => setIsAdding(true)} />
       {isAdding && (
         <AddBenefitSheet
           groups={isEffectsOnly ? EFFECT_GROUPS : ALL_GROUPS}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { FormPreview } from '@/components/homebrew/editor/form-preview';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SplitView } from '@/components/ui/split-view';
@@ -42,16 +42,7 @@ export function EntryEditor({ kind, initialEntry, isNew, children }: EntryEditor
           {children}
         </SplitView>
       </EditorSessionContext>
-      {discardPrompt && (
-        <ConfirmDialog
-          {...discardPrompt}
-          title="Discard your changes?"
-          message={`What you changed in this ${kind} hasn't been saved.`}
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-        />
-      )}
+      <DiscardDialog prompt={discardPrompt} message={`What you changed in this ${kind} hasn't been saved.`} />
     </FormProvider>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { FormPreview } from '@/components/homebrew/editor/form-preview';
 import { IconAction } from '@/components/ui/icon-action';
@@ -16,15 +15,10 @@ export function PreviewAction(): ReactElement | null {
   const { isWide } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
 
-  function openPreview(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   if (isWide) return null;
   return (
     <>
-      <IconAction icon="eye-outline" label={`Preview the ${kind}`} onPress={openPreview} />
+      <IconAction icon="eye-outline" label={`Preview the ${kind}`} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ModalSheet title="Preview" onClose={() => setIsOpen(false)}>
           <FormPreview kind={kind} control={control} />

@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FieldFrame, type FieldFrameProps } from '@/components/homebrew/fields/field-frame';
 import { OptionSheet } from '@/components/homebrew/fields/option-sheet';
@@ -34,11 +34,6 @@ function Dropdown<Value>({
   const labels = options.filter(({ value }) => values.includes(value)).map(({ label }) => label);
   const summary = labels.join(', ') || placeholder;
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function handlePick({ value }: FieldOption<Value>): void {
     if (!isMultiple) setIsOpen(false);
     onPick(value);
@@ -46,7 +41,7 @@ function Dropdown<Value>({
 
   return (
     <FieldFrame {...frameProps}>
-      <Card aria-label={`${frameProps.label}: ${summary}`} onPress={openSheet} style={styles.button}>
+      <Card aria-label={`${frameProps.label}: ${summary}`} onPress={() => setIsOpen(true)} style={styles.button}>
         <AppText color={labels.length > 0 ? 'text' : 'secondaryText'} numberOfLines={3} style={styles.summary}>
           {summary}
         </AppText>

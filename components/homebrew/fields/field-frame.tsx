@@ -1,14 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/stack';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <AppText variant="caption" color="danger" role="alert">
-      {message}
-    </AppText>
+    <View aria-live="polite">
+      <AppText variant="caption" color="danger" role="alert">
+        {message}
+      </AppText>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { FieldFrame, FieldHint } from '@/components/homebrew/fields/field-frame';
 import { LinkSheet } from '@/components/homebrew/fields/link-sheet';
@@ -34,11 +34,6 @@ export function MarkdownField({ path, label, placeholder }: MarkdownFieldProps):
   function applyEdit(edit: (text: string, selection: TextSelection) => string): void {
     setText(edit(text, selectionRef.current ?? { start: text.length, end: text.length }));
     selectionRef.current = undefined;
-  }
-
-  function openLinkSheet(): void {
-    Keyboard.dismiss();
-    setIsLinking(true);
   }
 
   function addLink(option: FieldOption): void {
@@ -80,7 +75,12 @@ export function MarkdownField({ path, label, placeholder }: MarkdownFieldProps):
           label={`Add a bullet to ${label}`}
           onPress={() => applyEdit(insertBullet)}
         />
-        <IconAction {...toolProps} icon="link-variant" label={`Add a link to ${label}`} onPress={openLinkSheet} />
+        <IconAction
+          {...toolProps}
+          icon="link-variant"
+          label={`Add a link to ${label}`}
+          onPress={() => setIsLinking(true)}
+        />
         <Column isFlexible />
         <AppButton
           variant="text"

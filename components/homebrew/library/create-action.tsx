@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { KIND_LABELS } from '@/components/homebrew/kind-labels';
 import { AppButton } from '@/components/ui/app-button';
@@ -17,11 +17,6 @@ export function CreateAction(): ReactElement {
     return { title: name, subtitle: offer, icon, onPress: () => openEditor({ kind }) };
   });
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <AppButton
@@ -30,7 +25,7 @@ export function CreateAction(): ReactElement {
         icon="plus"
         isCompact
         style={styles.button}
-        onPress={openMenu}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && <MenuSheet title="New homebrew" items={items} onClose={() => setIsOpen(false)} />}
     </>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ArtSheet } from '@/components/homebrew/spell-form/art-sheet';
 import { SpellArt } from '@/components/spells/spell-art';
@@ -14,14 +14,9 @@ export function ArtField(): ReactElement {
   const [imageKey, setImageKey] = useFormField<string>('imageKey');
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <Card isFlush aria-label="Change picture" onPress={openSheet} style={styles.card}>
+      <Card isFlush aria-label="Change picture" onPress={() => setIsOpen(true)} style={styles.card}>
         <SpellArt imageKey={imageKey} style={StyleSheet.absoluteFill} />
         <Row gap="xs" style={styles.badge}>
           <Icon name="palette-outline" size={18} tint={ART_COLORS.gold} />
