@@ -10,7 +10,7 @@ import { TextLink } from '@/components/account/text-link';
 import { IconAction } from '@/components/ui/icon-action';
 import { Screen } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
-import { SPACING } from '@/constants/theme';
+import { ART_COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { useCheckout } from '@/hooks/account/use-checkout';
 import { useLeaveWhen } from '@/hooks/account/use-leave-when';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -73,5 +73,12 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   topHero: { flexGrow: 1, minHeight: 190 },
   body: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: SPACING.lg, paddingBottom: SPACING.xs },
-  closeAction: { position: 'absolute', top: SPACING.md, left: SPACING.md },
+  // Opaque, because text scrolls under it on a small phone.
+  closeAction: {
+    position: 'absolute',
+    top: SPACING.md,
+    left: SPACING.md,
+    borderRadius: RADIUS.pill,
+    backgroundColor: ART_COLORS.shade,
+  },
 });

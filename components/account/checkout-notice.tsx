@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import type { Checkout } from '@/hooks/account/use-checkout';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const NOTICES: Partial<Record<Checkout['status'], ComponentProps<typeof Notice>>> = {
   pending: {
@@ -43,5 +44,6 @@ interface CheckoutNoticeProps {
 
 export function CheckoutNotice({ status }: CheckoutNoticeProps): ReactElement | null {
   const notice = NOTICES[status];
+  useAnnouncement(notice?.title);
   return notice ? <Notice {...notice} /> : null;
 }

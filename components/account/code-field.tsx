@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/theme';
 import { CODE_LENGTH } from '@/hooks/account/use-sign-in';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-palette';
 
 interface CodeFieldProps {
@@ -17,6 +18,7 @@ interface CodeFieldProps {
 /** Six boxes under one transparent input, so that typing, paste and autofill all work as in any field. */
 export function CodeField({ code, error, onChange }: CodeFieldProps): ReactElement {
   const palette = usePalette();
+  useAnnouncement(error);
   const idleBorderColor = error ? palette.danger : palette.outline;
   return (
     <Column gap="sm">

@@ -9,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { CODE_LENGTH, MAX_EMAIL_LENGTH, type SignInFlow } from '@/hooks/account/use-sign-in';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface StepProps {
   flow: SignInFlow;
@@ -19,6 +20,7 @@ function getFieldError({ error }: SignInFlow): string | undefined {
 }
 
 function ServerErrorNotice({ flow: { error, retry } }: StepProps): ReactElement | null {
+  useAnnouncement(error?.kind === 'server' ? error.title : undefined);
   if (error?.kind !== 'server') return null;
   const action = { label: 'Retry', onPress: retry };
   return <Notice icon="cloud-off-outline" tone="danger" title={error.title} message={error.message} action={action} />;

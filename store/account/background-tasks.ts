@@ -1,6 +1,6 @@
 import type { Services } from '@/services';
 import type { AppStore } from '@/store';
-import { removeOrphanedToken } from '@/store/account/thunks';
+import { reconcileToken } from '@/store/account/thunks';
 import { startEntitlementMonitor } from '@/store/entitlement/monitor';
 import { checkExpiry } from '@/store/entitlement/thunks';
 import { removeUnusedPortraitFiles } from '@/store/sync/portraits';
@@ -14,7 +14,7 @@ export function startBackgroundTasks(store: AppStore, services: Services): () =>
 
   store.dispatch(checkExpiry());
   void Promise.all([
-    store.dispatch(removeOrphanedToken()).catch(reportError),
+    store.dispatch(reconcileToken()).catch(reportError),
     store.dispatch(removeUnusedPortraitFiles()).catch(reportError),
   ]).then(() => {
     if (!isStopped) stopFunctions = [startEntitlementMonitor(store, services), startSyncScheduler(store, services)];

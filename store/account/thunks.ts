@@ -30,7 +30,7 @@ export function signIn(email: string, code: string): AppThunk<Promise<void>> {
 function endSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing, tokenStore }) => {
     dispatch(setSession(null));
-    // After a failure, `removeOrphanedToken` removes it at the next launch.
+    // After a failure, `reconcileToken` removes it at the next launch.
     await tokenStore.remove().catch(() => undefined);
     const [verification] = await Promise.allSettled([billing.getEntitlement()]);
     if (verification.status === 'rejected' || getState().account.session) return;
@@ -65,9 +65,13 @@ export function deleteAccount(): AppThunk<Promise<void>> {
   };
 }
 
-/** The iOS keychain outlives an uninstall, so a fresh install may find a token that has no session. */
-export function removeOrphanedToken(): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, { tokenStore }) => {
+/**
+ * The secure store and the session can disagree at launch: the iOS keychain outlives an uninstall, and a device backup
+ * restores the session without its token.
+ */
+export function reconcileToken(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { tokenStore }) => {
     if (!getState().account.session) await tokenStore.remove();
+    else if (!(await tokenStore.read())) dispatch(handleRefusedToken());
   };
 }

@@ -1,8 +1,10 @@
+import { hasErrorCode } from '@/services/api/api-error';
 import type { DeviceEntitlement, PlanId, PurchaseResult } from '@/services/billing/types';
 import type { AppThunk, RootState } from '@/store';
 import { selectCorrectedTime, setServerOffset } from '@/store/clock';
 import { selectAccess } from '@/store/entitlement/access';
 import { setEntitlement } from '@/store/entitlement/slice';
+import { handleRefusedToken } from '@/store/sync/ownership';
 
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 
@@ -43,7 +45,12 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
     dispatch(checkExpiry());
     const { account, entitlement: previous } = getState();
-    const entitlement = await billing.getEntitlement().catch(() => undefined);
+    const entitlement = await billing.getEntitlement().catch((error: unknown) => {
+      // Sync may be off or paused, and then nothing else would ask the player to sign in again.
+      const isSameSession = getState().account.session === account.session;
+      if (isSameSession && hasErrorCode(error, 'unauthenticated')) dispatch(handleRefusedToken());
+      return undefined;
+    });
     // A purchase, a sign-in or a sign-out during the request has the newer answer.
     const isStale =
       getState().account.session?.accountId !== account.session?.accountId ||

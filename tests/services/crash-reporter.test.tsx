@@ -19,6 +19,8 @@ function startReporter(send: (envelope: Envelope) => Promise<object>) {
 }
 
 afterEach(() => close());
+// `advanceTimers` runs on a real interval.
+afterAll(() => jest.useRealTimers());
 
 test('without a DSN, Sentry is not started', () => {
   createCrashReporter({ dsn: undefined }).reportError(new Error('Unreported'));

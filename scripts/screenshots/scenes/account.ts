@@ -137,7 +137,11 @@ export const scenes: Scene[] = [
   {
     name: 'account-other',
     data: createSignedInData({ ownerAccountId: 'previous-account' }),
-    storageEntries: [createSettingsEntry({ isOffline: true }), ['record/character/cut', '{"data":{']],
+    storageEntries: [
+      createSettingsEntry({ isOffline: true }),
+      [TOKEN_KEY, 'sample-token'],
+      ['record/character/cut', '{"data":{'],
+    ],
     async run({ page, capture }) {
       await tapControl(page, 'OK');
       await tapControl(page, 'Settings');

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { deleteAccount, removeOrphanedToken, signOut } from '@/store/account/thunks';
+import { deleteAccount, reconcileToken, signOut } from '@/store/account/thunks';
 import { selectCharacters } from '@/store/characters';
 import { selectAccess } from '@/store/entitlement/access';
-import { purchasePlan } from '@/store/entitlement/thunks';
+import { purchasePlan, refreshEntitlement } from '@/store/entitlement/thunks';
 import { flushStorage } from '@/store/persistence/thunks';
 import { assignRecordsToAccount, replaceRecordsWithAccount } from '@/store/sync/ownership';
 import { selectSyncStatus } from '@/store/sync/status';
@@ -40,7 +40,7 @@ test('the token is only in the token store', async () => {
 test('a token left by an earlier install is removed', async () => {
   const device = await openDevice(createTestServer());
   await device.services.tokenStore.write('orphaned');
-  await device.store.dispatch(removeOrphanedToken());
+  await device.store.dispatch(reconcileToken());
 
   expect(await device.services.tokenStore.read()).toBeUndefined();
 });
@@ -207,4 +207,37 @@ test('signing out works when the secure store fails', async () => {
   await phone.store.dispatch(signOut());
 
   expect(phone.getState().account.session).toBeNull();
+});
+
+/** A device backup holds the stored records and session, with one unsynced edit, but not the token. */
+async function restoreFromBackup() {
+  const { phone, tablet } = await openDevicePair(createTestServer());
+  phone.editWizard({ name: 'Renamed' });
+  await phone.services.tokenStore.remove();
+  await phone.restart();
+  await phone.store.dispatch(reconcileToken());
+  return { phone, tablet };
+}
+
+test('a device restored from a backup asks for sign-in', async () => {
+  const { phone } = await restoreFromBackup();
+
+  expect(selectSyncStatus(phone.getState())).toBe('sessionExpired');
+});
+
+test('a device restored from a backup sends its queue after sign-in', async () => {
+  const { phone, tablet } = await restoreFromBackup();
+  await phone.signIn();
+  await phone.sync();
+  await tablet.sync();
+
+  expect(tablet.getWizard()?.name).toBe('Renamed');
+});
+
+test('a token refused while checking the subscription asks for sign-in', async () => {
+  const { phone } = await openDevicePair(createTestServer());
+  await phone.services.tokenStore.write('revoked');
+  await phone.store.dispatch(refreshEntitlement());
+
+  expect(phone.getState().account.session?.isExpired).toBe(true);
 });

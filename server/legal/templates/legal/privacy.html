@@ -2,7 +2,7 @@
 {% block title %}Privacy policy{% endblock %}
 {% block content %}
 <h1>Privacy policy</h1>
-<p>Castquill is provided by {{ operator_name }}. It works without an account, and what you create stays on your device unless you turn on sync. We show no ads, don't track you and don't sell data.</p>
+<p>Castquill is provided by {{ operator_name }}. It works without an account, and what you create reaches us only if you turn on sync. Your device's own backup to Apple or Google may include it; we can't read that backup. We show no ads, don't track you and don't sell data.</p>
 
 <h2>What we handle, and for how long</h2>
 <ul>
