@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 
 import { BaseItemField } from '@/components/equipment/base-item-field';
@@ -16,12 +15,15 @@ import {
 import { UsageFields } from '@/components/equipment/usage-fields';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { Column } from '@/components/ui/stack';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useInventory } from '@/hooks/sheet/use-inventory';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch } from '@/hooks/use-store';
 import { saveCustomItem } from '@/store/sheet/inventory';
@@ -55,30 +57,28 @@ export function CustomItemForm({ view, inventoryId }: CustomItemFormProps): Reac
     defaultValues: createFormValues(line?.entry, line?.name),
   });
   const { isDirty, errors } = form.formState;
-  const [isSaved, setIsSaved] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const { discardPrompt, leaveUnguarded } = useDiscardGuard(isDirty);
+  // One id for the whole visit, so that a second tap on Save replaces the new item instead of adding another.
+  const [newInventoryId] = useState(createId);
   const errorMessage = errors.root?.message ?? errors.name?.message ?? errors.weight?.message;
 
-  usePreventRemove(isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useAnnouncement(errors.root?.message);
 
   function saveItem(values: CustomItemValues): void {
-    const original = line?.entry ?? { id: createId(), quantity: 1, isEquipped: false };
+    const original = line?.entry ?? { id: newInventoryId, quantity: 1, isEquipped: false };
     const refusalReason = dispatch(saveCustomItem(character.id, applyFormValues(original, values)));
     if (refusalReason) form.setError('root', { message: refusalReason });
-    else setIsSaved(true);
+    else leaveUnguarded(() => navigation.goBack());
   }
 
   const footer = (
     <>
       {errorMessage ? (
-        <AppText variant="caption" color="danger" aria-live="polite" isCentered>
-          {`Not saved. ${errorMessage}`}
-        </AppText>
+        <Column aria-live="polite">
+          <AppText variant="caption" color="danger" isCentered>{`Not saved. ${errorMessage}`}</AppText>
+        </Column>
       ) : null}
-      <AppButton label="Save item" isDisabled={isSaved} onPress={() => void form.handleSubmit(saveItem)()} />
+      <AppButton label="Save item" onPress={() => void form.handleSubmit(saveItem)()} />
     </>
   );
   return (
@@ -109,17 +109,7 @@ export function CustomItemForm({ view, inventoryId }: CustomItemFormProps): Reac
           maxLength: MAX_ITEM_NOTES_LENGTH,
         })}
       </Screen>
-      {blockedAction && (
-        <ConfirmDialog
-          title="Discard your changes?"
-          message="This item hasn't been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onCancel={() => setBlockedAction(undefined)}
-        />
-      )}
+      <DiscardDialog prompt={discardPrompt} message="This item hasn't been saved." />
     </FormProvider>
   );
 }

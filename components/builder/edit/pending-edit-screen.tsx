@@ -1,14 +1,14 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ReviewScreen } from '@/components/builder/edit/review-screen';
 import type { EditorProps } from '@/components/builder/editor-props';
 import { StepFooter } from '@/components/builder/step-footer';
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
+import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { usePendingEdit } from '@/hooks/builder/use-pending-edit';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { compareSheets, deriveSheet } from '@/rules';
 import { storeCharacter } from '@/store/characters';
@@ -39,27 +39,16 @@ export function PendingEditScreen({
   const content = useAppSelector(selectContent);
   const { editedCharacter, hasChanges, setEditedCharacter } = usePendingEdit(character);
   const [isReviewing, setIsReviewing] = useState(false);
-  const [characterBeforeEdit, setCharacterBeforeEdit] = useState<Character>();
-  const [leaveAction, setLeaveAction] = useState<NavigationAction>();
+  const { discardPrompt, leaveUnguarded } = useDiscardGuard(hasChanges);
   const editedSheet = deriveSheet(editedCharacter, content);
   const problem = findProblem?.(editedCharacter);
 
-  usePreventRemove(hasChanges && !characterBeforeEdit, ({ data }) => setLeaveAction(data.action));
-  // Leaving waits for the render that lifts the prevention above.
-  const leaveAfterEdit = useEffectEvent((before: Character) => {
-    const { openedItems } = compareSheets(deriveSheet(before, content), editedSheet);
+  function applyEdit(): void {
+    const { openedItems } = compareSheets(deriveSheet(character, content), editedSheet);
+    dispatch(storeCharacter(editedCharacter));
     if (openedItems.length > 0) return navigation.replace('Choices', { characterId: character.id });
     dispatch(showToast('Change saved.'));
     navigation.goBack();
-  });
-  useEffect(() => {
-    if (characterBeforeEdit) leaveAfterEdit(characterBeforeEdit);
-  }, [characterBeforeEdit]);
-
-  function applyEdit(): void {
-    if (characterBeforeEdit) return;
-    setCharacterBeforeEdit(character);
-    dispatch(storeCharacter(editedCharacter));
   }
 
   const action = {
@@ -71,9 +60,9 @@ export function PendingEditScreen({
     <>
       {isReviewing ? (
         <ReviewScreen
-          before={characterBeforeEdit ?? character}
+          before={character}
           after={editedCharacter}
-          onConfirm={applyEdit}
+          onConfirm={() => leaveUnguarded(applyEdit)}
           onCancel={() => setIsReviewing(false)}
         />
       ) : (
@@ -85,20 +74,7 @@ export function PendingEditScreen({
           {children({ character: editedCharacter, onChange: setEditedCharacter }, editedSheet)}
         </Screen>
       )}
-      {leaveAction && (
-        <ConfirmDialog
-          title="Discard this change?"
-          message={`${character.name} stays as before.`}
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={() => {
-            setLeaveAction(undefined);
-            navigation.dispatch(leaveAction);
-          }}
-          onCancel={() => setLeaveAction(undefined)}
-        />
-      )}
+      <DiscardDialog prompt={discardPrompt} message={`${character.name} stays as before.`} />
     </>
   );
 }

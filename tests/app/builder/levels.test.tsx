@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createHero, expectChange, loadCharacters, openSheet } from '@/tests/app/builder/support';
+import { createHero, expectChange, loadCharacters } from '@/tests/app/builder/support';
+import { openSheet } from '@/tests/app/sheet/support';
 import { findControl, pressControl } from '@/tests/support/render-app';
 import type { Character } from '@/types/character';
 
@@ -84,7 +85,7 @@ describe('Edit build', () => {
     await pressControl(/^Ability scores Str/);
     await pressControl('Increase Strength');
     await pressControl('Back');
-    expect(screen.getByText('Discard this change?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 
     await pressControl('Discard');
 
