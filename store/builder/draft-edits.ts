@@ -13,19 +13,14 @@ import { applySuggestedSelection } from '@/store/builder/selections';
 import type { AbilityScores, Character, ScoreMethod } from '@/types/character';
 import type { Content } from '@/types/content';
 
-export function getSuggestedScores(character: Character, content: Content): AbilityScores {
+function getSuggestedScores(character: Character, content: Content): AbilityScores {
   const startingClass = getContentIndex(content).classes.get(character.levels[0]?.classId);
   return assignStandardArray(startingClass?.suggestedAbilityOrder);
 }
 
 function applySuggestedIncreases(character: Character, content: Content): Character {
-  // One level is enough to rank the abilities, and keeps the suggestion fast for a high starting level.
-  const cleared = applySelection(
-    { ...character, levels: character.levels.slice(0, 1) },
-    BACKGROUND_ABILITIES_CHOICE_ID,
-    [],
-  );
-  return { ...applySuggestedSelection(cleared, BACKGROUND_ABILITIES_CHOICE_ID, content), levels: character.levels };
+  const cleared = applySelection(character, BACKGROUND_ABILITIES_CHOICE_ID, []);
+  return applySuggestedSelection(cleared, BACKGROUND_ABILITIES_CHOICE_ID, content);
 }
 
 /** Sets the base scores and the background's increases to what suits the starting class. */

@@ -4,6 +4,7 @@ import { officialContent } from '@/data/content';
 import { createCharacterDraft } from '@/rules';
 import { setDraftBackground, setDraftClass, setScoreMethod } from '@/store/builder/draft-edits';
 import { finishDraft } from '@/store/builder/drafts';
+import { applySuggestedSelection } from '@/store/builder/selections';
 import { listStepProblems } from '@/store/builder/steps';
 import { selectCharacter } from '@/store/characters';
 import { selectAccess } from '@/store/entitlement/access';
@@ -58,4 +59,12 @@ test("finishing an old draft does not displace the free tier's first character",
   store.dispatch(finishDraft('draft'));
 
   expect([...selectAccess(store.getState()).readOnlyCharacterIds]).toEqual(['draft']);
+});
+
+test('a suggestion for one choice does not depend on choices that are still open', () => {
+  const rogue = setDraftBackground(setDraftClass(emptyDraft, 'rogue', officialContent), 'sage', officialContent);
+
+  const { selections } = applySuggestedSelection(rogue, 'rogue/1/expertise', officialContent);
+
+  expect(selections['rogue/1/expertise']).toEqual(['skill.arcana', 'skill.history']);
 });
