@@ -14,8 +14,8 @@ import { useStartBuilder } from '@/hooks/builder/use-start-builder';
 import { useCharacterView } from '@/hooks/sheet/use-character-view';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDetailSelection } from '@/hooks/use-detail-selection';
+import { useFocusedSelector } from '@/hooks/use-focused-selector';
 import { useLayout } from '@/hooks/use-layout';
-import { useAppSelector } from '@/hooks/use-store';
 import { selectListedCharacters } from '@/store/sheet/selectors';
 import type { Character } from '@/types/character';
 
@@ -25,7 +25,7 @@ export function CharacterOverviewScreen(): ReactElement {
   const navigation = useAppNavigation();
   const startBuilder = useStartBuilder();
   const { isWide, contentWidth } = useLayout();
-  const characters = useAppSelector(selectListedCharacters);
+  const characters = useFocusedSelector(selectListedCharacters);
   const [selectedId, selectCharacter] = useDetailSelection((characterId) => {
     if (characters.some(({ id }) => id === characterId)) navigation.navigate('Sheet', { characterId });
   });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useDeferredValue, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { formatPointsLeft } from '@/components/builder/scores-editor';
@@ -15,13 +15,13 @@ import { useBackButton } from '@/hooks/use-back-button';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { updateBuilderState } from '@/store/builder/draft-edits';
+import { selectDraftName, storeDraftAnswers } from '@/store/builder/drafts';
 import { BUILDER_STEPS, listStepProblems } from '@/store/builder/steps';
-import { storeCharacter } from '@/store/characters';
 import { selectContent } from '@/store/content';
+import { findNameProblem } from '@/store/sheet/character-name';
 import type { Character } from '@/types/character';
 
 const LAST_STEP_INDEX = BUILDER_STEPS.length - 1;
-const NAME_ERROR = 'Give your character a name.';
 
 interface BuilderStepsProps {
   draft: Character;
@@ -35,10 +35,13 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
   const saveDraft = useSaveDraft(draft);
   const [hasTriedSave, setHasTriedSave] = useState(false);
   const stepIndex = Math.min(draft.builder?.stepIndex ?? 0, LAST_STEP_INDEX);
+  // The two pages that a swipe can reveal mount and update in a later render, which keeps each tap cheap.
+  const deferredStepIndex = useDeferredValue(stepIndex, Infinity);
+  const deferredDraft = useDeferredValue(draft);
   const problems = listStepProblems(draft, content);
-  const hasName = draft.name.trim() !== '';
-  const nameError = hasTriedSave && !hasName ? NAME_ERROR : undefined;
-  const storeDraft = (next: Character): void => dispatch(storeCharacter(next));
+  const nameProblem = useAppSelector((state) => findNameProblem(selectDraftName(state, draft.id)));
+  const nameError = hasTriedSave ? nameProblem : undefined;
+  const storeDraft = (next: Character): void => dispatch(storeDraftAnswers(next));
 
   function openStep(nextIndex: number): void {
     Keyboard.dismiss();
@@ -54,7 +57,7 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
     // A swipe can pass a step that is not complete.
     const openIndex = problems.findIndex(Boolean);
     if (openIndex >= 0) return { label: `Go to ${BUILDER_STEPS[openIndex].name}`, onPress: () => openStep(openIndex) };
-    return { label: 'Save character', onPress: hasName ? saveDraft : () => setHasTriedSave(true) };
+    return { label: 'Save character', onPress: nameProblem ? () => setHasTriedSave(true) : saveDraft };
   }
 
   function getStatus(): string | undefined {
@@ -81,9 +84,13 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
       <Pager pageIndex={stepIndex} onPageChange={openStep}>
         {BUILDER_STEPS.map(({ id }, index) => (
           <Fragment key={id}>
-            {/* Only pages that a swipe can reveal are mounted, which keeps each tap and keystroke cheap. */}
-            {Math.abs(index - stepIndex) <= 1 && (
-              <StepPage stepId={id} character={draft} nameError={nameError} onChange={storeDraft} />
+            {(index === stepIndex || Math.abs(index - deferredStepIndex) <= 1) && (
+              <StepPage
+                stepId={id}
+                character={index === stepIndex ? draft : deferredDraft}
+                nameError={nameError}
+                onChange={storeDraft}
+              />
             )}
           </Fragment>
         ))}

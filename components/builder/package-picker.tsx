@@ -5,13 +5,20 @@ import { formatPackage, formatPackageLetter } from '@/components/options/equipme
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
-import type { Background, ClassDef } from '@/types/character-option';
+import type { Background, ClassDef, EquipmentPackage } from '@/types/character-option';
 
 interface PackagePickerProps {
   owner?: ClassDef | Background;
   /** Default: the first package. */
   selectedId?: string;
   onSelect: (packageId: string) => void;
+}
+
+/** "gold", "gear", or "gear A" when several packages have items. */
+function describePackage(packages: EquipmentPackage[], packageIndex: number): string {
+  if (packages[packageIndex].items.length === 0) return 'gold';
+  const gearCount = packages.filter(({ items }) => items.length > 0).length;
+  return gearCount > 1 ? `gear ${formatPackageLetter(packageIndex)}` : 'gear';
 }
 
 export function PackagePicker({ owner, selectedId, onSelect }: PackagePickerProps): ReactElement | null {
@@ -26,9 +33,7 @@ export function PackagePicker({ owner, selectedId, onSelect }: PackagePickerProp
           <SelectableRow
             key={entry.id}
             role="radio"
-            title={
-              entry.items.length > 0 ? `${owner.name} gear ${formatPackageLetter(packageIndex)}` : `${owner.name} gold`
-            }
+            title={`${owner.name} ${describePackage(packages, packageIndex)}`}
             subtitle={formatPackage(entry, index)}
             isSelected={entry === selectedPackage}
             onPress={() => onSelect(entry.id)}

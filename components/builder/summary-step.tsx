@@ -1,48 +1,36 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DraftNameField } from '@/components/builder/draft-name-field';
 import type { EditorProps } from '@/components/builder/editor-props';
 import { PackagePicker } from '@/components/builder/package-picker';
 import { ResultingNumbers } from '@/components/builder/resulting-numbers';
 import { TwoColumns } from '@/components/builder/two-columns';
+import { OpenChoicesNotice } from '@/components/choices/open-choices-notice';
 import { Emblem } from '@/components/ui/emblem';
 import { ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Stepper } from '@/components/ui/stepper';
-import { TextField } from '@/components/ui/text-field';
-import { MAX_CHARACTER_LEVEL, MAX_CHARACTER_NAME_LENGTH } from '@/constants/game';
+import { MAX_CHARACTER_LEVEL } from '@/constants/game';
 import { RADIUS } from '@/constants/theme';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { deriveSheet, getContentIndex, setStartingClass } from '@/rules';
 import { updateBuilderState } from '@/store/builder/draft-edits';
 import { selectContent } from '@/store/content';
-import { formatCount } from '@/utils/format';
 
 interface SummaryStepProps extends EditorProps {
   nameError?: string;
 }
 
 export function SummaryStep({ character: draft, nameError, onChange }: SummaryStepProps): ReactElement {
-  const navigation = useAppNavigation();
   const content = useAppSelector(selectContent);
   const startingClass = getContentIndex(content).classes.get(draft.levels[0]?.classId);
-  const { species, background, openItems } = deriveSheet(draft, content);
+  const sheet = deriveSheet(draft, content);
+  const { species, background } = sheet;
 
   const identity = (
     <>
-      <TextField
-        label="Name"
-        placeholder="What are you called?"
-        value={draft.name}
-        error={nameError}
-        maxLength={MAX_CHARACTER_NAME_LENGTH}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        onChangeText={(name) => onChange({ ...draft, name })}
-      />
+      <DraftNameField characterId={draft.id} error={nameError} />
       {startingClass && (
         <RowGroup>
           <ListRow
@@ -66,13 +54,8 @@ export function SummaryStep({ character: draft, nameError, onChange }: SummarySt
         </RowGroup>
       )}
       <ResultingNumbers character={draft} />
-      {startingClass && openItems.length > 0 && (
-        <Notice
-          icon="clipboard-list-outline"
-          title={`${formatCount(openItems.length, 'choice')} to make`}
-          message="Skills, languages and the like. Make them now, or after you save."
-          onPress={() => navigation.navigate('Choices', { characterId: draft.id })}
-        />
+      {startingClass && (
+        <OpenChoicesNotice sheet={sheet} message="Skills, languages and the like. Make them now, or after you save." />
       )}
     </>
   );

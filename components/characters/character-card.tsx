@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { FilledAction } from '@/components/characters/filled-action';
 import { RosterCard, type RosterEntryProps } from '@/components/characters/roster-card';
-import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconAction } from '@/components/ui/icon-action';
@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { type ColorName, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useFocusedSelector } from '@/hooks/use-focused-selector';
 import { useAppSelector } from '@/hooks/use-store';
 import { getMaxHp } from '@/rules';
 import { selectPlaySheet, selectPlayState } from '@/store/play/selectors';
@@ -31,8 +32,8 @@ function renderStat(icon: IconName, color: ColorName, text: string): ReactElemen
 export function CharacterCard(props: RosterEntryProps): ReactElement | null {
   const { id: characterId, name } = props.character;
   const navigation = useAppNavigation();
-  const sheet = useAppSelector((state) => selectPlaySheet(state, characterId));
-  const hp = useAppSelector((state) => selectPlayState(state, characterId)?.hp);
+  const sheet = useFocusedSelector((state) => selectPlaySheet(state, characterId));
+  const hp = useFocusedSelector((state) => selectPlayState(state, characterId)?.hp);
   const isReadOnly = useAppSelector((state) => selectIsReadOnly(state, characterId));
   if (!sheet) return null;
 
@@ -48,7 +49,11 @@ export function CharacterCard(props: RosterEntryProps): ReactElement | null {
   const playButton = props.isCompact ? (
     <IconAction icon="sword-cross" label={`Play ${name}`} color="goldText" onPress={openPlay} />
   ) : (
-    <AppButton label="Play" accessibilityLabel={`Play ${name}`} isCompact onPress={openPlay} />
+    <FilledAction label={`Play ${name}`} onPress={openPlay} style={styles.play}>
+      <AppText variant="strong" color="onGold" maxFontSizeMultiplier={1.4}>
+        Play
+      </AppText>
+    </FilledAction>
   );
 
   return (
@@ -70,4 +75,5 @@ export function CharacterCard(props: RosterEntryProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   stat: { marginRight: SPACING.xs },
+  play: { paddingHorizontal: SPACING.md },
 });

@@ -6,13 +6,11 @@ import { AppText } from '@/components/ui/app-text';
 import { IconAction } from '@/components/ui/icon-action';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
-import { useAppSelector } from '@/hooks/use-store';
-import { getContentIndex } from '@/rules';
-import { selectContent } from '@/store/content';
+import { useContentIndex } from '@/hooks/builder/use-content-index';
 
 export function DraftCard(props: RosterEntryProps): ReactElement {
   const { character, onDelete } = props;
-  const index = getContentIndex(useAppSelector(selectContent));
+  const index = useContentIndex();
   const title = character.name.trim() || 'Unnamed hero';
   const subtitle =
     joinFacts([

@@ -1,33 +1,19 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { FilledAction } from '@/components/characters/filled-action';
 import { Icon } from '@/components/ui/icon';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { SPACING } from '@/constants/theme';
 
 /** The +. It sits in the header, because a floating button would cover the cards' Play buttons. */
 export function NewCharacterAction({ onPress }: { onPress: () => void }): ReactElement {
-  const palette = usePalette();
   return (
-    <Pressable
-      role="button"
-      aria-label="New character"
-      onPress={onPress}
-      style={({ pressed }) => [styles.button, { backgroundColor: palette.gold }, pressed && styles.pressed]}
-    >
+    <FilledAction label="New character" onPress={onPress} style={styles.button}>
       <Icon name="plus" size={26} color="onGold" />
-    </Pressable>
+    </FilledAction>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginRight: SPACING.sm,
-    borderRadius: RADIUS.card,
-  },
-  pressed: { opacity: 0.7 },
+  button: { marginRight: SPACING.sm },
 });

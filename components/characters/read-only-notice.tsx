@@ -7,7 +7,7 @@ interface ReadOnlyNoticeProps {
   title?: string;
 }
 
-export function ReadOnlyNotice({ title = 'This character is read-only' }: ReadOnlyNoticeProps): ReactElement {
+export function ReadOnlyNotice({ title = 'Read-only character' }: ReadOnlyNoticeProps): ReactElement {
   const openPaywall = usePaywall();
   return (
     <Notice

@@ -20,6 +20,8 @@ import { buildSearchIndex, findMatches } from '@/utils/text-search';
 /** A shorter list fits on about one screen, and needs no search. */
 const MIN_SEARCHABLE_COUNT = 8;
 const MIN_FULL_CARD_WIDTH = 360;
+/** How far beyond the viewport cards are mounted, in points. */
+const DRAW_DISTANCE = 200;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface RosterProps {
@@ -88,6 +90,7 @@ export function Roster({ characters, width, selectedId, onOpen, onCreate }: Rost
         keyExtractor={({ id }) => id}
         getItemType={({ draft }) => (draft ? 'draft' : 'character')}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

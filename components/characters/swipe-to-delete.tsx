@@ -27,10 +27,14 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   function renderAction(): ReactElement {
     return (
       <View aria-hidden style={[styles.action, { backgroundColor: palette.dangerTint }]}>
-        <Icon name="trash-can-outline" color="danger" />
-        <AppText variant="label" color="danger" maxFontSizeMultiplier={1.3}>
-          Delete
-        </AppText>
+        {isSwiping && (
+          <>
+            <Icon name="trash-can-outline" color="danger" />
+            <AppText variant="label" color="danger" maxFontSizeMultiplier={1.3}>
+              Delete
+            </AppText>
+          </>
+        )}
       </View>
     );
   }

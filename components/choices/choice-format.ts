@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy';
 
+import { formatQuantity } from '@/components/equipment/item-format';
 import type { IconName } from '@/components/ui/icon';
 import type { ContentIndex } from '@/rules';
 import { describeOption } from '@/rules/progression/option-description';
@@ -35,7 +36,7 @@ export function formatSelections({ definition, selectedIds }: SheetChoice, index
     .map(([optionId, count]) => {
       const { name } = describeOption(definition, optionId, index);
       if (definition.kind === 'abilityIncrease') return `${name}\u00A0+${count}`;
-      return count > 1 ? `${name} ×${count}` : name;
+      return formatQuantity(name, count);
     })
     .join(', ');
 }

@@ -7,6 +7,7 @@ import { ChoiceOptionRow } from '@/components/choices/choice-option-row';
 import { CreateHomebrewButton } from '@/components/homebrew/homebrew-entry-button';
 import { RulesText } from '@/components/markdown/rules-text';
 import { PickButton } from '@/components/options/pick-button';
+import { Deferred } from '@/components/ui/deferred';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
@@ -66,9 +67,11 @@ export function ChoiceOptionList(props: ChoiceEditorProps): ReactElement {
         <CreateHomebrewButton kind={kind} classId={kind === 'subclass' ? choice.classId : undefined} />
       )}
       {unavailableOptions.length > 0 && (
-        <Section title="Not available">
-          <RowGroup>{unavailableOptions.map(renderOption)}</RowGroup>
-        </Section>
+        <Deferred>
+          <Section title="Not available">
+            <RowGroup>{unavailableOptions.map(renderOption)}</RowGroup>
+          </Section>
+        </Deferred>
       )}
       {openOption && (
         <ModalSheet title={openOption.name} onClose={() => setOpenOption(undefined)}>

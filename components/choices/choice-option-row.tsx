@@ -2,6 +2,7 @@ import truncate from 'lodash/truncate';
 import type { ReactElement } from 'react';
 
 import { SelectableRow } from '@/components/choices/selectable-row';
+import { formatQuantity } from '@/components/equipment/item-format';
 import { IconAction } from '@/components/ui/icon-action';
 import type { ChoiceOption } from '@/rules';
 import type { SheetChoice } from '@/types/sheet';
@@ -35,7 +36,7 @@ export function ChoiceOptionRow({
   return (
     <SelectableRow
       role={choice.count === 1 ? 'radio' : 'checkbox'}
-      title={selectedCount > 1 ? `${name} ×${selectedCount}` : name}
+      title={formatQuantity(name, selectedCount)}
       subtitle={unavailableReason ?? (summary || excerpt)}
       isSelected={selectedCount > 0}
       isDisabled={unavailableReason !== undefined}

@@ -1,14 +1,16 @@
-import { useIsFocused } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ChoiceStep } from '@/components/choices/choice-step';
 import { ChoicesOverview } from '@/components/choices/choices-overview';
 import { useChoiceRun } from '@/hooks/builder/use-choice-run';
-import { useBackButton } from '@/hooks/use-back-button';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch } from '@/hooks/use-store';
 import { storeCharacter } from '@/store/characters';
 import type { Character } from '@/types/character';
 import type { Sheet } from '@/types/sheet';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface GuidedChoicesProps {
   character: Character;
@@ -18,9 +20,14 @@ interface GuidedChoicesProps {
 /** The run through "Choices to make". Every selection is saved at once. */
 export function GuidedChoices({ character, sheet }: GuidedChoicesProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const run = useChoiceRun(character, sheet);
   const item = run.steps.at(-1);
-  useBackButton(run.openPreviousStep, useIsFocused() && item !== undefined);
+  // Android's back button and the iOS swipe return one step, as the Back button does.
+  usePreventRemove(item !== undefined, ({ data: { action } }) => {
+    if (BACK_ACTION_TYPES.includes(action.type)) run.openPreviousStep();
+    else navigation.dispatch(action);
+  });
 
   if (!item) return <ChoicesOverview characterName={character.name} sheet={sheet} run={run} />;
   return (

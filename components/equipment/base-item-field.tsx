@@ -1,7 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { ChipPickerSheet } from '@/components/equipment/chip-picker-sheet';
 import type { CustomItemValues } from '@/components/equipment/custom-item-schema';
@@ -50,11 +49,6 @@ export function BaseItemField(): ReactElement {
     suggestName(`+${value} ${baseItem?.name}`);
   }
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
   const magicChips = MAGIC_BONUSES.map((value) => (
     <AppChip
       key={value}
@@ -82,7 +76,7 @@ export function BaseItemField(): ReactElement {
           subtitle={baseItem?.name ?? 'No weapon or armor'}
           leading={<ItemIcon item={baseItem} isActive />}
           hasChevron
-          onPress={openPicker}
+          onPress={() => setIsPicking(true)}
         />
         {targets.length > 0 && <ListRow title="Magic bonus" accessory={<Row>{magicChips}</Row>} />}
       </RowGroup>

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { ChipPickerSheet } from '@/components/equipment/chip-picker-sheet';
 import type { CustomItemValues } from '@/components/equipment/custom-item-schema';
@@ -50,11 +49,6 @@ export function BonusFields(): ReactElement {
     return <ListRow key={index} title={label} accessory={controls} />;
   }
 
-  function openPicker(): void {
-    Keyboard.dismiss();
-    setIsPicking(true);
-  }
-
   function addBonus(bonus: ItemBonus): void {
     if (!hasKind(bonus)) field.onChange([...bonuses, bonus]);
   }
@@ -71,7 +65,7 @@ export function BonusFields(): ReactElement {
     <Section title="Bonuses">
       <RowGroup>
         {bonuses.map(renderBonus)}
-        <ListRow title="Add a bonus" icon="plus" color="goldText" onPress={openPicker} />
+        <ListRow title="Add a bonus" icon="plus" color="goldText" onPress={() => setIsPicking(true)} />
       </RowGroup>
       {isPicking && (
         <ChipPickerSheet title="Add a bonus" groups={groups} onPick={addBonus} onClose={() => setIsPicking(false)} />

@@ -1,11 +1,12 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import sumBy from 'lodash/sumBy';
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CatalogItemSheet } from '@/components/equipment/catalog-item-sheet';
 import { CatalogRow } from '@/components/equipment/catalog-row';
 import { CATALOG_CATEGORIES, type CatalogCategory, findCatalogItems } from '@/components/equipment/catalog-search';
+import { formatQuantity } from '@/components/equipment/item-format';
 import { AppButton } from '@/components/ui/app-button';
 import { AppChip } from '@/components/ui/app-chip';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -35,12 +36,7 @@ export function CatalogPage({ character }: { character: Character }): ReactEleme
 
   function addItem(item: Item, quantity: number): void {
     dispatch(addCatalogItem(character.id, item.id, quantity));
-    dispatch(showToast(`Added ${item.name}${quantity > 1 ? ` ×${quantity}` : ''}`));
-  }
-
-  function openDetail(item: Item): void {
-    Keyboard.dismiss();
-    setOpenItem(item);
+    dispatch(showToast(`Added ${formatQuantity(item.name, quantity)}.`));
   }
 
   function renderItem({ item }: ListRenderItemInfo<Item>): ReactElement {
@@ -52,7 +48,7 @@ export function CatalogPage({ character }: { character: Character }): ReactEleme
         <CatalogRow
           item={item}
           ownedCount={ownedCount}
-          onOpen={() => openDetail(item)}
+          onOpen={() => setOpenItem(item)}
           onAdd={() => addItem(item, 1)}
         />
       </View>

@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { InventoryLine } from '@/hooks/sheet/use-inventory';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppDispatch } from '@/hooks/use-store';
 import { attuneItem, equipItem, setItemQuantity } from '@/store/sheet/inventory';
 
@@ -20,6 +21,7 @@ export function InventoryControls({
 }: InventoryControlsProps): ReactElement {
   const dispatch = useAppDispatch();
   const [refusalReason, setRefusalReason] = useState<string>();
+  useAnnouncement(refusalReason);
   return (
     <>
       <RowGroup>

@@ -17,6 +17,7 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { showToast } from '@/store/overlays';
 import { unpackItem } from '@/store/sheet/inventory';
 import type { CharacterView } from '@/store/sheet/selectors';
+import { formatCount } from '@/utils/format';
 
 interface InventoryItemSheetProps {
   view: CharacterView;
@@ -44,7 +45,7 @@ export function InventoryItemSheet({
   function unpack(): void {
     onClose();
     dispatch(unpackItem(character.id, entry));
-    dispatch(showToast(`Unpacked ${name}`));
+    dispatch(showToast(`Unpacked ${name}.`));
   }
 
   return (
@@ -64,7 +65,7 @@ export function InventoryItemSheet({
         <Notice
           icon="lightning-bolt-outline"
           tone="gold"
-          title={`${charges.remaining} of ${charges.max} charges left`}
+          title={`${charges.remaining} of ${formatCount(charges.max, 'charge')} left`}
           message="Spend and restore them in Play."
         />
       )}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { describeBonuses } from '@/components/equipment/item-bonuses';
-import { formatItemHighlight, formatWeight } from '@/components/equipment/item-format';
+import { formatItemHighlight, formatQuantity, formatWeight } from '@/components/equipment/item-format';
 import { ItemIcon } from '@/components/equipment/item-icon';
 import { AppChip } from '@/components/ui/app-chip';
 import { AppText } from '@/components/ui/app-text';
@@ -49,7 +49,7 @@ export function InventoryRow({ view: { character, isReadOnly }, line, onOpen }: 
   return (
     <Column>
       <ListRow
-        title={entry.quantity > 1 ? `${name} ×${entry.quantity}` : name}
+        title={formatQuantity(name, entry.quantity)}
         subtitle={describeLine(line)}
         leading={<ItemIcon item={item} isActive={entry.isEquipped} />}
         trailing={isReadOnly && entry.isEquipped && <Tag label="Equipped" />}

@@ -4,15 +4,15 @@ import type { ReactElement } from 'react';
 import {
   formatArmorClass,
   formatCost,
+  formatItemList,
   formatWeaponDamage,
   formatWeight,
   getPackContents,
 } from '@/components/equipment/item-format';
 import { RulesText } from '@/components/markdown/rules-text';
 import { Card } from '@/components/ui/card';
-import { useAppSelector } from '@/hooks/use-store';
-import { type ContentIndex, getContentIndex } from '@/rules';
-import { selectContent } from '@/store/content';
+import { useContentIndex } from '@/hooks/builder/use-content-index';
+import type { ContentIndex } from '@/rules';
 import type { Armor, Item, Weapon } from '@/types/item';
 import { formatDice } from '@/utils/format';
 
@@ -41,13 +41,10 @@ function listArmorFacts(armor: Armor): Fact[] {
 }
 
 function listFacts(item: Item, index: ContentIndex): Fact[] {
-  const contentNames = getPackContents(item)?.map(
-    ({ itemId, quantity }) => `${index.items.get(itemId)?.name}${quantity > 1 ? ` ×${quantity}` : ''}`,
-  );
   return [
     ...(item.kind === 'weapon' ? listWeaponFacts(item) : []),
     ...(item.kind === 'armor' ? listArmorFacts(item) : []),
-    ['Holds', contentNames?.join(', ')],
+    ['Holds', formatItemList(getPackContents(item) ?? [], index)],
     ['Weight', item.weightLb > 0 ? formatWeight(item.weightLb) : undefined],
     ['Cost', formatCost(item.costGp)],
   ];
@@ -55,7 +52,7 @@ function listFacts(item: Item, index: ContentIndex): Fact[] {
 
 /** A bundled item's numbers and rules, with its properties linked to the glossary. */
 export function ItemDescription({ item }: { item: Item }): ReactElement {
-  const index = getContentIndex(useAppSelector(selectContent));
+  const index = useContentIndex();
   const factLines = listFacts(item, index)
     .filter(([, markdown]) => markdown)
     .map(([label, markdown]) => `- **${label}:** ${markdown}`);

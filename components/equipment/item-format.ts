@@ -1,6 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import round from 'lodash/round';
 
+import type { ContentIndex } from '@/rules';
 import type { Armor, Item, Tool, Weapon } from '@/types/item';
 import { formatDice } from '@/utils/format';
 
@@ -22,6 +23,18 @@ export function formatCost(costGp: number): string {
   const copperCount = Math.round(costGp * 1000) / 10;
   if (copperCount % 100 === 0) return `${copperCount / 100} GP`;
   return copperCount % 10 === 0 ? `${copperCount / 10} SP` : `${copperCount} CP`;
+}
+
+/** "Handaxe ×4", or only the name for one. */
+export function formatQuantity(name: string, quantity: number): string {
+  return quantity > 1 ? `${name} ×${quantity}` : name;
+}
+
+/** "Greataxe, Handaxe ×4". */
+export function formatItemList(items: { itemId: string; quantity: number }[], index: ContentIndex): string {
+  return items
+    .map(({ itemId, quantity }) => formatQuantity(index.items.get(itemId)?.name ?? 'Unknown item', quantity))
+    .join(', ');
 }
 
 export function formatWeaponDamage({ damage, damageType }: Weapon): string {

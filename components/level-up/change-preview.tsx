@@ -3,34 +3,14 @@ import type { ReactElement } from 'react';
 import { getItemIcon } from '@/components/choices/choice-format';
 import { listSelectionChanges } from '@/components/level-up/selection-changes';
 import { ValueChanges } from '@/components/level-up/value-changes';
-import { FeatureRow } from '@/components/options/feature-row';
+import { FeatureSection } from '@/components/sheet/feature-section';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
 import { compareSheets } from '@/rules';
-import type { Sheet, SheetFeature } from '@/types/sheet';
-
-interface GrantSectionProps {
-  title: string;
-  features: SheetFeature[];
-  names: string[];
-}
-
-function GrantSection({ title, features, names }: GrantSectionProps): ReactElement | null {
-  if (features.length === 0 && names.length === 0) return null;
-  return (
-    <Section title={title}>
-      <RowGroup>
-        {features.map((feature) => (
-          <FeatureRow key={feature.id} feature={feature} subtitle={feature.sourceLabel} />
-        ))}
-        {names.length > 0 && <ListRow title={names.join(', ')} />}
-      </RowGroup>
-    </Section>
-  );
-}
+import type { Sheet } from '@/types/sheet';
 
 interface ChangePreviewProps {
   before: Sheet;
@@ -64,8 +44,8 @@ export function ChangePreview({ before, after }: ChangePreviewProps): ReactEleme
           <ValueChanges changes={changedValues} />
         </Section>
       )}
-      <GrantSection title="You gain" features={gainedFeatures} names={gainedNames} />
-      <GrantSection title="You lose" features={lostFeatures} names={lostNames} />
+      <FeatureSection title="You gain" features={gainedFeatures} otherNames={gainedNames} />
+      <FeatureSection title="You lose" features={lostFeatures} otherNames={lostNames} />
       {openedItems.length > 0 && (
         <Section title="To choose next">
           <RowGroup>

@@ -2,8 +2,7 @@ import partition from 'lodash/partition';
 import { type ReactElement, useState } from 'react';
 
 import { SelectableRow } from '@/components/choices/selectable-row';
-import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
+import { DisclosureRow } from '@/components/ui/disclosure-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { useOptionDetail } from '@/hooks/builder/use-option-detail';
@@ -60,13 +59,12 @@ export function LevelClassList({ character, selectedId, onSelect }: LevelClassLi
       <RowGroup>
         {listedClasses.map(renderClass)}
         {otherClasses.length > 0 && (
-          <ListRow
+          <DisclosureRow
             icon="call-split"
             title="Another class"
             subtitle="Multiclassing needs 13 in the primary ability of the new class and of each class that you have."
-            aria-expanded={isExpanded}
-            trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />}
-            onPress={() => setIsExpanded(!isExpanded)}
+            isExpanded={isExpanded}
+            onChange={setIsExpanded}
           />
         )}
         {isExpanded && otherClasses.map(renderClass)}

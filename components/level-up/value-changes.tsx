@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { DisclosureRow } from '@/components/ui/disclosure-row';
 import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
@@ -39,12 +39,11 @@ export function ValueChanges({ changes }: { changes: ValueChange[] }): ReactElem
     <RowGroup>
       {primaryChanges.map(renderChange)}
       {secondaryChanges.length > 0 && (
-        <ListRow
+        <DisclosureRow
           title={formatCount(secondaryChanges.length, 'related number')}
           subtitle="Skills, saves, attacks and the like"
-          aria-expanded={isExpanded}
-          trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />}
-          onPress={() => setIsExpanded(!isExpanded)}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
         />
       )}
       {isExpanded && secondaryChanges.map(renderChange)}

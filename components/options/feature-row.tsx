@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { RulesText } from '@/components/markdown/rules-text';
 import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
+import { DisclosureRow } from '@/components/ui/disclosure-row';
 import { Column } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import type { FeatureDef } from '@/types/feature';
@@ -21,12 +20,12 @@ export function FeatureRow({ feature, subtitle, isInitiallyExpanded = false }: F
   const options = (feature.choices ?? []).flatMap((choice) => (choice.kind === 'option' ? choice.options : []));
   return (
     <Column>
-      <ListRow
+      <DisclosureRow
         title={feature.name}
         subtitle={subtitle}
-        aria-expanded={isExpanded}
-        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="secondaryText" />}
-        onPress={() => setIsExpanded(!isExpanded)}
+        aria-label={subtitle ? `${feature.name}, ${subtitle}` : feature.name}
+        isExpanded={isExpanded}
+        onChange={setIsExpanded}
       />
       {isExpanded && (
         <Column gap="md" style={styles.body}>

@@ -1,3 +1,4 @@
+import capitalize from 'lodash/capitalize';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -44,10 +45,12 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
   const { isShort } = useLayout();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(EMPTY_SPELL_FILTERS);
-  const { sections, suggestion } = useSpellResults(spells, query, filters);
+  const { sections, isSearching, suggestion } = useSpellResults(spells, query, filters);
 
   function renderSpell(spell: Spell, { snippetQuery }: SpellSection): ReactElement {
     const { isChecked, alwaysPreparedSource } = getStatus(spell.id);
+    // Outside a search, the section heading gives the level.
+    const category = isSearching ? formatLevelAndSchool(spell) : capitalize(spell.school);
     const accessory = alwaysPreparedSource ? (
       <Column style={styles.lock}>
         <Icon name="lock-check" />
@@ -63,9 +66,7 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
       <SpellListItem
         spell={spell}
         subtitle={
-          alwaysPreparedSource
-            ? `Always prepared · ${alwaysPreparedSource}`
-            : `${formatLevelAndSchool(spell)} · ${spell.castingTime}`
+          alwaysPreparedSource ? `Always prepared · ${alwaysPreparedSource}` : `${category} · ${spell.castingTime}`
         }
         snippetQuery={snippetQuery}
         isSelected={isChecked}

@@ -4,6 +4,7 @@ import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
 import type { Preparation } from '@/hooks/sheet/use-preparation';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ClassSpellcasting } from '@/types/sheet';
 import { formatCount } from '@/utils/format';
@@ -39,6 +40,7 @@ export function PreparationStatus({
 }: PreparationStatusProps): ReactElement {
   const navigation = useAppNavigation();
   const [title, hint] = mode === 'copy' ? describeSpellbook(casting) : describePreparedCount(casting);
+  useAnnouncement(refusalReason);
   return (
     <Row gap="md">
       <Column isFlexible aria-live="polite">

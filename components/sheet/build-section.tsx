@@ -9,10 +9,8 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
 import { RADIUS } from '@/constants/theme';
+import { useContentIndex } from '@/hooks/builder/use-content-index';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useAppSelector } from '@/hooks/use-store';
-import { getContentIndex } from '@/rules';
-import { selectContent } from '@/store/content';
 import type { CharacterView } from '@/store/sheet/selectors';
 import type { ContentSource } from '@/types/game';
 import type { OptionKind } from '@/types/routes/builder';
@@ -26,7 +24,7 @@ interface BuildOption {
 /** The classes, subclasses, species and background, each opening its level-by-level page. */
 export function BuildSection({ view: { character, sheet, isReadOnly } }: { view: CharacterView }): ReactElement {
   const navigation = useAppNavigation();
-  const index = getContentIndex(useAppSelector(selectContent));
+  const index = useContentIndex();
 
   function renderOption(
     kind: OptionKind,

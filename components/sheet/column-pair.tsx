@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Grid } from '@/components/ui/grid';
 import { Column } from '@/components/ui/stack';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -16,10 +16,20 @@ interface ColumnPairProps {
 /** Two groups of sections: side by side when `width` allows, and otherwise one above the other. */
 export function ColumnPair({ width, first, second }: ColumnPairProps): ReactElement {
   const { fontScale } = useLayout();
+  const isSideBySide = width >= 2 * MIN_COLUMN_WIDTH * Math.max(1, fontScale);
+  // Both layouts have the same tree, so a rotation keeps the state of `first` and `second`.
   return (
-    <Grid columnCount={width >= 2 * MIN_COLUMN_WIDTH * Math.max(1, fontScale) ? 2 : 1} gap="lg">
-      <Column gap="lg">{first}</Column>
-      <Column gap="lg">{second}</Column>
-    </Grid>
+    <Column gap="lg" style={isSideBySide && styles.sideBySide}>
+      <Column gap="lg" isFlexible={isSideBySide}>
+        {first}
+      </Column>
+      <Column gap="lg" isFlexible={isSideBySide}>
+        {second}
+      </Column>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+});

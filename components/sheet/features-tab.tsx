@@ -6,6 +6,7 @@ import { ColumnPair } from '@/components/sheet/column-pair';
 import { FeatureSection } from '@/components/sheet/feature-section';
 import { ProficiencySection } from '@/components/sheet/proficiency-section';
 import type { SheetTabProps } from '@/components/sheet/tab-props';
+import { Deferred } from '@/components/ui/deferred';
 
 export function FeaturesTab({ view, width }: SheetTabProps): ReactElement {
   const featuresByKind = groupBy(view.sheet.features, 'kind');
@@ -14,17 +15,17 @@ export function FeaturesTab({ view, width }: SheetTabProps): ReactElement {
       width={width}
       first={
         <>
-          <FeatureSection title="Class features" features={featuresByKind.class ?? []} />
-          <FeatureSection title="Invocations" features={featuresByKind.invocation ?? []} />
-          <FeatureSection title="Feats" features={featuresByKind.feat ?? []} />
+          <FeatureSection title="Class features" features={featuresByKind.class} />
+          <FeatureSection title="Invocations" features={featuresByKind.invocation} />
+          <FeatureSection title="Feats" features={featuresByKind.feat} />
         </>
       }
       second={
-        <>
-          <FeatureSection title="Species traits" features={featuresByKind.species ?? []} />
+        <Deferred>
+          <FeatureSection title="Species traits" features={featuresByKind.species} />
           <ProficiencySection sheet={view.sheet} />
           <BuildSection view={view} />
-        </>
+        </Deferred>
       }
     />
   );

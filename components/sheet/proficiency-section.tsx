@@ -5,9 +5,7 @@ import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
-import { useAppSelector } from '@/hooks/use-store';
-import { getContentIndex } from '@/rules';
-import { selectContent } from '@/store/content';
+import { useContentIndex } from '@/hooks/builder/use-content-index';
 import type { Sheet } from '@/types/sheet';
 
 const PROFICIENCY_GROUPS: { title: string; targetPrefix: string; icon: IconName }[] = [
@@ -18,7 +16,7 @@ const PROFICIENCY_GROUPS: { title: string; targetPrefix: string; icon: IconName 
 ];
 
 export function ProficiencySection({ sheet }: { sheet: Sheet }): ReactElement {
-  const index = getContentIndex(useAppSelector(selectContent));
+  const index = useContentIndex();
   const masteries = sheet.choices
     .filter(({ definition }) => definition.kind === 'weaponMastery')
     .flatMap(({ selectedIds }) => selectedIds.map((itemId) => index.items.get(itemId)))

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
+import { NameField } from '@/components/characters/name-field';
 import { AppButton } from '@/components/ui/app-button';
 import { ModalSheet } from '@/components/ui/modal-sheet';
-import { TextField } from '@/components/ui/text-field';
-import { MAX_CHARACTER_NAME_LENGTH } from '@/constants/game';
 import { useAppDispatch } from '@/hooks/use-store';
-import { updateCharacter } from '@/store/characters';
+import { saveCharacterText } from '@/store/sheet/character-edits';
+import { findNameProblem } from '@/store/sheet/character-name';
 import type { Character } from '@/types/character';
 
 interface RenameSheetProps {
@@ -19,10 +19,9 @@ function RenameForm({ character, onClose }: RenameSheetProps): ReactElement {
   const [error, setError] = useState<string>();
 
   function saveName(): void {
-    const name = text.trim();
-    if (name === '' || name.length > MAX_CHARACTER_NAME_LENGTH)
-      return setError(`Use 1 to ${MAX_CHARACTER_NAME_LENGTH} characters.`);
-    dispatch(updateCharacter(character.id, (latest) => ({ ...latest, name })));
+    const problem = findNameProblem(text);
+    if (problem) return setError(problem);
+    dispatch(saveCharacterText(character.id, 'name', text.trim()));
     onClose();
   }
 
@@ -33,17 +32,7 @@ function RenameForm({ character, onClose }: RenameSheetProps): ReactElement {
 
   return (
     <>
-      <TextField
-        label="Name"
-        value={text}
-        onChangeText={changeText}
-        onSubmitEditing={saveName}
-        error={error}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="done"
-        selectTextOnFocus
-      />
+      <NameField value={text} onChangeText={changeText} onSubmitEditing={saveName} error={error} selectTextOnFocus />
       <AppButton label="Save" onPress={saveName} />
     </>
   );

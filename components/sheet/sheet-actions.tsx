@@ -1,8 +1,7 @@
-import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 
-import { joinFacts } from '@/components/breakdown/join-facts';
 import { ReadOnlyNotice } from '@/components/characters/read-only-notice';
+import { OpenChoicesNotice } from '@/components/choices/open-choices-notice';
 import { AppButton } from '@/components/ui/app-button';
 import { Grid } from '@/components/ui/grid';
 import { Notice } from '@/components/ui/notice';
@@ -10,15 +9,6 @@ import { Column } from '@/components/ui/stack';
 import { MAX_CHARACTER_LEVEL } from '@/constants/game';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { CharacterView } from '@/store/sheet/selectors';
-import type { OpenItem } from '@/types/sheet';
-import { formatCount } from '@/utils/format';
-
-const MAX_LISTED_TITLES = 3;
-
-function summarizeOpenItems(openItems: OpenItem[]): string {
-  const titles = uniq(openItems.map(({ title }) => title));
-  return joinFacts([...titles.slice(0, MAX_LISTED_TITLES), titles.length > MAX_LISTED_TITLES && 'and more']);
-}
 
 /** Play and Level up, then whatever needs the player's attention. */
 export function SheetActions({ view: { character, sheet, isReadOnly } }: { view: CharacterView }): ReactElement {
@@ -41,14 +31,7 @@ export function SheetActions({ view: { character, sheet, isReadOnly } }: { view:
           />
         )}
       </Grid>
-      {sheet.openItems.length > 0 && (
-        <Notice
-          icon="clipboard-list-outline"
-          title={`${formatCount(sheet.openItems.length, 'choice')} to make`}
-          message={summarizeOpenItems(sheet.openItems)}
-          onPress={() => navigation.navigate('Choices', params)}
-        />
-      )}
+      <OpenChoicesNotice sheet={sheet} />
       {sheet.multiclassWarnings.length > 0 && (
         <Notice
           icon="alert-outline"

@@ -39,7 +39,7 @@ export function SheetOverlays({
 
   function duplicate(): void {
     const copy = dispatch(duplicateCharacter(characterId));
-    if (copy) dispatch(showToast(`Added ${copy.name} to your characters`));
+    if (copy) dispatch(showToast(`Added ${copy.name} to your characters.`));
   }
 
   const editItems: MenuItem[] = [

@@ -1,5 +1,4 @@
-import { type ComponentType, type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ComponentType, type ReactElement, useState } from 'react';
 
 import { SyncBanner } from '@/components/account/sync-banner';
 import { BreakdownSheet } from '@/components/breakdown/breakdown-sheet';
@@ -7,6 +6,7 @@ import { FeaturesTab } from '@/components/sheet/features-tab';
 import { SheetActions } from '@/components/sheet/sheet-actions';
 import { SheetIdentity } from '@/components/sheet/sheet-identity';
 import { type SheetOverlay, SheetOverlays } from '@/components/sheet/sheet-overlays';
+import { SheetScrollView } from '@/components/sheet/sheet-scroll-view';
 import { SpellsTab } from '@/components/sheet/spells-tab';
 import { StatsTab } from '@/components/sheet/stats-tab';
 import { StoryTab } from '@/components/sheet/story-tab';
@@ -14,9 +14,6 @@ import type { SheetTabProps } from '@/components/sheet/tab-props';
 import { IconAction } from '@/components/ui/icon-action';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Column } from '@/components/ui/stack';
-import { SPACING } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
 import type { CharacterView } from '@/store/sheet/selectors';
 
 const TABS = {
@@ -41,9 +38,6 @@ interface SheetPageProps {
 /** A character's Sheet, as a screen of its own or as the pane beside the list. */
 export function SheetPage({ view, width, onBack }: SheetPageProps): ReactElement {
   const { character, sheet } = view;
-  const palette = usePalette();
-  const scrollRef = useRef<ScrollView>(null);
-  const offsetsRef = useRef({ scroll: 0, tabBar: 0 });
   const [selectedTab, setSelectedTab] = useState<TabName>('Stats');
   const [isNameHidden, setIsNameHidden] = useState(false);
   const [overlay, setOverlay] = useState<SheetOverlay>();
@@ -52,21 +46,6 @@ export function SheetPage({ view, width, onBack }: SheetPageProps): ReactElement
   const tabNames = (Object.keys(TABS) as TabName[]).filter((name) => hasSpells || name !== 'Spells');
   const tab = tabNames.includes(selectedTab) ? selectedTab : 'Stats';
   const TabContent = TABS[tab];
-
-  function selectTab(name: TabName): void {
-    const { scroll, tabBar } = offsetsRef.current;
-    scrollRef.current?.scrollTo({ y: Math.min(scroll, tabBar), animated: false });
-    setSelectedTab(name);
-  }
-
-  function trackScroll(offset: number): void {
-    offsetsRef.current.scroll = offset;
-    setIsNameHidden(offset > NAME_OFFSET);
-  }
-
-  function trackTabBar(offset: number): void {
-    offsetsRef.current.tabBar = offset;
-  }
 
   return (
     <>
@@ -78,27 +57,25 @@ export function SheetPage({ view, width, onBack }: SheetPageProps): ReactElement
         <IconAction icon="dots-horizontal" label="More actions" onPress={() => setOverlay('menu')} />
       </ScreenHeader>
       {onBack && <SyncBanner />}
-      <ScrollView
-        ref={scrollRef}
-        stickyHeaderIndices={[1]}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
-      >
-        <Column gap="lg" style={styles.block} onLayout={({ nativeEvent }) => trackTabBar(nativeEvent.layout.height)}>
-          <SheetIdentity view={view} width={width} onEditPortrait={() => setOverlay('portrait')} />
-          <SheetActions view={view} />
-        </Column>
-        <View style={[styles.block, { backgroundColor: palette.background }]}>
+      <SheetScrollView
+        header={
+          <>
+            <SheetIdentity view={view} width={width} onEditPortrait={() => setOverlay('portrait')} />
+            <SheetActions view={view} />
+          </>
+        }
+        tabBar={
           <SegmentedControl
             options={tabNames.map((name) => ({ value: name, label: name }))}
             value={tab}
-            onChange={selectTab}
+            onChange={setSelectedTab}
           />
-        </View>
-        <View style={[styles.block, styles.content]}>
-          <TabContent view={view} width={width} onOpenValue={setValueKey} />
-        </View>
-      </ScrollView>
+        }
+        tabName={tab}
+        onScroll={(offset) => setIsNameHidden(offset > NAME_OFFSET)}
+      >
+        <TabContent view={view} width={width} onOpenValue={setValueKey} />
+      </SheetScrollView>
       <SheetOverlays view={view} overlay={overlay} onChange={setOverlay} onDeleted={onBack} />
       {valueKey && (
         <BreakdownSheet characterId={character.id} valueKey={valueKey} onClose={() => setValueKey(undefined)} />
@@ -106,8 +83,3 @@ export function SheetPage({ view, width, onBack }: SheetPageProps): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  block: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  content: { paddingBottom: SPACING.xl },
-});

@@ -6,6 +6,7 @@ import { ColumnPair } from '@/components/sheet/column-pair';
 import { SpellcastingSection } from '@/components/sheet/spellcasting-section';
 import type { SheetTabProps } from '@/components/sheet/tab-props';
 import { SpellListItem } from '@/components/spells/spell-list-item';
+import { Deferred } from '@/components/ui/deferred';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
@@ -78,10 +79,10 @@ export function SpellsTab({ view, width, onOpenValue }: SheetTabProps): ReactEle
         </>
       }
       second={
-        <>
+        <Deferred>
           {levelSections.slice(1)}
           <SpellChoiceSection view={view} />
-        </>
+        </Deferred>
       }
     />
   );

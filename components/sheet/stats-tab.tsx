@@ -7,6 +7,7 @@ import { ColumnPair } from '@/components/sheet/column-pair';
 import { EquipmentSection } from '@/components/sheet/equipment-section';
 import { SpellcastingSection } from '@/components/sheet/spellcasting-section';
 import type { SheetTabProps } from '@/components/sheet/tab-props';
+import { Deferred } from '@/components/ui/deferred';
 import { Grid } from '@/components/ui/grid';
 import { Section } from '@/components/ui/section';
 
@@ -33,11 +34,17 @@ export function StatsTab({ view, width, onOpenValue }: SheetTabProps): ReactElem
           <Section title="Abilities">
             <AbilityGrid {...source} />
           </Section>
-          <SpellcastingSection view={view} onOpenValue={onOpenValue} />
-          <EquipmentSection view={view} onOpenValue={onOpenValue} />
+          <Deferred>
+            <SpellcastingSection view={view} onOpenValue={onOpenValue} />
+            <EquipmentSection view={view} onOpenValue={onOpenValue} />
+          </Deferred>
         </>
       }
-      second={<StatOverview {...source} />}
+      second={
+        <Deferred>
+          <StatOverview {...source} />
+        </Deferred>
+      }
     />
   );
 }

@@ -9,7 +9,7 @@ import { MAX_COLUMN_WIDTH, SPACING, TEXT_STYLES } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePalette } from '@/hooks/use-palette';
 import { useAppDispatch } from '@/hooks/use-store';
-import { saveStoryText } from '@/store/sheet/character-edits';
+import { saveCharacterText } from '@/store/sheet/character-edits';
 import type { Character } from '@/types/character';
 import type { StoryField } from '@/types/routes/sheet';
 
@@ -43,7 +43,7 @@ export function StoryEditor({ character, field }: StoryEditorProps): ReactElemen
       <TextInput
         aria-label={title}
         value={text}
-        onChangeText={(nextText) => dispatch(saveStoryText(character.id, field, nextText))}
+        onChangeText={(nextText) => dispatch(saveCharacterText(character.id, field, nextText))}
         placeholder={prompt}
         placeholderTextColor={palette.secondaryText}
         selectionColor={palette.gold}

@@ -1,15 +1,27 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
+import { useFocusedSelector } from '@/hooks/use-focused-selector';
 import { useServices } from '@/hooks/use-services';
-import { useAppSelector } from '@/hooks/use-store';
 import { createCharacterDraft } from '@/rules';
 import type { Character } from '@/types/character';
 
-/** Returns the stored draft, an empty one until the first answer is stored, or none once it is finished or deleted. */
+function hasSameAnswers(previous?: Character, next?: Character): boolean {
+  const omitName = (draft?: Character): unknown => draft && { ...draft, name: '', updatedAt: '' };
+  return shallowEqual(omitName(previous), omitName(next));
+}
+
+/**
+ * Returns the stored draft, an empty one until the first answer is stored, or none once it is finished or deleted.
+ * Typing the name re-renders nothing here, so `draft.name` can be stale: read it with `selectDraftName`.
+ */
 export function useDraft(characterId: string): { draft?: Character; isStored: boolean } {
   const { getTime } = useServices();
-  const [emptyDraft] = useState(() => createCharacterDraft(characterId, new Date(getTime()).toISOString()));
-  const record = useAppSelector((state): Character | undefined => state.records.character[characterId]?.data);
-  if (!record) return { draft: emptyDraft, isStored: false };
+  const [createdAt] = useState(() => new Date(getTime()).toISOString());
+  const record = useFocusedSelector(
+    (state): Character | undefined => state.records.character[characterId]?.data,
+    hasSameAnswers,
+  );
+  if (!record) return { draft: createCharacterDraft(characterId, createdAt), isStored: false };
   return { draft: record.draft && !record.deleted ? record : undefined, isStored: true };
 }

@@ -1,6 +1,8 @@
-import { useAppSelector } from '@/hooks/use-store';
+import { useFocusedSelector } from '@/hooks/use-focused-selector';
 import { type CharacterView, selectCharacterView } from '@/store/sheet/selectors';
 
 export function useCharacterView(characterId: string | undefined): CharacterView | undefined {
-  return useAppSelector((state) => (characterId === undefined ? undefined : selectCharacterView(state, characterId)));
+  return useFocusedSelector((state) =>
+    characterId === undefined ? undefined : selectCharacterView(state, characterId),
+  );
 }

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
+import { useContentIndex } from '@/hooks/builder/use-content-index';
 import { useAppSelector } from '@/hooks/use-store';
-import { findBaseItem, getContentIndex, getInventoryName } from '@/rules';
-import { selectContent } from '@/store/content';
+import { findBaseItem, getInventoryName } from '@/rules';
 import { selectPlayState } from '@/store/play/selectors';
 import type { CharacterView } from '@/store/sheet/selectors';
 import type { InventoryItem } from '@/types/character';
@@ -25,7 +25,7 @@ function getCategory(entry: InventoryItem, item: Item | undefined): InventoryLin
 
 /** The character's items by name, each with what the catalog, the sheet and the play state say about it. */
 export function useInventory({ character, sheet }: CharacterView): InventoryLine[] {
-  const index = getContentIndex(useAppSelector(selectContent));
+  const index = useContentIndex();
   const resourceUsed = useAppSelector((state) => selectPlayState(state, character.id)?.resourceUsed);
   const lines = character.items.map((entry): InventoryLine => {
     const item = findBaseItem(entry, index);

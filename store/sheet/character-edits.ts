@@ -1,7 +1,8 @@
 import { MAX_CHARACTER_NAME_LENGTH } from '@/constants/game';
 import type { EditResult } from '@/rules';
+import { createCopyName, getNameKey } from '@/rules/homebrew/names';
 import type { AppThunk } from '@/store';
-import { selectCharacter, storeCharacter } from '@/store/characters';
+import { selectCharacter, selectCharacters, storeCharacter } from '@/store/characters';
 import { selectContent } from '@/store/content';
 import { selectAccess } from '@/store/entitlement/access';
 import { saveRecords } from '@/store/records/thunks';
@@ -10,8 +11,6 @@ import type { Character } from '@/types/character';
 import type { Content } from '@/types/content';
 import type { StoryField } from '@/types/routes/sheet';
 import type { Sheet } from '@/types/sheet';
-
-const COPY_SUFFIX = ' (copy)';
 
 type RefusableEdit = (character: Character, sheet: Sheet, content: Content) => EditResult;
 
@@ -27,18 +26,12 @@ export function applyCharacterEdit(characterId: string, edit: RefusableEdit): Ap
   };
 }
 
-/** Runs on every keystroke. The text changes no number, so it skips the sheet derivations of `storeCharacter`. */
-export function saveStoryText(characterId: string, field: StoryField, text: string): AppThunk {
+/** Can run on every keystroke: the text changes no number, so it skips the sheet derivations of `storeCharacter`. */
+export function saveCharacterText(characterId: string, field: StoryField | 'name', text: string): AppThunk {
   return (dispatch, getState) => {
     const character = selectCharacter(getState(), characterId);
     if (character) dispatch(saveRecords([{ kind: 'character', record: { ...character, [field]: text } }]));
   };
-}
-
-function createCopyName(name: string): string {
-  const truncatedName = name.slice(0, MAX_CHARACTER_NAME_LENGTH - COPY_SUFFIX.length);
-  const withoutSplitSurrogate = truncatedName.replace(/[\uD800-\uDBFF]$/, '');
-  return withoutSplitSurrogate.trimEnd() + COPY_SUFFIX;
 }
 
 /** Saves a fully rested copy and returns it. Returns `undefined` when the tier allows no further character. */
@@ -46,10 +39,11 @@ export function duplicateCharacter(characterId: string): AppThunk<Character | un
   return (dispatch, getState, { createId, getTime }) => {
     const original = selectCharacter(getState(), characterId);
     if (!original || !selectAccess(getState()).canAddCharacter) return undefined;
+    const usedNameKeys = new Set(selectCharacters(getState()).map(({ name }) => getNameKey(name)));
     const copy = {
       ...original,
       id: createId(),
-      name: createCopyName(original.name),
+      name: createCopyName(original.name, usedNameKeys, MAX_CHARACTER_NAME_LENGTH),
       createdAt: new Date(getTime()).toISOString(),
     };
     dispatch(storeCharacter(copy));

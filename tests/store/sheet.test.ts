@@ -54,6 +54,13 @@ describe('duplicateCharacter', () => {
     expect(store.dispatch(duplicateCharacter(character.id))).toBeUndefined();
   });
 
+  test('a second copy gets a number', async () => {
+    const { store } = await openTestStore({ isPaid: true, characters: [{ ...character, name: 'Pip' }] });
+    store.dispatch(duplicateCharacter(character.id));
+
+    expect(store.dispatch(duplicateCharacter(character.id))?.name).toBe('Pip (copy 2)');
+  });
+
   test('a long name is shortened without splitting a surrogate pair', async () => {
     const { store } = await openTestStore({ isPaid: true, characters: [{ ...character, name: '𠮷'.repeat(20) }] });
 

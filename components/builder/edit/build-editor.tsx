@@ -4,6 +4,8 @@ import { type ReactElement, useState } from 'react';
 import { LevelHistory } from '@/components/builder/edit/level-history';
 import { ReviewScreen } from '@/components/builder/edit/review-screen';
 import { TwoColumns } from '@/components/builder/two-columns';
+import { OpenChoicesNotice } from '@/components/choices/open-choices-notice';
+import { Deferred } from '@/components/ui/deferred';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
@@ -20,7 +22,6 @@ import { selectContent } from '@/store/content';
 import { showToast } from '@/store/overlays';
 import type { Character } from '@/types/character';
 import type { Sheet } from '@/types/sheet';
-import { formatCount } from '@/utils/format';
 
 interface BuildEditorProps {
   character: Character;
@@ -64,13 +65,7 @@ export function BuildEditor({ character, sheet }: BuildEditorProps): ReactElemen
 
   const basics = (
     <>
-      {sheet.openItems.length > 0 && (
-        <Notice
-          icon="clipboard-list-outline"
-          title={`${formatCount(sheet.openItems.length, 'choice')} to make`}
-          onPress={() => navigation.push('Choices', { characterId })}
-        />
-      )}
+      <OpenChoicesNotice sheet={sheet} />
       {sheet.multiclassWarnings.map((warning) => (
         <Notice key={warning} icon="alert-outline" tone="danger" title={warning} />
       ))}
@@ -125,7 +120,14 @@ export function BuildEditor({ character, sheet }: BuildEditorProps): ReactElemen
   );
   return (
     <Screen isScrollable={false} header={<ScreenHeader title="Edit build" subtitle={character.name} />}>
-      <TwoColumns primary={basics} secondary={<LevelHistory character={character} sheet={sheet} />} />
+      <TwoColumns
+        primary={basics}
+        secondary={
+          <Deferred>
+            <LevelHistory character={character} sheet={sheet} />
+          </Deferred>
+        }
+      />
     </Screen>
   );
 }

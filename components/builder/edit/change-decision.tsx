@@ -5,7 +5,9 @@ import type { EditorProps } from '@/components/builder/editor-props';
 import { formatPointsLeft, ScoresEditor } from '@/components/builder/scores-editor';
 import { LevelFields } from '@/components/level-up/level-fields';
 import { OptionPicker } from '@/components/options/option-picker';
+import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollColumn } from '@/components/ui/screen';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppSelector } from '@/hooks/use-store';
 import { findScoresProblem } from '@/store/builder/draft-edits';
 import { selectContent } from '@/store/content';
@@ -14,10 +16,22 @@ import type { DecisionTarget } from '@/types/routes/builder';
 
 const TITLES = { species: 'Change species', background: 'Change background', scores: 'Ability scores' };
 
-function LevelEditor({ character, levelIndex, onChange }: EditorProps & { levelIndex: number }): ReactElement | null {
-  const { levels } = character;
+function LevelEditor({ character, levelIndex, onChange }: EditorProps & { levelIndex: number }): ReactElement {
+  const navigation = useAppNavigation();
+  const { name, levels } = character;
   const entry = levels.at(levelIndex);
-  if (!entry) return null;
+  if (!entry) {
+    return (
+      <ScrollColumn>
+        <EmptyState
+          icon="stairs-down"
+          title="Level removed"
+          message={`${name} no longer has level ${levelIndex + 1}.`}
+          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+        />
+      </ScrollColumn>
+    );
+  }
   return (
     <ScrollColumn>
       <LevelFields

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCharacterDraft, createPlayState, deriveSheet, setStartingClass } from '@/rules';
 import { officialContent } from '@/data/content';
-import { openCard, openCharacterTab } from '@/tests/app/sheet/support';
+import { storeCharacter } from '@/store/characters';
+import { listRenderedTexts, openCard, openCharacterTab, spyOnStore } from '@/tests/app/sheet/support';
 import { buildCharacter } from '@/tests/support/build-character';
 import {
   enterText,
@@ -11,6 +11,7 @@ import {
   listControlNames,
   openTab,
   pressControl,
+  resizeWindow,
   restartApp,
 } from '@/tests/support/render-app';
 
@@ -48,6 +49,27 @@ test('one tap on a card opens Play', async () => {
   await pressControl('Play Brakka');
 
   expect(await findControl('Rest')).toBeOnTheScreen();
+});
+
+test('the covered list does not re-render during Play', async () => {
+  await openCharacterTab({ characters: [wizard] });
+  await pressControl('Play Maelis');
+
+  const renderedTexts = await listRenderedTexts(() => pressControl(/^Spend Level 1 slot/));
+
+  expect(renderedTexts.join()).not.toMatch(/Maelis| HP|AC \d/);
+});
+
+test('a card shows a change that was made while the list was covered', async () => {
+  const dispatchToApp = spyOnStore();
+  await openCharacterTab({ characters: [fighter] });
+  await pressControl('Play Brakka');
+
+  await dispatchToApp(storeCharacter({ ...fighter, name: 'Grusk' }));
+  expect(screen.queryByLabelText('Play Grusk', { includeHiddenElements: true })).toBeNull();
+  await pressControl('Back');
+
+  expect(await findControl('Play Grusk')).toBeOnTheScreen();
 });
 
 test('a draft is marked and resumes in the Builder', async () => {
@@ -102,7 +124,7 @@ test('a list of 200 mounts only some cards, and search finds the last one', asyn
 
 test('on a tablet the Sheet opens beside the list', async () => {
   await openCharacterTab({ isPaid: true, characters: [fighter, wizard] });
-  act(() => Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } }));
+  resizeWindow({ width: 1180, height: 820 });
 
   await openCard(wizard);
 

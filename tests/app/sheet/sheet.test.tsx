@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSampleCharacter } from '@/dev/sample-characters';
 import { openCard, openSheet } from '@/tests/app/sheet/support';
@@ -60,6 +60,14 @@ test('a feature expands to its rules', async () => {
   expect(screen.getAllByText(/1d10/)).not.toEqual([]);
 });
 
+test('the tabs stay in reach after scrolling past them', async () => {
+  await openSheet(fighter);
+
+  fireEvent.scroll(screen.getByTestId('sheet-scroll-view'), { nativeEvent: { contentOffset: { y: 600 } } });
+
+  expect(listControlNames().filter((name) => name === 'Features')).toHaveLength(2);
+});
+
 test('a new name shows in the list', async () => {
   await openSheet(fighter);
 
@@ -78,7 +86,7 @@ test('a blank name is refused', async () => {
   await enterText('Name', '   ');
   await pressControl('Save');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/1 to 40 characters/);
+  expect(screen.getByRole('alert')).toHaveTextContent('Give your character a name.');
 });
 
 test('notes survive a restart without a save step', async () => {

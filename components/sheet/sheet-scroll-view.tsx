@@ -1,0 +1,72 @@
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Column } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
+import { usePalette } from '@/hooks/use-palette';
+
+interface SheetScrollViewProps {
+  header: ReactNode;
+  /** Stays at the top once `header` has scrolled away. */
+  tabBar: ReactNode;
+  /** The content scrolls back to its start when this changes. */
+  tabName: string;
+  onScroll: (offset: number) => void;
+  children: ReactNode;
+}
+
+/** Pins a copy of `tabBar` above the content, because on Android a stuck `stickyHeaderIndices` header drops taps. */
+export function SheetScrollView({ header, tabBar, tabName, onScroll, children }: SheetScrollViewProps): ReactElement {
+  const { background: backgroundColor } = usePalette();
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffsetRef = useRef(0);
+  const headerHeightRef = useRef(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [isTabBarPinned, setIsTabBarPinned] = useState(false);
+
+  useEffect(() => {
+    if (scrollOffsetRef.current > headerHeightRef.current)
+      scrollRef.current?.scrollTo({ y: headerHeightRef.current, animated: false });
+  }, [tabName]);
+
+  function trackScroll(offset: number): void {
+    scrollOffsetRef.current = offset;
+    setIsTabBarPinned(offset > headerHeightRef.current);
+    onScroll(offset);
+  }
+
+  function trackHeaderHeight(height: number): void {
+    headerHeightRef.current = height;
+  }
+
+  return (
+    <Column isFlexible onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
+      <ScrollView
+        ref={scrollRef}
+        testID="sheet-scroll-view"
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => trackScroll(nativeEvent.contentOffset.y)}
+      >
+        <Column
+          gap="lg"
+          style={styles.block}
+          onLayout={({ nativeEvent }) => trackHeaderHeight(nativeEvent.layout.height)}
+        >
+          {header}
+        </Column>
+        {/* The minimum height keeps the tab bar at the top after a switch to a shorter tab. */}
+        <View style={{ minHeight: viewportHeight }}>
+          <View style={styles.block}>{tabBar}</View>
+          <View style={[styles.block, styles.content]}>{children}</View>
+        </View>
+      </ScrollView>
+      {isTabBarPinned && <View style={[styles.block, styles.pinned, { backgroundColor }]}>{tabBar}</View>}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
+  content: { paddingBottom: SPACING.xl },
+});
