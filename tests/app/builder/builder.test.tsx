@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSampleHomebrew } from '@/dev/sample-homebrew';
 import { chooseOrigin, createHero, loadCharacters, openBuilder } from '@/tests/app/builder/support';
+import { listRenderedTexts, openCharacterTab } from '@/tests/app/sheet/support';
 import { enterText, findControl, openTab, pressControl, renderApp, restartApp } from '@/tests/support/render-app';
 
 async function openSecondDraft() {
@@ -152,4 +153,24 @@ test('subscribing on the Paywall continues the save and opens the Sheet', async 
 
   expect(await findControl('Level up')).toBeOnTheScreen();
   expect((await loadCharacters(services)).map(({ draft }) => draft)).toEqual([false, false]);
+});
+
+test('a double tap on + starts one working draft', async () => {
+  const services = await openCharacterTab({});
+  const newButton = await findControl('New character');
+  fireEvent.press(newButton);
+  fireEvent.press(newButton);
+
+  await pressControl('Druid', 'radio');
+
+  expect(await findControl('Druid', 'radio')).toBeChecked();
+  expect(await loadCharacters(services)).toHaveLength(1);
+});
+
+test('typing the name re-renders no other part of the Builder or the list', async () => {
+  await openSecondDraft();
+
+  const renderedTexts = await listRenderedTexts(() => enterText('Name', 'Pippin'));
+
+  expect(renderedTexts.filter((text) => text !== 'Name')).toEqual([]);
 });

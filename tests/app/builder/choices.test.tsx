@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { clearChoice, createHero, loadCharacters, openSheet } from '@/tests/app/builder/support';
+import { clearChoice, createHero, loadCharacters } from '@/tests/app/builder/support';
+import { openSheet } from '@/tests/app/sheet/support';
 import { enterText, findControl, listControlNames, pressControl } from '@/tests/support/render-app';
 import type { Character } from '@/types/character';
 
@@ -119,4 +120,33 @@ test('a deleted prepared spell is removed', async () => {
   await pressControl('Remove the spell');
 
   expect((await loadCharacters(services))[0].preparedSpellIds.cleric).toEqual(['bless']);
+});
+
+test('a missing class is replaced at every one of its levels', async () => {
+  const levels = [{ classId: 'deleted' }, { classId: 'deleted', hitDieRoll: 12 }];
+  const services = await openChoices(createHero({ classLevels: { fighter: 2 } }, { levels }));
+  await pressControl(/^Missing content: class/);
+
+  await pressControl('Wizard', 'radio');
+
+  expect((await loadCharacters(services))[0].levels).toEqual([{ classId: 'wizard' }, { classId: 'wizard' }]);
+});
+
+test('a missing item is removed, and the others stay', async () => {
+  const hero = createHero({ classLevels: { fighter: 1 } });
+  const missingItem = { id: 'missing', itemId: 'deleted', quantity: 1, isEquipped: true };
+  const services = await openFirstChoice({ ...hero, items: [...hero.items, missingItem] });
+
+  await pressControl('Remove the item');
+
+  expect((await loadCharacters(services))[0].items).toEqual(hero.items);
+});
+
+test("Suggest fills only the step's own choice", async () => {
+  const services = await openChoices(createHero({ classLevels: { fighter: 3 } }, { selections: {} }));
+  await pressControl(/^Fighter Subclass/);
+
+  await pressControl('Suggest');
+
+  expect((await loadCharacters(services))[0].selections).toEqual({ 'fighter/subclass': ['champion'] });
 });

@@ -5,7 +5,8 @@ import type { StoredData } from '@/dev/stored-data';
 import type { Services } from '@/services';
 import { openStore } from '@/store';
 import { selectCharacters } from '@/store/characters';
-import { flushUpdates, openTab, pressControl, renderApp } from '@/tests/support/render-app';
+import { openCharacterTab } from '@/tests/app/sheet/support';
+import { flushUpdates, pressControl } from '@/tests/support/render-app';
 import type { Character } from '@/types/character';
 
 export function createHero(options: Omit<SampleCharacterOptions, 'id' | 'name'>, changes: Partial<Character> = {}) {
@@ -17,8 +18,7 @@ export function clearChoice(character: Character, choiceId: string) {
 }
 
 export async function openBuilder(data: StoredData = {}) {
-  const services = await renderApp(data);
-  await openTab('Characters');
+  const services = await openCharacterTab(data);
   await pressControl('New character');
   return services;
 }
@@ -31,13 +31,6 @@ export async function chooseOrigin(className: string, speciesName: string, backg
   await pressControl('Next: background');
   await pressControl(backgroundName, 'radio');
   await pressControl('Next: ability scores');
-}
-
-export async function openSheet(character: Character, data: StoredData = {}, overrides: Partial<Services> = {}) {
-  const services = await renderApp({ characters: [character], ...data }, overrides);
-  await openTab('Characters');
-  await pressControl(/^Hero,/);
-  return services;
 }
 
 /** The characters that the next launch would load. */
