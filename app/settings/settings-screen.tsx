@@ -7,6 +7,7 @@ import { DataSection } from '@/components/settings/data-section';
 import { PreferencesSections } from '@/components/settings/preferences-sections';
 import { SubscriptionCard } from '@/components/settings/subscription-card';
 import { SyncSection } from '@/components/settings/sync-section';
+import { Deferred } from '@/components/ui/deferred';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
@@ -26,9 +27,11 @@ export function SettingsScreen(): ReactElement {
         </Column>
         <Column gap="xl" isFlexible={isWide}>
           <PreferencesSections />
-          <DataSection />
-          <AboutSection />
-          {SettingsFooter && <SettingsFooter />}
+          <Deferred>
+            <DataSection />
+            <AboutSection />
+            {SettingsFooter && <SettingsFooter />}
+          </Deferred>
         </Column>
       </Column>
     </Screen>

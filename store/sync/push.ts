@@ -4,14 +4,15 @@ import type { PushedRecord, PushResponse, SyncRecord } from '@/services/api/type
 import type { AppThunk } from '@/store';
 import { getRecordKey } from '@/store/persistence/format';
 import type { EntryUpdate, RecordEntry } from '@/store/records/slice';
+import { countJsonBytes, MAX_RECORD_BYTES } from '@/store/schemas/record-size';
 import { type Rejection, rejectRecord, setUnconfirmedRecords } from '@/store/sync/activity';
 import { type CallServer, observeServerTime } from '@/store/sync/connection';
 import { selectPushableEntries } from '@/store/sync/queue';
 import { readServerRecords, selectLocalEntry, storeEntries, toPushedRecord } from '@/store/sync/server-records';
 
 const MAX_BATCH_RECORD_COUNT = 200;
-/** In characters of JSON. It is the server's limit for one record, and uploads in time on a slow connection. */
-const MAX_BATCH_LENGTH = 256 * 1024;
+/** The least that carries any record, so that a request uploads in time on a slow connection. */
+const MAX_BATCH_BYTES = MAX_RECORD_BYTES;
 
 function getKey({ kind, id }: SyncRecord): string {
   return getRecordKey(kind, id);
@@ -26,16 +27,16 @@ function reportRejection(record: PushedRecord, code: Rejection['code']): AppThun
 function takeBatch(): AppThunk<PushedRecord[]> {
   return (dispatch, getState) => {
     const batch: PushedRecord[] = [];
-    let batchLength = 0;
+    let batchByteCount = 0;
     for (const update of selectPushableEntries(getState())) {
       const record = toPushedRecord(update);
-      const length = JSON.stringify(record.data).length;
-      if (length > MAX_BATCH_LENGTH) {
+      const byteCount = countJsonBytes(record.data);
+      if (byteCount > MAX_RECORD_BYTES) {
         dispatch(reportRejection(record, 'record_too_large'));
         continue;
       }
-      batchLength += length;
-      if (batchLength > MAX_BATCH_LENGTH || batch.length === MAX_BATCH_RECORD_COUNT) break;
+      batchByteCount += byteCount;
+      if (batchByteCount > MAX_BATCH_BYTES || batch.length === MAX_BATCH_RECORD_COUNT) break;
       batch.push(record);
     }
     return batch;

@@ -1,4 +1,5 @@
 import attempt from 'lodash/attempt';
+import isEqual from 'lodash/isEqual';
 
 import type { SyncConflict } from '@/services/api/types';
 import type { AppThunk } from '@/store';
@@ -16,6 +17,7 @@ import {
   removeRecoverableVersion,
   setPortraitUploaded,
 } from '@/store/sync/slice';
+import type { HomebrewRecord } from '@/types/record';
 
 export function getVersionKey(versionId: string): string {
   return `version/${versionId}`;
@@ -51,6 +53,18 @@ export function keepConflicts(conflicts: SyncConflict[]): AppThunk<Promise<boole
     } catch {
       return false;
     }
+  };
+}
+
+/**
+ * Call it just before saving an editor that started from `openedEntry`. The server sees no conflict when Save replaces a
+ * version that was pulled in the meantime, so that version is kept here.
+ */
+export function keepUnseenHomebrewEdit(openedEntry: HomebrewRecord['entry']): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { createId, crashReporter }) => {
+    const record = selectRecord(getState(), 'homebrew', openedEntry.id);
+    if (!record || isEqual(record.entry, openedEntry)) return;
+    await dispatch(keepVersion(createId(), record, false)).catch(crashReporter.reportError);
   };
 }
 

@@ -178,6 +178,7 @@ export function describeApiContract(getServer: () => TestServer) {
     test.each([
       ['record_future_dated', { updatedAt: new Date(Date.now() + DAY_MS).toISOString() }],
       ['record_too_large', { data: { notes: 'é'.repeat(200_000) } }],
+      ['record_too_deep', { data: { items: JSON.parse('['.repeat(32) + ']'.repeat(32)) } }],
       ['record_invalid', { data: { notes: '\0' } }],
       ['record_invalid', { data: { notes: '\uD83D' } }],
     ])('%s rejects one record and no other', async (code, overrides) => {

@@ -2,8 +2,8 @@ import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
 import type { ErrorCode, PullResponse, PushedRecord, PushResult, SyncConflict, SyncRecord } from '@/services/api/types';
+import { countJsonBytes, exceedsDepth, MAX_RECORD_BYTES, MAX_RECORD_DEPTH } from '@/store/schemas/record-size';
 
-const MAX_RECORD_BYTES = 256 * 1024;
 const MAX_CLOCK_SKEW_MS = 5 * 60 * 1000;
 const MAX_PAGE_ENTRIES = 200;
 /** How `JSON.stringify` writes NUL and a lone surrogate. */
@@ -25,10 +25,10 @@ export interface RecordTable {
 }
 
 function findRejectionCode(record: SyncRecord, time: number): ErrorCode | undefined {
-  const json = JSON.stringify(record.data);
   if (Date.parse(record.updatedAt) > time + MAX_CLOCK_SKEW_MS) return 'record_future_dated';
-  if (UNSTORABLE_TEXT_PATTERN.test(json)) return 'record_invalid';
-  return new TextEncoder().encode(json).length > MAX_RECORD_BYTES ? 'record_too_large' : undefined;
+  if (UNSTORABLE_TEXT_PATTERN.test(JSON.stringify(record.data))) return 'record_invalid';
+  if (exceedsDepth(record.data, MAX_RECORD_DEPTH)) return 'record_too_deep';
+  return countJsonBytes(record.data) > MAX_RECORD_BYTES ? 'record_too_large' : undefined;
 }
 
 export function createRecordTable(getTime: () => number, createId: () => string): RecordTable {

@@ -5,9 +5,14 @@ import { ApiError } from '@/services/api/api-error';
 import { removeCharacter, storeCharacter } from '@/store/characters';
 import { selectHomebrewRecords } from '@/store/content';
 import { saveRecords } from '@/store/records/thunks';
-import { discardVersion, getVersionKey, restoreVersion } from '@/store/sync/recoverable-versions';
+import {
+  discardVersion,
+  getVersionKey,
+  keepUnseenHomebrewEdit,
+  restoreVersion,
+} from '@/store/sync/recoverable-versions';
 import { createTestServer } from '@/tests/support/account-services';
-import { openDevicePair, type TestDevice, WIZARD } from '@/tests/support/sync-devices';
+import { openDevice, openDevicePair, type TestDevice, WIZARD } from '@/tests/support/sync-devices';
 import type { HomebrewRecord } from '@/types/record';
 
 const LEVEL_4 = { levels: [...WIZARD.levels, { classId: 'wizard' }] };
@@ -158,4 +163,15 @@ test('a conflict that did not fit on the device arrives once there is space', as
   await phone.sync();
 
   expect(listVersions(phone)).toMatchObject([{ summary: 'Wizard 4' }]);
+});
+
+test.each([
+  ['keeps a version that arrived while it was open', { name: 'Older name' }, 1],
+  ['keeps nothing when no version arrived', {}, 0],
+])('saving the homebrew editor %s', async (_description, openedFields, expectedCount) => {
+  const [homebrew] = createSampleHomebrew();
+  const device = await openDevice(createTestServer(), { homebrew: [homebrew] });
+  await device.store.dispatch(keepUnseenHomebrewEdit({ ...homebrew.entry, ...openedFields }));
+
+  expect(listVersions(device)).toHaveLength(expectedCount);
 });

@@ -115,16 +115,16 @@ test('nothing is sent while sync is off', async () => {
 });
 
 test.each([
-  ['characters', 'x'.repeat(300_000)],
-  ['bytes', 'é'.repeat(200_000)],
-])('a record with too many %s is reported and blocks no other', async (_unit, notes) => {
+  ['refused', { futureField: JSON.parse('['.repeat(40) + ']'.repeat(40)) }],
+  ['tooLarge', { notes: 'é'.repeat(200_000) }],
+])('a record that is %s is reported and blocks no other', async (reason, changes) => {
   const { phone, tablet } = await openDevicePair(createTestServer());
-  phone.editWizard({ notes });
+  phone.editWizard({ ...WIZARD, ...changes });
   phone.store.dispatch(storeCharacter({ ...WIZARD, id: 'second' }));
   await phone.sync();
   await tablet.sync();
 
-  expect(selectSyncProblems(phone.getState())).toMatchObject([{ name: 'Maelis', reason: 'tooLarge' }]);
+  expect(selectSyncProblems(phone.getState())).toMatchObject([{ name: 'Maelis', reason }]);
   expect(selectCharacters(tablet.getState())).toHaveLength(2);
 });
 
