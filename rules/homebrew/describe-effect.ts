@@ -41,7 +41,7 @@ export function describeState(state: StateRequirement): string {
   return STATE_DESCRIPTIONS[state] ?? `while ${startCase(state.split(/[:/]/).pop())} is active`;
 }
 
-export function describeAttackTags(tagLists: AttackTag[][]): string {
+function describeAttackTags(tagLists: AttackTag[][]): string {
   const getTagName = (tag: AttackTag): string => ATTACK_TAG_NAMES[tag] ?? lowerCase(tag.replace('item:', ''));
   const names = tagLists.map((tags) => tags.map(getTagName).join(' '));
   return `with ${joinNames(names, 'or')} attacks`;

@@ -14,7 +14,7 @@ function trimText(text: string, key: string): string | undefined {
 }
 
 /** Drops the values of fields that the editor hides for this spell, such as materials without the Material component. */
-function dropHiddenFields(spell: Spell): Spell {
+export function dropHiddenFields(spell: Spell): Spell {
   const { v, s, m } = spell.components;
   const isCantrip = spell.level === 0;
   return {

@@ -1,9 +1,10 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { getContentIndex } from '@/rules';
 import { type HomebrewEntry, listEntries, type TaggedEntry, tagEntry } from '@/rules/homebrew/kinds';
 import { MAX_ENTRY_BYTES } from '@/rules/homebrew/limits';
 import { collectNameKeys, getNameKey } from '@/rules/homebrew/names';
+import { dropHiddenFields } from '@/rules/homebrew/prepare-entry';
 import { listAvailableResources } from '@/rules/homebrew/resources';
 import { listEntryNodes } from '@/rules/homebrew/traverse';
 import { ENTRY_SCHEMAS } from '@/store/schemas/homebrew';
@@ -25,10 +26,14 @@ function listBrokenCostPaths(taggedEntry: TaggedEntry, content: Content): Proper
   );
 }
 
+/** A field that the spell form hides is not saved, so it must not block a save with an error that cannot be seen. */
+const spellFormSchema = z.transform(dropHiddenFields).pipe(ENTRY_SCHEMAS.spell);
+
 /** Returns the storage schema of `kind`, with the checks that depend on the rest of the library. */
 export function createFormSchema(kind: HomebrewKind, entryId: string, content: Content): EntrySchema {
   const usedNameKeys = collectNameKeys(listEntries(kind, content), entryId);
-  return (ENTRY_SCHEMAS[kind] as EntrySchema).superRefine((entry, context) => {
+  const schema = (kind === 'spell' ? spellFormSchema : ENTRY_SCHEMAS[kind]) as EntrySchema;
+  return schema.superRefine((entry, context) => {
     const report = (path: PropertyKey[], message: string): void => context.addIssue({ code: 'custom', path, message });
 
     if (usedNameKeys.has(getNameKey(entry.name))) report(['name'], `Another ${kind} already has this name.`);

@@ -7,6 +7,7 @@ import { MarkdownField } from '@/components/homebrew/fields/markdown-field';
 import { ABILITY_OPTIONS, createEntryOptions, createOptions } from '@/components/homebrew/fields/options';
 import { NameField, SummaryField } from '@/components/homebrew/fields/text-fields';
 import { EquipmentList } from '@/components/homebrew/forms/equipment-list';
+import { Deferred } from '@/components/ui/deferred';
 import { SKILL_NAMES } from '@/constants/labels';
 import { officialContent } from '@/data/content';
 import { useFormField } from '@/hooks/homebrew/use-form-field';
@@ -84,12 +85,14 @@ export function BackgroundForm(): ReactElement {
           onChange={setToolIds}
         />
       </FormSection>
-      <FormSection title="Starting equipment" hint="The player takes one package.">
-        <EquipmentList />
-      </FormSection>
-      <FormSection title="Story">
-        <MarkdownField path="text" label="Description" placeholder="Optional" />
-      </FormSection>
+      <Deferred>
+        <FormSection title="Starting equipment" hint="The player takes one package.">
+          <EquipmentList />
+        </FormSection>
+        <FormSection title="Story">
+          <MarkdownField path="text" label="Description" placeholder="Optional" />
+        </FormSection>
+      </Deferred>
     </>
   );
 }

@@ -8,11 +8,11 @@ import { ScrollColumn } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import type { HomebrewRecord } from '@/types/record';
 
-/** The selected entry beside the list, in a wide window. */
+/** The selected entry beside the list, in a wide window. The key resets its scroll position and closes its dialog. */
 export function EntryPane({ record }: { record: HomebrewRecord }): ReactElement {
   return (
-    <View style={styles.pane}>
-      <ScrollColumn key={record.id}>
+    <View key={record.id} style={styles.pane}>
+      <ScrollColumn>
         <EntryPage record={record} />
       </ScrollColumn>
       <Divider />

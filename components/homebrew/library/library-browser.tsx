@@ -73,7 +73,7 @@ export function LibraryBrowser({ records, selectedId, onSelect }: LibraryBrowser
 
   return (
     <>
-      <SearchHeader title="Homebrew" placeholder="Search your homebrew" query={query} onChange={setQuery}>
+      <SearchHeader title="Homebrew" placeholder="Search homebrew" query={query} onChange={setQuery}>
         <CreateAction />
       </SearchHeader>
       <KindFilterBar records={records} selectedKind={kind} onChange={setKind} />

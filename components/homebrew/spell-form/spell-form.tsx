@@ -17,6 +17,7 @@ import { ActiveEffectFields } from '@/components/homebrew/spell-form/active-effe
 import { ArtField } from '@/components/homebrew/spell-form/art-field';
 import { CastingFields } from '@/components/homebrew/spell-form/casting-fields';
 import { SpellRollList } from '@/components/homebrew/spell-form/spell-roll-list';
+import { Deferred } from '@/components/ui/deferred';
 import { SPELL_SCHOOLS } from '@/constants/game';
 import { useDescriptionContext } from '@/hooks/homebrew/use-editor-session';
 import { useFormField } from '@/hooks/homebrew/use-form-field';
@@ -44,25 +45,27 @@ export function SpellForm(): ReactElement {
       </FieldPair>
       <FormMultiChips path="classes" label="Classes" options={CASTER_CLASS_OPTIONS} />
       <MarkdownField path="text" label="What it does" placeholder="Dice such as 3d8 become buttons that roll." />
-      <FormSection title="Casting">
-        <CastingFields />
-      </FormSection>
-      <FormSection title="Dice and scaling" hint="Play rolls these with the caster's own numbers.">
-        <FieldPair>
-          <FormDropdown path="attack" label="Attack roll" options={ATTACK_OPTIONS} />
-          <FormDropdown path="save" label="Saving throw" options={SAVE_OPTIONS} />
-        </FieldPair>
-        <SpellRollList isCantrip={isCantrip} />
-        {isCantrip ? (
-          <MarkdownField key="cantrip" path="cantripUpgrade" label="Cantrip upgrade" placeholder="Optional" />
-        ) : (
-          <MarkdownField key="slot" path="higherLevels" label="At higher levels" placeholder="Optional" />
-        )}
-      </FormSection>
-      <FormSection title="While it lasts">
-        <SummonRow />
-        <ActiveEffectFields />
-      </FormSection>
+      <Deferred>
+        <FormSection title="Casting">
+          <CastingFields />
+        </FormSection>
+        <FormSection title="Dice and scaling" hint="Play rolls these with the caster's own numbers.">
+          <FieldPair>
+            <FormDropdown path="attack" label="Attack roll" options={ATTACK_OPTIONS} />
+            <FormDropdown path="save" label="Saving throw" options={SAVE_OPTIONS} />
+          </FieldPair>
+          <SpellRollList isCantrip={isCantrip} />
+          {isCantrip ? (
+            <MarkdownField key="cantrip" path="cantripUpgrade" label="Cantrip upgrade" placeholder="Optional" />
+          ) : (
+            <MarkdownField key="slot" path="higherLevels" label="At higher levels" placeholder="Optional" />
+          )}
+        </FormSection>
+        <FormSection title="While it lasts">
+          <SummonRow />
+          <ActiveEffectFields />
+        </FormSection>
+      </Deferred>
     </>
   );
 }

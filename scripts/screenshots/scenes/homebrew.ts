@@ -21,7 +21,7 @@ async function fillField(page: Page, label: string, text: string): Promise<void>
 }
 
 async function openEntry(page: Page, name: string): Promise<void> {
-  await page.getByRole('searchbox', { name: 'Search your homebrew' }).fill(name);
+  await page.getByRole('searchbox', { name: 'Search homebrew' }).fill(name);
   await tapControl(page, new RegExp(`^${name},`));
 }
 
@@ -55,7 +55,7 @@ export const scenes: Scene[] = [
       await tapControl(page, 'New homebrew');
       await capture('new');
       await tapControl(page, 'Close');
-      await page.getByRole('searchbox', { name: 'Search your homebrew' }).fill('dragon');
+      await page.getByRole('searchbox', { name: 'Search homebrew' }).fill('dragon');
       await capture('no-match');
       await openEntry(page, 'Banner Duelist');
       await capture('subclass');

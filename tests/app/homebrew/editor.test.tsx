@@ -33,6 +33,15 @@ test('a refused save keeps the form and lists what is still missing', async () =
   expect(await loadEntries(services)).toEqual([]);
 });
 
+test('a feat that offers a feat says at once that it cannot be repeatable', async () => {
+  await openNewEntry('feat', 'Quick Study');
+  await addBenefit('Pick a feat');
+
+  await pressLabeled('Repeatable');
+
+  expect(screen.getByText("A feat that offers another feat can't be repeatable.")).toBeOnTheScreen();
+});
+
 test('leaving with unsaved changes asks first', async () => {
   const services = await openNewEntry('species', 'Reedfolk');
 

@@ -1,8 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { clearChoice, createHero, openSheet } from '@/tests/app/builder/support';
+import { clearChoice, createHero } from '@/tests/app/builder/support';
 import { addBenefit, pickOption, pressLabeled, pressRepeatedly } from '@/tests/app/homebrew/support';
 import { pressControls } from '@/tests/app/play/support';
+import { openSheet } from '@/tests/app/sheet/support';
 import { enterText, listControlNames, pressControl } from '@/tests/support/render-app';
 import type { Character } from '@/types/character';
 

@@ -60,7 +60,7 @@ test('the list narrows to one kind', async () => {
 test('search finds a subclass by the text of a feature', async () => {
   await openHomebrew({ homebrew });
 
-  await enterText('Search your homebrew', 'flourish');
+  await enterText('Search homebrew', 'flourish');
 
   expect(listRowNames()).toEqual(['Banner Duelist, Fighter subclass']);
 });
@@ -69,7 +69,7 @@ test('with 2,000 spells only a screenful of rows is rendered, and search reaches
   await openHomebrew({ homebrew: createManySampleSpells(2000) });
   expect(listRowNames().length).toBeLessThan(40);
 
-  await enterText('Search your homebrew', 'verse 1999');
+  await enterText('Search homebrew', 'verse 1999');
 
   expect(listRowNames()).toEqual(['Cinder Verse 1999, Level 8 Necromancy']);
 });

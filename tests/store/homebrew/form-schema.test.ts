@@ -70,6 +70,17 @@ test.each([-1, 10, 1.5])('spell level %s is rejected', (level) => {
   expect(listMessages('spell', { level })).toEqual(['Pick a level from 0 to 9.']);
 });
 
+test('text over the limit in a hidden field does not block a save', () => {
+  expect(listMessages('spell', { castingKind: 'action', trigger: 'x'.repeat(301) })).toEqual([]);
+});
+
+test('a used name is reported together with other errors', () => {
+  expect(listMessages('spell', { name: 'Fireball', classes: [] })).toEqual([
+    'Pick at least one class.',
+    'Another spell already has this name.',
+  ]);
+});
+
 test('a spell needs a class', () => {
   expect(listMessages('spell', { classes: [] })).toEqual(['Pick at least one class.']);
 });
