@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 import { THEMES } from '@/app/themes';
 import { renderPaperIcon } from '@/components/ui/icon';
 import { PALETTES } from '@/constants/theme';
+import { PaletteContext } from '@/hooks/use-palette';
 import type { Preferences } from '@/store/preferences';
 
 const PAPER_SETTINGS = { icon: renderPaperIcon };
@@ -30,9 +31,11 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
   }, [scheme]);
 
   return (
-    <PaperProvider theme={THEMES[scheme].paper} settings={PAPER_SETTINGS}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      {children}
-    </PaperProvider>
+    <PaletteContext value={PALETTES[scheme]}>
+      <PaperProvider theme={THEMES[scheme].paper} settings={PAPER_SETTINGS}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </PaperProvider>
+    </PaletteContext>
   );
 }

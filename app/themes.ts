@@ -1,23 +1,23 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme as basePaperTheme, type MD3Theme } from 'react-native-paper';
 
 import { FONTS, type Palette, PALETTES } from '@/constants/theme';
 
-function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme & { palette: Palette } {
+function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
   const { surface } = palette;
   return {
-    ...baseTheme,
-    palette,
+    ...basePaperTheme,
+    dark: isDark,
     roundness: 2.5,
-    fonts: mapValues(baseTheme.fonts, (font) => ({
+    fonts: mapValues(basePaperTheme.fonts, (font) => ({
       ...font,
       fontFamily: font.fontWeight === '500' ? FONTS.semiBold : FONTS.regular,
       fontWeight: 'normal',
       letterSpacing: 0,
     })) as MD3Theme['fonts'],
     colors: {
-      ...baseTheme.colors,
+      ...basePaperTheme.colors,
       primary: palette.goldText,
       onPrimary: palette.background,
       primaryContainer: palette.goldTint,
@@ -70,11 +70,11 @@ function createNavigationTheme(baseTheme: Theme, palette: Palette): Theme {
 
 export const THEMES = {
   dark: {
-    paper: createPaperTheme(MD3DarkTheme, PALETTES.dark),
+    paper: createPaperTheme(PALETTES.dark, true),
     navigation: createNavigationTheme(DarkTheme, PALETTES.dark),
   },
   light: {
-    paper: createPaperTheme(MD3LightTheme, PALETTES.light),
+    paper: createPaperTheme(PALETTES.light, false),
     navigation: createNavigationTheme(DefaultTheme, PALETTES.light),
   },
 };

@@ -1,7 +1,9 @@
-import { type MD3Theme, useTheme } from 'react-native-paper';
+import { createContext, use } from 'react';
 
-import type { Palette } from '@/constants/theme';
+import { type Palette, PALETTES } from '@/constants/theme';
+
+export const PaletteContext = createContext<Palette>(PALETTES.dark);
 
 export function usePalette(): Palette {
-  return useTheme<MD3Theme & { palette: Palette }>().palette;
+  return use(PaletteContext);
 }

@@ -24,17 +24,18 @@ export interface SpellResults {
   suggestion?: Spell;
 }
 
-/** Searches and filters `spells`. The results may trail `query` by a render, so that typing is never held up. */
+/** Searches and filters `spells`. The results may trail the arguments by a render, so that input is never held up. */
 export function useSpellResults(spells: readonly Spell[], query: string, filters: SpellFilters): SpellResults {
   const deferredQuery = useDeferredValue(query);
+  const deferredFilters = useDeferredValue(filters);
   const fullIndex = useMemo(() => {
     const index = buildSpellIndex(spells);
     return { ...index, entries: sortBy(index.entries, (entry) => `${entry.item.level}${entry.name}`) };
   }, [spells]);
   usePreparedIndex(fullIndex);
   const index = useMemo(
-    () => ({ ...fullIndex, entries: fullIndex.entries.filter((entry) => matchesFilters(entry.item, filters)) }),
-    [fullIndex, filters],
+    () => ({ ...fullIndex, entries: fullIndex.entries.filter((entry) => matchesFilters(entry.item, deferredFilters)) }),
+    [fullIndex, deferredFilters],
   );
 
   return useMemo(() => {

@@ -1,14 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
-import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 
-import { deriveSheet, reconcilePlayState } from '@/rules';
+import { deriveSheet } from '@/rules';
 import type { AppThunk, RootState } from '@/store';
 import { selectContent } from '@/store/content';
 import { listLiveRecords, selectRecord } from '@/store/records/selectors';
 import { deleteRecords, saveRecords } from '@/store/records/thunks';
+import { listRefittedPlayStates } from '@/store/refit-play-states';
 import type { Character } from '@/types/character';
-import type { TaggedRecord } from '@/types/record';
 
 /** Characters and drafts, oldest first. */
 export const selectCharacters = createSelector([(state: RootState) => state.records.character], (entries) =>
@@ -29,19 +28,8 @@ export const selectSheet = createSelector(
 export function storeCharacter(character: Character): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const records: TaggedRecord[] = [{ kind: 'character', record: character }];
-    const previous = selectCharacter(state, character.id);
-    const playState = selectRecord(state, 'playState', character.id);
-    if (previous && playState) {
-      const content = selectContent(state);
-      const reconciled = reconcilePlayState(
-        playState,
-        deriveSheet(previous, content, playState),
-        deriveSheet(character, content, playState),
-      );
-      if (!isEqual(reconciled, playState)) records.push({ kind: 'playState', record: reconciled });
-    }
-    dispatch(saveRecords(records));
+    const playStates = listRefittedPlayStates(state, [character], selectContent(state));
+    dispatch(saveRecords([{ kind: 'character', record: character }, ...playStates]));
   };
 }
 

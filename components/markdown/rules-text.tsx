@@ -4,7 +4,6 @@ import Markdown, {
   type ASTNode,
   AstRenderer,
   hasParents,
-  MarkdownIt,
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
@@ -15,12 +14,12 @@ import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
 import { FONTS } from '@/constants/theme';
 import { parseContentLink } from '@/utils/markdown';
+import { createMarkdownParser } from '@/utils/markdown-parser';
 
 /** The capture group keeps the dice in the result of `split`, at the odd indexes. */
 const DICE_PATTERN = /\b([1-9]\d?d(?:100|20|12|10|[468])(?: \+ \d{1,3})?)\b/;
 
-/** Only these constructs are parsed. HTML, images and bare URLs stay plain text. */
-const markdownParser = MarkdownIt('zero').enable(['heading', 'list', 'table', 'emphasis', 'link', 'newline', 'escape']);
+const markdownParser = createMarkdownParser();
 
 function renderText(node: ASTNode, _children: ReactNode[], parents: ASTNode[]): ReactNode {
   if (hasParents(parents, 'link')) return node.content;

@@ -3,8 +3,8 @@ import { type ReactElement, useId } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { HOMEBREW_BACKGROUNDS, HOMEBREW_MOTIFS } from '@/data/illustrations/homebrew-art';
 import { SPELL_IMAGES } from '@/data/illustrations/spell-images';
+import { getHomebrewArtParts } from '@/utils/homebrew-art';
 
 interface SpellArtProps {
   imageKey: string;
@@ -14,9 +14,7 @@ interface SpellArtProps {
 
 function HomebrewArt({ imageKey, style }: SpellArtProps): ReactElement {
   const gradientId = useId();
-  const [backgroundId, motifId] = imageKey.split('/');
-  const background = HOMEBREW_BACKGROUNDS.find(({ id }) => id === backgroundId) ?? HOMEBREW_BACKGROUNDS[0];
-  const motif = HOMEBREW_MOTIFS.find(({ id }) => id === motifId) ?? HOMEBREW_MOTIFS[0];
+  const { background, motif } = getHomebrewArtParts(imageKey);
   return (
     <View aria-hidden style={[styles.frame, { backgroundColor: background.color }, style]}>
       <Image source={background.source} alt="" style={StyleSheet.absoluteFill} />

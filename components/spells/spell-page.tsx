@@ -6,6 +6,7 @@ import { HomebrewEntryButton } from '@/components/homebrew/homebrew-entry-button
 import { SpellArt } from '@/components/spells/spell-art';
 import { SpellDescription } from '@/components/spells/spell-description';
 import { AppText } from '@/components/ui/app-text';
+import { Deferred } from '@/components/ui/deferred';
 import { GradientFill } from '@/components/ui/gradient-fill';
 import { IconAction } from '@/components/ui/icon-action';
 import { Column, Row } from '@/components/ui/stack';
@@ -55,8 +56,10 @@ export function SpellPage({ spell, onBack }: SpellPageProps): ReactElement {
           </View>
         </View>
         <Column gap="lg" style={styles.body}>
-          <SpellDescription spell={spell} />
-          <HomebrewEntryButton kind="spell" entry={spell} />
+          <Deferred>
+            <SpellDescription spell={spell} />
+            <HomebrewEntryButton kind="spell" entry={spell} />
+          </Deferred>
         </Column>
       </ScrollView>
       <Row style={[styles.bar, isPastArt && { backgroundColor: palette.background, borderColor: palette.outline }]}>

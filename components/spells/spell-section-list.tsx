@@ -31,6 +31,8 @@ interface SpellSectionListProps {
   footer?: ReactElement;
 }
 
+/** About one row of cards beyond the viewport. Every row within it renders again on each keystroke. */
+const DRAW_DISTANCE = 200;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** Spells in sections with sticky headers. A tap on a header jumps to another section. */
@@ -102,6 +104,7 @@ export function SpellSectionList({
         data={items}
         renderItem={renderItem}
         getItemType={(item) => (item.spells ? `columns-${columnCount}` : 'header')}
+        drawDistance={DRAW_DISTANCE}
         stickyHeaderIndices={headerIndexes}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"

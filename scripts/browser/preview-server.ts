@@ -14,7 +14,8 @@ export interface Preview {
 /** Builds the Expo project in `projectDirectory` for the browser, in production mode, and serves it on loopback. */
 export async function buildPreview(projectDirectory: string): Promise<Preview> {
   const outputDirectory = path.resolve(projectDirectory, 'build');
-  execFileSync('npx', ['expo', 'export', projectDirectory, '--platform', 'web', '--output-dir', outputDirectory], {
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory], {
+    cwd: projectDirectory,
     env: { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
