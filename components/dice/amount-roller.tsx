@@ -60,7 +60,7 @@ export function AmountRoller({
       {lastRoll && (
         <Column key={lastRoll.rollIndex} gap="sm" aria-live="polite">
           {lastRoll.results.map((result, index) => (
-            <RollOutcome key={index} result={result} />
+            <RollOutcome key={index} result={result} announcement={index === 0 ? `Rolled ${total}` : undefined} />
           ))}
           {lastRoll.results.length > 1 && <AppText variant="strong">All together: {total}</AppText>}
         </Column>

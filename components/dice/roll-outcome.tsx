@@ -4,11 +4,19 @@ import { StyleSheet } from 'react-native';
 import { DieFace } from '@/components/dice/die-face';
 import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/stack';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { RollResult } from '@/rules';
 import { formatSigned } from '@/utils/format';
 
+interface RollOutcomeProps {
+  result: RollResult;
+  /** What VoiceOver says when the outcome appears. */
+  announcement?: string;
+}
+
 /** Every die of a roll, its bonus and its total. */
-export function RollOutcome({ result }: { result: RollResult }): ReactElement {
+export function RollOutcome({ result, announcement }: RollOutcomeProps): ReactElement {
+  useAnnouncement(announcement);
   return (
     <Row gap="md">
       <Row gap="xs" isFlexible isWrapping style={styles.dice}>

@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useConcentrationSave } from '@/hooks/play/use-concentration-save';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
 import { formatTotal } from '@/rules';
@@ -24,6 +25,7 @@ export function ConcentrationCheck({ sheet }: { sheet: Sheet }): ReactElement | 
   const { isWide } = useLayout();
   const openOverlay = useOpenOverlay();
   const { dc, spellName, resolveSave } = useConcentrationSave(sheet);
+  useAnnouncement(dc === undefined ? undefined : `Concentration save to keep ${spellName}: DC ${dc}`);
   if (dc === undefined) return null;
 
   const save = sheet.computedValues['save.concentration'];
@@ -32,6 +34,7 @@ export function ConcentrationCheck({ sheet }: { sheet: Sheet }): ReactElement | 
     <Card
       isHighlighted
       role="alert"
+      aria-live="polite"
       style={[styles.card, isWide && styles.wideCard, { backgroundColor: palette.goldTint }]}
     >
       <Row gap="md" isFlexible={isWide}>

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { useUndo } from '@/hooks/play/use-play-command';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { usePalette } from '@/hooks/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
 import { findAction, findCastable, getPaymentLevel, type PlayCommand } from '@/rules';
@@ -36,6 +37,7 @@ export function LastActionBar({ sheet }: { sheet: Sheet }): ReactElement | null 
   const undo = useUndo(sheet.characterId);
   const entry = useAppSelector((state) => selectLastLogEntry(state, sheet.characterId));
   const canUndo = useAppSelector((state) => selectCanUndo(state, sheet.characterId));
+  useAnnouncement(entry && [entry.title, ...entry.changes].join('. '));
   if (!entry) return null;
 
   const rollOverlay = findRollOverlay(sheet, entry.command);

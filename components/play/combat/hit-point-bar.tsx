@@ -22,15 +22,18 @@ const LIFE_STATUS_NAMES: Partial<Record<PlayState['lifeStatus'], string>> = {
   dead: 'Dead',
 };
 
+/** The wrapper has no padding, because Yoga leaves a parent's padding out of an absolute child's percentage. */
 function BarFill({ fraction }: { fraction: number }): ReactElement {
   const widthStyle = useAnimatedStyle(
     () => ({ width: withTiming(`${fraction * 100}%`, { duration: FILL_DURATION_MS }) }),
     [fraction],
   );
   return (
-    <Animated.View style={[styles.fill, widthStyle]}>
-      <GradientFill colors={ART_COLORS.hitPointGradient} direction="right" />
-    </Animated.View>
+    <View style={StyleSheet.absoluteFill}>
+      <Animated.View style={[styles.fill, widthStyle]}>
+        <GradientFill colors={ART_COLORS.hitPointGradient} direction="right" />
+      </Animated.View>
+    </View>
   );
 }
 
@@ -102,7 +105,7 @@ const styles = StyleSheet.create({
     backgroundColor: ART_COLORS.shade,
   },
   pressed: { opacity: 0.8 },
-  fill: { position: 'absolute', top: 0, bottom: 0, left: 0 },
+  fill: { height: '100%' },
   caption: { flex: 1 },
   barText: { color: ART_COLORS.text },
   temporary: { width: 64, alignItems: 'center', justifyContent: 'center' },

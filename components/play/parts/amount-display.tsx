@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** The number being entered on a `NumberPad`. */
 export function AmountDisplay({ amount }: { amount: number }): ReactElement {
+  useAnnouncement(amount === 0 ? undefined : String(amount));
   return (
-    <AppText
-      variant="largeValue"
-      color={amount === 0 ? 'secondaryText' : 'goldText'}
-      isCentered
-      aria-live="polite"
-      style={styles.amount}
-    >
-      {amount}
-    </AppText>
+    <View aria-live="polite">
+      <AppText
+        variant="largeValue"
+        color={amount === 0 ? 'secondaryText' : 'goldText'}
+        isCentered
+        style={styles.amount}
+      >
+        {amount}
+      </AppText>
+    </View>
   );
 }
 

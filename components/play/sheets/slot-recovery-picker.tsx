@@ -1,6 +1,7 @@
 import sum from 'lodash/sum';
 import times from 'lodash/times';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
@@ -27,9 +28,11 @@ export function SlotRecoveryPicker({
   const unusedBudget = levelBudget - sum(slotLevels);
   return (
     <>
-      <AppText variant="strong" color="goldText" aria-live="polite">
-        {unusedBudget} of {levelBudget} slot levels left to pick
-      </AppText>
+      <View aria-live="polite">
+        <AppText variant="strong" color="goldText">
+          {unusedBudget} of {levelBudget} slot levels left to pick
+        </AppText>
+      </View>
       <RowGroup>
         {listRecoverablePools(playState, sheet, gain).map(({ level, remaining, max }) => {
           const otherLevels = slotLevels.filter((slotLevel) => slotLevel !== level);
