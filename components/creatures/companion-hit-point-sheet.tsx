@@ -1,12 +1,11 @@
-import capitalize from 'lodash/capitalize';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AmountDisplay } from '@/components/play/parts/amount-display';
+import { DamageTypeChips } from '@/components/play/parts/damage-type-chips';
 import { NumberPad } from '@/components/play/parts/number-pad';
 import { OutcomeButton } from '@/components/play/parts/outcome-button';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
-import { AppChip } from '@/components/ui/app-chip';
 import { AppText } from '@/components/ui/app-text';
 import { Grid } from '@/components/ui/grid';
 import { ModalSheet } from '@/components/ui/modal-sheet';
@@ -59,18 +58,11 @@ export function CompanionHitPointSheet({
             Tap the damage type if it is one of these.
           </AppText>
           <Row isWrapping style={styles.chips}>
-            {damageTypes.map((type) => (
-              <AppChip
-                key={type}
-                label={capitalize(type)}
-                isSelected={type === damageType}
-                onPress={() => setDamageType(type === damageType ? undefined : type)}
-              />
-            ))}
+            <DamageTypeChips damageTypes={damageTypes} selectedType={damageType} onChange={setDamageType} />
           </Row>
         </>
       )}
-      <NumberPad amount={amount} onChange={setAmount} />
+      <NumberPad onChange={setAmount} />
       <Grid columnCount={2} gap="sm">
         <OutcomeButton
           label="Heal"

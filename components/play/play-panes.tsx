@@ -13,6 +13,7 @@ import { LifeStatusCard } from '@/components/play/combat/life-status-card';
 import { ResourceSection } from '@/components/play/combat/resource-section';
 import { StatusChips } from '@/components/play/combat/status-chips';
 import { TurnOptions } from '@/components/play/combat/turn-options';
+import { Deferred } from '@/components/ui/deferred';
 import { ScrollColumn } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -78,7 +79,7 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
       {renderSummary(<StatusChips sheet={sheet} />)}
       <CompanionSection sheet={sheet} />
       <ResourceSection sheet={sheet} />
-      {!isWide && turnOptions}
+      {!isWide && <Deferred>{turnOptions}</Deferred>}
     </>
   );
   const overview = (
@@ -88,8 +89,10 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
       <Section title="Abilities">
         <AbilityGrid {...valueSource} />
       </Section>
-      {!isWide && skills}
-      <TraitSections {...valueSource} />
+      <Deferred>
+        {!isWide && skills}
+        <TraitSections {...valueSource} />
+      </Deferred>
     </>
   );
 

@@ -9,6 +9,7 @@ import { CastableRow } from '@/components/play/combat/castable-row';
 import { StandardActions } from '@/components/play/combat/standard-actions';
 import { CollapsibleGroup } from '@/components/play/parts/collapsible-group';
 import { AppText } from '@/components/ui/app-text';
+import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { ACTION_TYPE_NAMES } from '@/constants/labels';
@@ -102,10 +103,12 @@ export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps)
       )}
       {renderActions('On a hit', riders)}
       {renderActions('Features', combatActions)}
-      <SpellSections sheet={sheet} spells={spells} />
-      {filter === 'all' && <PrepareNotices sheet={sheet} />}
-      {renderActions('More features', supportActions)}
-      <StandardActions filter={filter} />
+      <Deferred>
+        <SpellSections sheet={sheet} spells={spells} />
+        {filter === 'all' && <PrepareNotices sheet={sheet} />}
+        {renderActions('More features', supportActions)}
+        <StandardActions filter={filter} />
+      </Deferred>
     </>
   );
 }

@@ -10,20 +10,26 @@ import { useLayout } from '@/hooks/use-layout';
 
 const MAX_AMOUNT = 999;
 
+type AmountUpdate = (amount: number) => number;
+
 interface NumberPadProps {
-  /** 0 means that nothing is entered. */
-  amount: number;
-  onChange: (amount: number) => void;
+  /** Takes an update and not a value, so that the keys do not re-render when the amount changes. */
+  onChange: (update: AmountUpdate) => void;
 }
 
-/** Enters a whole number from 0 to 999 without the system keyboard. */
-export function NumberPad({ amount, onChange }: NumberPadProps): ReactElement {
+function appendDigit(amount: number, digit: number): number {
+  const nextAmount = amount * 10 + digit;
+  return nextAmount <= MAX_AMOUNT ? nextAmount : amount;
+}
+
+/** Enters a whole number from 0 to 999 without the system keyboard. 0 means that nothing is entered. */
+export function NumberPad({ onChange }: NumberPadProps): ReactElement {
   const { isShort } = useLayout();
 
-  function renderKey(label: string, nextAmount: number, content: ReactElement): ReactElement {
+  function renderKey(label: string, update: AmountUpdate, content: ReactElement): ReactElement {
     const handlePress = (): void => {
       triggerHaptic();
-      if (nextAmount <= MAX_AMOUNT) onChange(nextAmount);
+      onChange(update);
     };
     return (
       <Card key={label} isFlush aria-label={label} onPress={handlePress} style={styles.key}>
@@ -33,20 +39,24 @@ export function NumberPad({ amount, onChange }: NumberPadProps): ReactElement {
   }
 
   const renderDigit = (digit: number): ReactElement =>
-    renderKey(String(digit), amount * 10 + digit, <AppText variant="value">{digit}</AppText>);
+    renderKey(String(digit), (amount) => appendDigit(amount, digit), <AppText variant="value">{digit}</AppText>);
 
   return (
     <Grid columnCount={isShort ? 6 : 3} gap="sm">
       {[1, 2, 3, 4, 5, 6, 7, 8, 9].map(renderDigit)}
       {renderKey(
         'Clear',
-        0,
+        () => 0,
         <AppText variant="strong" color="secondaryText" maxFontSizeMultiplier={1.4}>
           Clear
         </AppText>,
       )}
       {renderDigit(0)}
-      {renderKey('Delete digit', Math.floor(amount / 10), <Icon name="backspace-outline" color="secondaryText" />)}
+      {renderKey(
+        'Delete digit',
+        (amount) => Math.floor(amount / 10),
+        <Icon name="backspace-outline" color="secondaryText" />,
+      )}
     </Grid>
   );
 }

@@ -46,7 +46,7 @@ export function PoolSheet({ sheet, playState, resource, action, onClose }: PoolS
       onClose={onClose}
     >
       <AmountDisplay amount={amount} />
-      <NumberPad amount={amount} onChange={setAmount} />
+      <NumberPad onChange={setAmount} />
       <Grid columnCount={selfInput ? 3 : 2} gap="sm">
         <OutcomeButton
           label="Regain"

@@ -28,6 +28,19 @@ test('spending a slot re-renders only its row and the last-action bar', async ()
   expect(renderedTexts).toEqual(['Level 1', 'Spent a level 1 slot', 'Level 1 slots 4 → 3']);
 });
 
+test('a digit re-renders no key of the keypad', async () => {
+  await openPlay(CLERIC);
+  await pressControl('Hit Points 18 of 18');
+  const earlierElements = new Set(listTextElements());
+
+  await pressControl('8');
+
+  const renderedTexts = listTextElements()
+    .filter((props) => !earlierElements.has(props))
+    .map(({ children }) => children);
+  expect(renderedTexts.filter((text) => typeof text === 'number')).toEqual([8]);
+});
+
 test('the screen stays awake until Play closes', async () => {
   await openPlay(CLERIC);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
