@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+
 import type { Amount, DiceFormula, Formula } from '@/types/effect';
 import type { Ability, Dice } from '@/types/game';
 
@@ -16,6 +18,13 @@ export interface AmountOptions {
 }
 
 const SPELLCASTING_ABILITIES: Ability[] = ['int', 'wis', 'cha'];
+
+const MAX_MAGNITUDE = 9999;
+
+/** Keeps homebrew formulas and multipliers that compound from reaching Infinity. */
+export function clampMagnitude(value: number): number {
+  return clamp(value, -MAX_MAGNITUDE, MAX_MAGNITUDE);
+}
 
 export function calculateModifier(score: number): number {
   return Math.floor((score - 10) / 2);
@@ -89,7 +98,7 @@ export function resolveAmount(amount: Amount, scope: AmountScope, options: Amoun
   if (typeof amount === 'number') return amount;
   const scaled = resolveInput(amount, scope, options) * (amount.multiplier ?? 1);
   const value = (amount.roundsUp ? Math.ceil(scaled) : Math.floor(scaled)) + (amount.offset ?? 0);
-  return Math.max(amount.minimum ?? -Infinity, value);
+  return clampMagnitude(Math.max(amount.minimum ?? -Infinity, value));
 }
 
 export function resolveDice(formula: DiceFormula, scope: AmountScope, options: AmountOptions = {}): Dice {

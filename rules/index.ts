@@ -16,6 +16,7 @@ export * from '@/rules/creatures/stat-block';
 export * from '@/rules/creatures/summons';
 export { describeAmount } from '@/rules/describe-amount';
 export { findBaseItem, getInventoryName } from '@/rules/inventory';
+export { MULTICLASS_MIN_SCORE } from '@/rules/multiclassing';
 export * from '@/rules/play';
 export { getProficiencyName } from '@/rules/proficiency-targets';
 export { BACKGROUND_ABILITIES_CHOICE_ID } from '@/rules/progression/origins';

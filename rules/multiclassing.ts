@@ -5,7 +5,7 @@ import { joinNames } from '@/rules/text';
 import type { ClassDef } from '@/types/character-option';
 import type { Ability } from '@/types/game';
 
-const MULTICLASS_MIN_SCORE = 13;
+export const MULTICLASS_MIN_SCORE = 13;
 
 /** Returns why the permanent scores do not meet the multiclass prerequisite of `classDef`, or undefined when they do. */
 export function findMulticlassProblem(build: Build, classDef: ClassDef): string | undefined {

@@ -1,4 +1,5 @@
 import type { AmountScope } from '@/rules/amounts';
+import { listAllEffects } from '@/rules/play/active-effects';
 import {
   computeValue,
   createModifierTerm,
@@ -68,6 +69,10 @@ function findRollLimit(
   repeatCount: number,
   { effect }: SourcedEffect,
 ): string | undefined {
+  const { activeEffect } = cast.spell;
+  if (activeEffect && listAllEffects(activeEffect).some(({ op }) => op === 'attackOption')) {
+    return 'The weapon deals this damage, not the spell';
+  }
   if (effect.spellMatch?.damageType && (roll.damageTypes?.length ?? 0) > 1) {
     return `Only when it deals ${effect.spellMatch.damageType} damage`;
   }

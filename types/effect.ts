@@ -75,7 +75,7 @@ interface EffectBase {
  * `target` is one value: `ac`, `hp.max`, `initiative`, `ability.str`, `save.str`, `save.death`, `save.concentration`,
  * `check.str`, `skill.arcana`, `passive.perception`, `speed.walk`, `sense.darkvision`, `save.dc.wizard`,
  * `spell.attack.wizard`, `attack.count`, `attack.critical` (widens the range by `value`), `attunement.max`,
- * `carry.capacity`; or a group: `save`, `check` (skills and Initiative too; `check.str` covers Strength skills),
+ * `carry.capacity`, `minimum.str` (the least total of a Strength check or save); or a group: `save`, `check` (skills and Initiative too; `check.str` covers Strength skills),
  * `d20`, `speed`, `save.dc`, `spell.attack`, `attack` (weapon, unarmed and spell attacks), `damage`, `spell.damage`, `spell.healing`,
  * `feature.dc`. A `set` on `spell.damageDie` enlarges the damage dice of the spell `spellMatch.spellId`.
  */
@@ -168,6 +168,8 @@ export interface ActiveEffectDef {
   conditions?: ConditionId[];
   /** `short` lasts up to 1 hour, `long` up to 8 hours, and `manual` outlasts a Long Rest. */
   endsOn: 'short' | 'long' | 'manual';
+  /** Lasts until the start of its target's next turn. For a spell, its duration sets this. */
+  endsNextTurn?: boolean;
   endsWhenIncapacitated?: boolean;
   endsWhenUnconscious?: boolean;
 }

@@ -8,6 +8,7 @@ import { LastActionBar } from '@/components/play/last-action-bar';
 import { PlayHeader } from '@/components/play/play-header';
 import { PlayPanes } from '@/components/play/play-panes';
 import { PlayOverlays } from '@/components/play/sheets/play-overlays';
+import { TurnEffectBar } from '@/components/play/turn-effect-bar';
 import { Screen } from '@/components/ui/screen';
 import { useScreenAwake } from '@/hooks/play/use-screen-awake';
 import { useAppSelector } from '@/hooks/use-store';
@@ -25,6 +26,7 @@ function ActivePlay({ character }: { character: Character }): ReactElement | nul
       <DoubleTapGuard>
         <PlayPanes sheet={sheet} />
         <ConcentrationCheck sheet={sheet} />
+        <TurnEffectBar sheet={sheet} />
         <LastActionBar sheet={sheet} />
       </DoubleTapGuard>
       <PlayOverlays characterId={character.id} />

@@ -11,6 +11,7 @@ import { triggerHaptic } from '@/hooks/play/haptics';
 import { useServices } from '@/hooks/use-services';
 import {
   findD20Minimum,
+  findTotalMinimum,
   getCriticalThreshold,
   getD20Mode,
   isAttackRollKey,
@@ -18,6 +19,7 @@ import {
   type D20Mode,
   type D20Result,
   type DieMinimum,
+  type TotalMinimum,
 } from '@/rules';
 import type { ComputedValue, RollMode, Sheet } from '@/types/sheet';
 
@@ -33,6 +35,7 @@ interface D20ValueRollerProps {
   /** The lowest face that is a Critical Hit. Given only for an attack roll. */
   criticalThreshold?: number;
   minimum?: DieMinimum;
+  totalMinimum?: TotalMinimum;
   accessory?: ReactNode;
   onRoll?: (result: D20Result, isCritical: boolean) => void;
 }
@@ -51,6 +54,7 @@ export function D20ValueRoller({
   value,
   criticalThreshold,
   minimum,
+  totalMinimum,
   accessory,
   onRoll,
 }: D20ValueRollerProps): ReactElement {
@@ -60,7 +64,8 @@ export function D20ValueRoller({
   const isAttack = criticalThreshold !== undefined;
 
   function handleRoll(): void {
-    const result = rollD20Test(value, { mode, minimumFace: minimum?.minimumFace }, getRandom);
+    const options = { mode, minimumFace: minimum?.minimumFace, minimumTotal: totalMinimum?.minimumTotal };
+    const result = rollD20Test(value, options, getRandom);
     const isCritical = isAttack && result.naturalRoll >= criticalThreshold;
     triggerHaptic(isCritical ? 'heavy' : 'light');
     setLastRoll({ result, isCritical, rollIndex: (lastRoll?.rollIndex ?? 0) + 1 });
@@ -93,9 +98,17 @@ export function D20ValueRoller({
           The d20 counts as at least {minimum.minimumFace} ({minimum.sourceLabel})
         </AppText>
       )}
+      {totalMinimum && (
+        <AppText variant="caption" color="secondaryText">
+          The total is at least {totalMinimum.minimumTotal} ({totalMinimum.sourceLabel})
+        </AppText>
+      )}
       {lastRoll && (
         <Column key={lastRoll.rollIndex} gap="sm" aria-live="polite">
-          <RollOutcome result={lastRoll.result} />
+          <RollOutcome
+            result={lastRoll.result}
+            announcement={`Rolled ${lastRoll.result.total}${lastRoll.isCritical ? ', Critical Hit' : ''}`}
+          />
           {lastRoll.isCritical && (
             <Row>
               <Tag label="Critical Hit" tone="success" />
@@ -126,6 +139,7 @@ export function D20Roller({ sheet, valueKey, ...rollerProps }: D20RollerProps): 
       value={sheet.computedValues[valueKey]}
       criticalThreshold={isAttackRollKey(valueKey) ? getCriticalThreshold(sheet, valueKey) : undefined}
       minimum={findD20Minimum(sheet, valueKey)}
+      totalMinimum={findTotalMinimum(sheet, valueKey)}
     />
   );
 }

@@ -1,6 +1,6 @@
-import type { ActiveEffectDef, Amount } from '@/types/effect';
+import type { ActiveEffectDef, Amount, Effect } from '@/types/effect';
 import type { ActiveEffect, PlayState } from '@/types/play-state';
-import type { Sheet, SheetActiveEffect } from '@/types/sheet';
+import type { Sheet } from '@/types/sheet';
 
 /** An effect never stacks with itself, so it replaces an earlier one of the same id. */
 export function startActiveEffect(playState: PlayState, effect: ActiveEffect): PlayState {
@@ -19,14 +19,39 @@ export function endActiveEffect(playState: PlayState, effectId: string): PlaySta
   return removeActiveEffects(playState, ({ id }) => id === effectId);
 }
 
-/** Ends the effects whose entry in `sheet` matches `shouldEnd`. */
+/** Also looks among the character's actions and spells, so that a sheet derived without a play state is enough. */
+function findEffectDefinition(sheet: Sheet, { id }: ActiveEffect): ActiveEffectDef | undefined {
+  return (
+    sheet.activeEffects.find((effect) => effect.id === id)?.definition ??
+    sheet.actions.find(({ definition }) => definition.id === id)?.definition.activeEffect ??
+    sheet.spells.find(({ spell }) => spell.id === id)?.spell.activeEffect
+  );
+}
+
+/** Ends the effects that match `shouldEnd`. `definition` is `undefined` for an effect that `sheet` does not know. */
 export function endMatchingEffects(
   playState: PlayState,
   sheet: Sheet,
-  shouldEnd: (effect: SheetActiveEffect) => boolean,
+  shouldEnd: (definition: ActiveEffectDef | undefined, effect: ActiveEffect) => boolean,
 ): PlayState {
-  const endingIds = sheet.activeEffects.filter(shouldEnd).map(({ id }) => id);
+  return removeActiveEffects(playState, (effect) => shouldEnd(findEffectDefinition(sheet, effect), effect));
+}
+
+/** Ends the effects that last until the start of the character's next turn. */
+export function startTurn(playState: PlayState, sheet: Sheet): PlayState {
+  const endingIds = sheet.activeEffects.filter(({ definition }) => definition.endsNextTurn).map(({ id }) => id);
   return removeActiveEffects(playState, ({ id }) => endingIds.includes(id));
+}
+
+/** The effects of `activeEffect` and of all its variants. */
+export function listAllEffects({ effects, variants = [] }: ActiveEffectDef): Effect[] {
+  return [...effects, ...variants.flatMap((variant) => variant.effects)];
+}
+
+/** Whether the variant `variantId` leaves its target with no effect and no condition. */
+export function isEmptyVariant({ effects, conditions = [], variants }: ActiveEffectDef, variantId?: string): boolean {
+  const variant = variants?.find(({ id }) => id === variantId);
+  return variant !== undefined && effects.length + conditions.length + variant.effects.length === 0;
 }
 
 function readsSlotLevel(amount: Amount): boolean {
@@ -35,7 +60,6 @@ function readsSlotLevel(amount: Amount): boolean {
 }
 
 /** Whether a higher slot changes the numbers that the effect gives its target. */
-export function scalesWithSlotLevel({ effects, variants = [] }: ActiveEffectDef): boolean {
-  const allEffects = [...effects, ...variants.flatMap((variant) => variant.effects)];
-  return allEffects.some((effect) => 'value' in effect && readsSlotLevel(effect.value));
+export function scalesWithSlotLevel(activeEffect: ActiveEffectDef): boolean {
+  return listAllEffects(activeEffect).some((effect) => 'value' in effect && readsSlotLevel(effect.value));
 }

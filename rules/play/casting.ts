@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import type { SummonCasting } from '@/rules/creatures/summons';
-import { startActiveEffect } from '@/rules/play/active-effects';
+import { isEmptyVariant, startActiveEffect } from '@/rules/play/active-effects';
 import { summonCompanions } from '@/rules/play/companions';
 import { endConcentration } from '@/rules/play/concentration';
 import type { UseCount } from '@/rules/play/counts';
@@ -50,18 +50,6 @@ export function getCastBlockReason(
     return `No costly or consumed materials: ${sheet.form.actionName}`;
   }
   return spell.concentration && noConcentration ? `No Concentration: ${noConcentration}` : undefined;
-}
-
-export function isCastOnSelfOnly({ range }: Spell): boolean {
-  return range.startsWith('Self');
-}
-
-/** A spell is taken to be aimed at others if it forces a save, gives a harmful condition or outlasts a Long Rest. */
-export function isCastOnSelfByDefault(spell: Spell): boolean {
-  if (!spell.activeEffect || spell.cannotTargetCaster) return false;
-  const { conditions = [], endsOn } = spell.activeEffect;
-  const isHarmful = spell.save !== undefined || conditions.some((conditionId) => conditionId !== 'invisible');
-  return isCastOnSelfOnly(spell) || (!isHarmful && endsOn !== 'manual');
 }
 
 export function replacesConcentration(playState: PlayState, spell: Spell): boolean {
@@ -185,11 +173,13 @@ export function castSpell(playState: PlayState, sheet: Sheet, input: CastInput):
   const nextState = casting ? summonCompanions(castState, sheet, casting, input.creatureIds) : castState;
   if (!nextState) return playState;
   if (!spell.activeEffect || !input.targetsSelf) return nextState;
+  const variantId = input.variantId ?? spell.activeEffect.variants?.[0]?.id;
+  if (!spell.concentration && isEmptyVariant(spell.activeEffect, variantId)) return nextState;
   return startActiveEffect(nextState, {
     id: spell.id,
     sourceKind: 'spell',
     slotLevel: option.slotLevel,
-    variantId: input.variantId ?? spell.activeEffect.variants?.[0]?.id,
+    variantId,
     spellAbility: castable.ability,
     isOwnConcentration: spell.concentration,
   });

@@ -57,6 +57,8 @@ export function getCommandTitle(command: PlayCommand, previousSheet: Sheet, next
       return `Started ${getEffectName(nextSheet, command.effect.id)}`;
     case 'endEffect':
       return `Ended ${getEffectName(previousSheet, command.effectId)}`;
+    case 'startTurn':
+      return 'Started a turn';
     case 'adjustSlots': {
       const level = getPaymentLevel(nextSheet, command.slot) ?? 0;
       return `${getDeltaVerb(command.delta)} a ${getSlotName({ slot: command.slot, level }).toLowerCase()}`;

@@ -1,6 +1,6 @@
 import { findSummonOffer, type SummonOffer } from '@/rules/creatures/summons';
 import { findActionSummon, performAction, type ActionInput } from '@/rules/play/actions';
-import { endActiveEffect, startActiveEffect } from '@/rules/play/active-effects';
+import { endActiveEffect, startActiveEffect, startTurn } from '@/rules/play/active-effects';
 import { castSpell, findSpellSummon, type CastInput } from '@/rules/play/casting';
 import { damageCompanion, dismissCompanion, healCompanion, type CompanionHpInput } from '@/rules/play/companions';
 import { endConcentration } from '@/rules/play/concentration';
@@ -33,6 +33,7 @@ export type PlayCommand =
   | { type: 'setInspiration'; hasInspiration: boolean }
   | { type: 'startEffect'; effect: ActiveEffect }
   | { type: 'endEffect'; effectId: string }
+  | { type: 'startTurn' }
   | { type: 'adjustSlots'; slot: SlotRef; delta: number }
   | { type: 'adjustResource'; resourceId: string; delta: number }
   | ({ type: 'cast' } & CastInput)
@@ -76,6 +77,8 @@ function applyCommand(playState: PlayState, sheet: Sheet, command: PlayCommand):
       return startActiveEffect(playState, command.effect);
     case 'endEffect':
       return endActiveEffect(playState, command.effectId);
+    case 'startTurn':
+      return startTurn(playState, sheet);
     case 'adjustSlots':
       return adjustSlots(playState, sheet, command.slot, command.delta);
     case 'adjustResource':

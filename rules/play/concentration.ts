@@ -25,7 +25,7 @@ export function endConcentration(playState: PlayState): PlayState {
 /** Ends what a creature cannot keep up while Incapacitated. */
 export function applyIncapacitation(playState: PlayState, sheet: Sheet): PlayState {
   const isUnconscious = playState.hp === 0 || sheet.conditions.includes('unconscious');
-  return endMatchingEffects(endConcentration(playState), sheet, ({ definition }) =>
-    Boolean(definition.endsWhenIncapacitated || (isUnconscious && definition.endsWhenUnconscious)),
+  return endMatchingEffects(endConcentration(playState), sheet, (definition) =>
+    Boolean(definition?.endsWhenIncapacitated || (isUnconscious && definition?.endsWhenUnconscious)),
   );
 }

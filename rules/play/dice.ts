@@ -71,7 +71,7 @@ export function getD20Mode(rollModes: RollMode[]): D20Mode {
 
 export function rollD20Test(
   test: Pick<ComputedValue, 'total' | 'bonusDice'>,
-  options: { mode: D20Mode; minimumFace?: number },
+  options: { mode: D20Mode; minimumFace?: number; minimumTotal?: number },
   random: RandomSource,
 ): D20Result {
   const d20s = rollDice({ count: options.mode === 'normal' ? 1 : 2, size: 20 }, random, options);
@@ -82,7 +82,8 @@ export function rollD20Test(
     ...d20s.map((die, index) => (index === keptIndex ? die : { ...die, value: 0 })),
     ...rollBonusDice(test.bonusDice, random, false),
   ];
-  return { dice, bonus: test.total, total: sumBy(dice, 'value') + test.total, naturalRoll };
+  const total = Math.max(sumBy(dice, 'value') + test.total, options.minimumTotal ?? -Infinity);
+  return { dice, bonus: test.total, total, naturalRoll };
 }
 
 /** Rolls damage, healing or any other amount once. The total is never negative. */

@@ -13,6 +13,7 @@ export * from '@/rules/play/create-play-state';
 export * from '@/rules/play/death-saves';
 export * from '@/rules/play/defenses';
 export * from '@/rules/play/dice';
+export * from '@/rules/play/effect-targets';
 export * from '@/rules/play/extra-damage';
 export * from '@/rules/play/hit-dice';
 export * from '@/rules/play/hit-points';

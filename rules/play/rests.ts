@@ -18,8 +18,8 @@ export interface ShortRestOptions {
 const LONG_DURATION_PATTERN = /hours|day|until/i;
 
 /** Why no rest can start, in the player's words. */
-export function getRestBlockReason({ lifeStatus }: Pick<PlayState, 'lifeStatus'>): string | undefined {
-  if (lifeStatus === 'alive') return undefined;
+export function getRestBlockReason({ hp, lifeStatus }: PlayState): string | undefined {
+  if (hp > 0 && lifeStatus === 'alive') return undefined;
   return lifeStatus === 'dead' ? 'The dead cannot rest.' : 'You need at least 1 Hit Point to start a rest.';
 }
 
@@ -41,7 +41,7 @@ export function applyShortRest(playState: PlayState, sheet: Sheet, options: Shor
   return endMatchingEffects(
     keepsConcentration ? nextState : endConcentration(nextState),
     sheet,
-    ({ definition, isOwnConcentration }) => definition.endsOn === 'short' && !isOwnConcentration,
+    (definition, { isOwnConcentration }) => definition?.endsOn === 'short' && !isOwnConcentration,
   );
 }
 
@@ -62,6 +62,6 @@ export function applyLongRest(playState: PlayState, sheet: Sheet): PlayState {
   return endMatchingEffects(
     restCompanions(restedState, sheet, 'long'),
     sheet,
-    ({ definition }) => definition.endsOn !== 'manual',
+    (definition) => definition?.endsOn !== 'manual',
   );
 }

@@ -1,3 +1,5 @@
+import { ABILITIES, SKILL_ABILITIES, SKILL_IDS } from '@/constants/game';
+import type { Ability } from '@/types/game';
 import type { Weapon } from '@/types/item';
 import type { Sheet } from '@/types/sheet';
 
@@ -23,6 +25,25 @@ export function findD20Minimum(sheet: Sheet, valueKey: string): DieMinimum | und
   const sourceLabel = sheet.flags.reliableTalent;
   const isProficientSkill = sheet.skillProfs.some((skillId) => valueKey === `skill.${skillId}`);
   return sourceLabel && isProficientSkill ? { minimumFace: RELIABLE_MINIMUM_FACE, sourceLabel } : undefined;
+}
+
+/** The least total of a D20 Test, and the feature that says so. */
+export interface TotalMinimum {
+  minimumTotal: number;
+  sourceLabel: string;
+}
+
+/** The ability of the check, skill or save `valueKey`. */
+function findTestAbility(valueKey: string): Ability | undefined {
+  const skillId = SKILL_IDS.find((id) => valueKey === `skill.${id}`);
+  if (skillId) return SKILL_ABILITIES[skillId];
+  return ABILITIES.find((ability) => valueKey === `check.${ability}` || valueKey === `save.${ability}`);
+}
+
+export function findTotalMinimum(sheet: Sheet, valueKey: string): TotalMinimum | undefined {
+  const ability = findTestAbility(valueKey);
+  const term = ability && sheet.computedValues[`minimum.${ability}`]?.terms.find(({ isApplied }) => isApplied);
+  return term && { minimumTotal: term.value, sourceLabel: term.sourceLabel };
 }
 
 /** The minimum for the damage dice of `weapon` while it is held in two hands. */

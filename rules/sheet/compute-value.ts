@@ -1,5 +1,5 @@
 import { ABILITY_NAMES } from '@/constants/labels';
-import { readModifier, readTotal, resolveAmount, type AmountScope } from '@/rules/amounts';
+import { clampMagnitude, readModifier, readTotal, resolveAmount, type AmountScope } from '@/rules/amounts';
 import type { NumericEffect } from '@/types/effect';
 import type { Ability } from '@/types/game';
 import type { ComputedValue, SourcedEffect, Term } from '@/types/sheet';
@@ -109,7 +109,8 @@ function applyNumericEffect(scope: AmountScope, terms: Term[], entry: NumericEnt
     raiseTo(terms, entry.sourceLabel, amount);
   } else if (entry.effect.op === 'multiply') {
     const total = sumTerms(terms);
-    terms.push(createTerm(entry.sourceLabel, Math.floor(total * amount) - total, `Multiplies it by ${amount}`));
+    const product = clampMagnitude(Math.floor(total * amount));
+    terms.push(createTerm(entry.sourceLabel, product - total, `Multiplies it by ${amount}`));
   } else if (entry.effect.op === 'override') {
     overrideTerms(terms, entry, amount);
   } else {

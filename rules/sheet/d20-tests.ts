@@ -111,12 +111,21 @@ function definePassiveScore(context: SheetContext, skillId: SkillId): void {
   });
 }
 
+/** Defines `minimum.<ability>` only when an effect sets it. */
+function defineMinimumTotal(context: SheetContext, ability: Ability): void {
+  const key = `minimum.${ability}`;
+  if (!context.effectsByTarget.has(key)) return;
+  const label = `Lowest ${ABILITY_NAMES[ability]} check or save`;
+  defineValue(context, key, { label, format: 'number', glossaryId: 'ability-check', terms: [] });
+}
+
 export function defineAbilityChecks(context: SheetContext): void {
   for (const ability of ABILITIES) {
     const spec = createTestSpec(`${ABILITY_NAMES[ability]} check`, 'ability-check', [
       createModifierTerm(context, ability),
     ]);
     defineValue(context, `check.${ability}`, spec, ['check', 'd20']);
+    defineMinimumTotal(context, ability);
   }
   for (const skillId of SKILL_IDS) {
     const spec = createTestSpec(SKILL_NAMES[skillId], skillId, listSkillTerms(context, skillId));

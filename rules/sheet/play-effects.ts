@@ -14,14 +14,15 @@ export interface PlayEffects {
   effects: SourcedEffect[];
 }
 
+const ONE_ROUND_DURATION = '1 round';
+
 /** Returns nothing when the spell or action no longer exists. */
 function resolveActiveEffect(build: Build, active: ActiveEffect): SheetActiveEffect[] {
   if (active.sourceKind === 'spell') {
     const spell = build.index.spells.get(active.id);
     if (!spell?.activeEffect) return [];
-    return [
-      { ...active, slotLevel: active.slotLevel ?? spell.level, name: spell.name, definition: spell.activeEffect },
-    ];
+    const definition = { ...spell.activeEffect, endsNextTurn: spell.duration === ONE_ROUND_DURATION };
+    return [{ ...active, slotLevel: active.slotLevel ?? spell.level, name: spell.name, definition }];
   }
   const action = build.actions.get(active.id);
   if (!action?.definition.activeEffect) return [];

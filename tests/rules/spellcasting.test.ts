@@ -77,6 +77,12 @@ describe('spell rolls', () => {
     expect(getSpellRoll(sheet, 'fire-bolt').dice).toEqual({ count: 2, size: 10 });
   });
 
+  it("leaves Potent Spellcasting out of Shillelagh's weapon damage", () => {
+    const selections = { 'druid/cantrips': ['shillelagh'], 'druid/elemental-fury': ['potent-spellcasting'] };
+    const sheet = buildSheet({ classLevels: { druid: 7 }, abilities: { wis: 18 }, selections });
+    expect(getSpellRoll(sheet, 'shillelagh').bonus).toBe(4);
+  });
+
   it('adds Agonizing Blast to every beam of the chosen cantrip only', () => {
     const selections = {
       'warlock/cantrips': ['eldritch-blast', 'chill-touch'],

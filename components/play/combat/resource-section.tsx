@@ -52,6 +52,7 @@ function ResourceRow({ sheet, resource }: { sheet: Sheet; resource: SheetResourc
   const openOverlay = useOpenOverlay();
   const { id: resourceId, name, kind, dieSize, origin } = resource;
   const { remaining, max } = usePlayState(sheet, (playState) => getResourceCount(playState, sheet, resourceId));
+  const isNameShared = sheet.resources.some((other) => other !== resource && other.name === name);
   const startAction = useStartAction(sheet.characterId);
   const action = findResourceAction(sheet, resource);
   const isActionReady = usePlayState(sheet, (playState) => action && !getActionBlockReason(playState, sheet, action));
@@ -81,6 +82,7 @@ function ResourceRow({ sheet, resource }: { sheet: Sheet; resource: SheetResourc
     <ListRow
       title={name}
       subtitle={joinFacts([
+        isNameShared && resource.sourceLabel,
         dieSize !== undefined && `d${dieSize}`,
         origin === 'spell' && 'Free cast',
         describeRecovery(resource),

@@ -20,13 +20,13 @@ import { SPELL_LEVELS } from '@/constants/game';
 import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { useAppSelector } from '@/hooks/use-store';
-import { isCastOnSelfByDefault, isCastOnSelfOnly, scalesWithSlotLevel } from '@/rules';
+import { isCastOnSelfByDefault, isCastOnSelfOnly, isHelpfulEffect, scalesWithSlotLevel } from '@/rules';
 import { selectSpells } from '@/store/content';
 import type { ActiveEffect } from '@/types/play-state';
 import type { Sheet } from '@/types/sheet';
 import type { Spell } from '@/types/spell';
 
-const GROUP_TITLES = ['From an ally', 'From an enemy, and others', 'From a scroll or an item'] as const;
+const GROUP_TITLES = ['Helpful spells', 'Auras and personal spells', 'Harmful spells'] as const;
 
 type EffectOptions = Pick<ActiveEffect, 'slotLevel' | 'variantId'>;
 
@@ -69,8 +69,9 @@ function EffectOptionsForm({
 }
 
 function getGroupTitle(spell: Spell): (typeof GROUP_TITLES)[number] {
-  if (isCastOnSelfOnly(spell)) return 'From a scroll or an item';
-  return isCastOnSelfByDefault(spell) ? 'From an ally' : 'From an enemy, and others';
+  if (isCastOnSelfOnly(spell)) return 'Auras and personal spells';
+  const isHelpful = isCastOnSelfByDefault(spell) || (spell.activeEffect && isHelpfulEffect(spell.activeEffect));
+  return isHelpful ? 'Helpful spells' : 'Harmful spells';
 }
 
 function EffectList({ sheet, onSelect }: { sheet: Sheet; onSelect: (spell: Spell) => void }): ReactElement {
@@ -79,7 +80,7 @@ function EffectList({ sheet, onSelect }: { sheet: Sheet; onSelect: (spell: Spell
   const [query, setQuery] = useState('');
   const searchText = query.trim().toLowerCase();
   const matches = spells.filter(({ name, activeEffect }) => activeEffect && name.toLowerCase().includes(searchText));
-  const spellsByGroup = groupBy(sortBy(matches, 'name'), getGroupTitle);
+  const spellsByGroup = groupBy(sortBy(matches, ['level', 'name']), getGroupTitle);
 
   function renderRow(spell: Spell): ReactElement {
     const isActive = sheet.activeEffects.some(({ id }) => id === spell.id);

@@ -165,6 +165,7 @@ export const barbarian: ClassDef = {
           activeEffect: {
             effects: [{ op: 'advantage', target: 'attack', attackTags: [['usesStr']] }],
             endsOn: 'short',
+            endsNextTurn: true,
           },
         },
       ],
@@ -294,6 +295,7 @@ A hit deals +1d10 damage of the weapon's or [Unarmed Strike](rule:unarmed-strike
       level: 18,
       name: 'Indomitable Might',
       text: 'Your Strength score can replace any lower total on a Strength check or Strength save.',
+      effects: [{ op: 'set', target: 'minimum.str', value: { from: 'value', key: 'ability.str' } }],
     },
     createEpicBoonFeature('barbarian', 'Boon of Irresistible Offense'),
     {

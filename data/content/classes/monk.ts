@@ -6,7 +6,7 @@ import {
   createExtraAttackFeature,
   createFeatures,
   createSubclassFeature,
-  EVASION_FEATURE,
+  createEvasionFeature,
 } from '@/data/content/classes/builders/features';
 import { createCost, createCounter } from '@/data/content/classes/builders/resources';
 import { NO_SPELLCASTING } from '@/data/content/classes/builders/spellcasting';
@@ -270,7 +270,7 @@ If nothing is left, 1 Focus Point redirects it:
       name: 'Empowered Strikes',
       text: 'Each [Unarmed Strike](rule:unarmed-strike) can deal Force damage in place of its usual type.',
     },
-    EVASION_FEATURE,
+    createEvasionFeature('monk'),
     {
       level: 9,
       name: 'Acrobatic Movement',

@@ -5,7 +5,7 @@ import {
   createFeatures,
   createSubclassFeature,
   createSwappableMasteryFeature,
-  EVASION_FEATURE,
+  createEvasionFeature,
 } from '@/data/content/classes/builders/features';
 import { createCost, createCounter } from '@/data/content/classes/builders/resources';
 import { NO_SPELLCASTING } from '@/data/content/classes/builders/spellcasting';
@@ -203,7 +203,7 @@ export const rogue: ClassDef = {
       ],
     },
     createExpertiseFeature('rogue', 6, SUGGESTED_SKILL_IDS),
-    EVASION_FEATURE,
+    createEvasionFeature('rogue'),
     {
       level: 7,
       name: 'Reliable Talent',

@@ -95,3 +95,10 @@ test('a labelled bonus changes the value until it is removed', async () => {
   await pressControl('Remove Shrine');
   expect(screen.getByTestId('breakdown-total')).toHaveTextContent('10');
 });
+
+test('Next turn ends Shield in one tap', async () => {
+  await openPlay(FIGHTER, { activeEffects: [{ id: 'shield', sourceKind: 'spell' }] });
+  await findControl('Armor Class 15');
+  await pressControl('Next turn');
+  expect(listControlNames()).toContain('Armor Class 10');
+});

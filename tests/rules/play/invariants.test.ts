@@ -79,6 +79,7 @@ function createCommandArbitrary(sheet: Sheet): fc.Arbitrary<PlayCommand> {
       effect: fc.record({ id: pickId(EFFECT_SPELL_IDS), sourceKind: fc.constant('spell'), slotLevel: level }),
     }),
     createCommand('endEffect', { effectId: pickId(EFFECT_SPELL_IDS) }),
+    createCommand('startTurn'),
     createCommand('adjustSlots', { slot, delta: fc.integer({ min: -5, max: 5 }) }),
     createCommand('adjustResource', { resourceId, delta: fc.integer({ min: -30, max: 30 }) }),
     createCommand('shortRest', { hitDice: fc.array(hitDie, { maxLength: 4 }) }),

@@ -1,14 +1,14 @@
 import { describe, expect, it } from 'vitest';
 
-import { officialContent } from '@/data/content';
 import {
   filterTurnOptions,
   findD20Minimum,
+  findTotalMinimum,
   getCriticalThreshold,
   getLowestCastLevel,
-  isCastOnSelfByDefault,
   listEffectDamage,
   listWeaponExtraDamage,
+  rollD20Test,
 } from '@/rules';
 import { castWithSlot, getCastableId, startPlay } from '@/tests/rules/play/support';
 
@@ -69,17 +69,6 @@ describe('cast defaults', () => {
     const { sheet } = startWarlock();
     expect(getLowestCastLevel(sheet, sheet.spells[0])).toBe(3);
   });
-
-  it.each([
-    ['shield', true],
-    ['bless', true],
-    ['invisibility', true],
-    ['hold-person', false],
-    ['silence', false],
-    ['raise-dead', false],
-  ])('apply %s to its caster: %s', (spellId, expected) => {
-    expect(isCastOnSelfByDefault(officialContent.spells.find(({ id }) => id === spellId)!)).toBe(expected);
-  });
 });
 
 describe('roll rules', () => {
@@ -89,6 +78,19 @@ describe('roll rules', () => {
       getCriticalThreshold(sheet, sheet.attacks[0].attackKey),
       getCriticalThreshold(sheet, 'spell.attack.wizard'),
     ]).toEqual([19, 20]);
+  });
+
+  it.each([
+    ['skill.athletics', 18],
+    ['save.str', 18],
+    ['save.con', undefined],
+  ])('give %s a minimum total of %s with Indomitable Might', (valueKey, expected) => {
+    const { sheet } = startPlay({ classLevels: { barbarian: 18 }, abilities: { str: 18 } });
+    expect(findTotalMinimum(sheet, valueKey)?.minimumTotal).toBe(expected);
+  });
+
+  it('raise a low total to minimumTotal', () => {
+    expect(rollD20Test({ total: 4, bonusDice: [] }, { mode: 'normal', minimumTotal: 18 }, () => 0).total).toBe(18);
   });
 
   it('apply Reliable Talent to proficient skills only', () => {

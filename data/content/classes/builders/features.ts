@@ -122,13 +122,24 @@ After a [Long Rest](rule:long-rest), you can swap either pick or both.`,
   };
 }
 
-export const EVASION_FEATURE: FeatureEntry = {
-  level: 7,
-  name: 'Evasion',
-  text: `When a Dexterity save would halve an effect's damage, you do better:
+export function createEvasionFeature(classId: string): FeatureEntry {
+  return {
+    level: 7,
+    name: 'Evasion',
+    text: `When a Dexterity save would halve an effect's damage, you do better:
 
 - **Success:** no damage.
 - **Failure:** half damage.
 
 This doesn't work while you are [Incapacitated](rule:incapacitated).`,
-};
+    actions: [
+      {
+        id: `${classId}/evasion`,
+        name: 'Evasion',
+        actionType: 'free',
+        summary: 'On a Dexterity save for half damage, take none on a success and half on a failure.',
+        requires: ['notIncapacitated'],
+      },
+    ],
+  };
+}
