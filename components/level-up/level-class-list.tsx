@@ -7,7 +7,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { useOptionDetail } from '@/hooks/builder/use-option-detail';
 import { useAppSelector } from '@/hooks/use-store';
-import { checkMulticlassPrerequisite } from '@/rules';
+import { checkMulticlassPrerequisite, MULTICLASS_MIN_SCORE } from '@/rules';
 import { selectContent } from '@/store/content';
 import type { Character } from '@/types/character';
 import type { ClassDef } from '@/types/character-option';
@@ -62,7 +62,7 @@ export function LevelClassList({ character, selectedId, onSelect }: LevelClassLi
           <DisclosureRow
             icon="call-split"
             title="Another class"
-            subtitle="Multiclassing needs 13 in the primary ability of the new class and of each class that you have."
+            subtitle={`Multiclassing needs ${MULTICLASS_MIN_SCORE} in the primary ability of the new class and of each class that you have.`}
             isExpanded={isExpanded}
             onChange={setIsExpanded}
           />

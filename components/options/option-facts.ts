@@ -3,7 +3,7 @@ import { formatPrimaryAbility, formatSizes, type TaggedOption } from '@/componen
 import type { IconName } from '@/components/ui/icon';
 import { SKILL_IDS } from '@/constants/game';
 import { ABILITY_NAMES, SKILL_NAMES } from '@/constants/labels';
-import { calculateFixedHitPoints, type ContentIndex, getProficiencyName } from '@/rules';
+import { calculateFixedHitPoints, type ContentIndex, getProficiencyName, MULTICLASS_MIN_SCORE } from '@/rules';
 import type { Background, ClassDef, EquipmentPackage, Species, TrainingDef } from '@/types/character-option';
 
 export interface OptionFact {
@@ -13,7 +13,6 @@ export interface OptionFact {
 }
 
 const MAX_LISTED_TARGET_COUNT = 12;
-const MULTICLASS_MIN_SCORE = 13;
 
 /** Describes the proficiencies of `training` whose target starts with `prefix`. */
 function formatTraining({ effects, choices }: TrainingDef, prefix: string, index: ContentIndex): string {
