@@ -60,7 +60,7 @@ export function RosterCard({
             accessibilityActions={ACCESSIBILITY_ACTIONS}
             onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && requestDeletion()}
             onPress={() => !isSwiping && onOpen(character)}
-            style={({ pressed }) => [styles.content, pressed && { backgroundColor: palette.pressed }]}
+            style={({ pressed }) => [styles.content, pressed && !isSwiping && { backgroundColor: palette.pressed }]}
           >
             <CharacterPortrait character={character} size={isCompact ? 60 : 72} />
             <Column isFlexible style={styles.details}>

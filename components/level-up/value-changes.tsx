@@ -22,11 +22,13 @@ function renderChange({ key, label, before, after }: ValueChange): ReactElement 
       style={styles.row}
     >
       <AppText style={styles.label}>{label}</AppText>
-      <AppText color="secondaryText">{before}</AppText>
-      <Icon name="arrow-right" size={16} color="secondaryText" />
-      <AppText variant="strong" color="goldText">
-        {after}
-      </AppText>
+      <Row isWrapping style={styles.values}>
+        <AppText color="secondaryText">{before}</AppText>
+        <Icon name="arrow-right" size={16} color="secondaryText" />
+        <AppText variant="strong" color="goldText">
+          {after}
+        </AppText>
+      </Row>
     </Row>
   );
 }
@@ -54,4 +56,5 @@ export function ValueChanges({ changes }: { changes: ValueChange[] }): ReactElem
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingHorizontal: SPACING.md, paddingVertical: 10 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  values: { flexShrink: 1, justifyContent: 'flex-end' },
 });
