@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { clearChoice, createHero, loadCharacters } from '@/tests/app/builder/support';
 import { openSheet } from '@/tests/app/sheet/support';
@@ -149,4 +150,15 @@ test("Suggest fills only the step's own choice", async () => {
   await pressControl('Suggest');
 
   expect((await loadCharacters(services))[0].selections).toEqual({ 'fighter/subclass': ['champion'] });
+});
+
+test("the system's back action returns one step", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openFirstChoice(createHero({ classLevels: { fighter: 1 } }, { selections: {} }));
+  await pressControl('Skip for now');
+  const [[, handleBack]] = addEventListener.mock.calls;
+
+  await act(async () => handleBack({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+  expect(screen.getByText(/^Step 1 of/)).toBeOnTheScreen();
 });
