@@ -1,4 +1,3 @@
-import capitalize from 'lodash/capitalize';
 import countBy from 'lodash/countBy';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
@@ -6,9 +5,7 @@ import { officialContent } from '@/data/content';
 import { getContentIndex } from '@/rules';
 import { getImportAction, type ImportChoices, type ImportPreview } from '@/store/backup/preview';
 import type { Character } from '@/types/character';
-import type { HomebrewRecord } from '@/types/record';
 import { formatClassLevels, formatCount } from '@/utils/format';
-import { formatLevelAndSchool } from '@/utils/spell-format';
 
 export interface RecordCounts {
   characterCount: number;
@@ -41,8 +38,4 @@ export function describeCharacter({ levels, draft }: Character): string {
     level,
   }));
   return joinFacts([draft && 'Draft', formatClassLevels(classLevels)]);
-}
-
-export function describeHomebrew({ kind, entry }: HomebrewRecord): string {
-  return kind === 'spell' ? formatLevelAndSchool(entry) : capitalize(kind);
 }

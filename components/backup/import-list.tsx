@@ -4,11 +4,11 @@ import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeCharacter, describeHomebrew } from '@/components/backup/describe-records';
+import { describeCharacter } from '@/components/backup/describe-records';
 import { ImportItemCard } from '@/components/backup/import-item-card';
 import { CharacterPortrait } from '@/components/characters/character-portrait';
-import { SpellArt } from '@/components/spells/spell-art';
-import { Emblem } from '@/components/ui/emblem';
+import { formatEntryKind } from '@/components/homebrew/kind-labels';
+import { EntryArt } from '@/components/homebrew/library/entry-art';
 import { SectionHeading } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
@@ -96,15 +96,9 @@ export function ImportList({ preview, portraits, choices, header, onChoose }: Im
       <ImportItemCard
         item={item}
         name={record.entry.name}
-        subtitle={describeHomebrew(record)}
-        existingSummary={existing && describeHomebrew(existing)}
-        picture={
-          record.kind === 'spell' ? (
-            <SpellArt imageKey={record.entry.imageKey} style={styles.picture} />
-          ) : (
-            <Emblem id="homebrew" style={styles.picture} />
-          )
-        }
+        subtitle={formatEntryKind(record)}
+        existingSummary={existing && formatEntryKind(existing)}
+        picture={<EntryArt taggedEntry={record} style={styles.picture} />}
         // A new entry cannot be skipped, because a character in the file may depend on it.
         actions={status === 'new' ? [] : ALLOWED_ACTIONS[status]}
         selectedAction={getImportAction(item, choices)}

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { SpellArt } from '@/components/spells/spell-art';
@@ -64,7 +64,9 @@ export function ArtSheet({ imageKey, onChange, onClose }: ArtSheetProps): ReactE
               isSelected={id === backgroundId}
               onPress={() => onChange(`${id}/${motifId ?? HOMEBREW_MOTIFS[0].id}`)}
             >
-              <Image source={source} alt={name} style={StyleSheet.absoluteFill} />
+              <View aria-hidden style={StyleSheet.absoluteFill}>
+                <Image source={source} alt="" style={StyleSheet.absoluteFill} />
+              </View>
               {id === backgroundId && <Icon name="check-circle" tint={ART_COLORS.gold} />}
             </ArtTile>
           ))}

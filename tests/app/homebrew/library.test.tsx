@@ -95,6 +95,14 @@ test('HTML in homebrew text is shown as text', async () => {
   expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
+test('emphasis nested too deeply to render is shown as text', async () => {
+  const text = `${'*'.repeat(4000)}Loud${'*'.repeat(4000)}`;
+
+  await openSpellWithText(text);
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
 test('a remote image in homebrew text is not loaded', async () => {
   await openSpellWithText('![a map](https://example.test/map.png)');
 
