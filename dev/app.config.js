@@ -10,4 +10,5 @@ module.exports = {
   experiments,
   platforms: ['ios', 'android', 'web'],
   ios: { supportsTablet: true },
+  web: { favicon: '../assets/brand/icon.png' },
 };

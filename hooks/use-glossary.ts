@@ -1,9 +1,9 @@
 import sortBy from 'lodash/sortBy';
-import { useDeferredValue } from 'react';
 
 import { officialContent } from '@/data/content';
 import { usePreparedIndex } from '@/hooks/use-prepared-index';
 import { useAppSelector } from '@/hooks/use-store';
+import { useTrailingValue } from '@/hooks/use-trailing-value';
 import { selectFavoriteRefIds } from '@/store/favorites';
 import type { GlossaryEntry } from '@/types/glossary';
 import { buildSearchIndex, findMatches, findNearestName, normalizeText, type SearchMatches } from '@/utils/text-search';
@@ -24,7 +24,7 @@ export interface GlossaryResults extends SearchMatches<GlossaryEntry> {
 
 export function useGlossaryResults(query: string, isFavoritesOnly: boolean): GlossaryResults {
   usePreparedIndex(glossaryIndex);
-  const deferredQuery = useDeferredValue(query);
+  const trailingQuery = useTrailingValue(query);
   const favoriteIds = useAppSelector((state) =>
     isFavoritesOnly ? selectFavoriteRefIds(state, 'glossary') : undefined,
   );
@@ -32,11 +32,11 @@ export function useGlossaryResults(query: string, isFavoritesOnly: boolean): Glo
     ...glossaryIndex,
     entries: glossaryIndex.entries.filter(({ item }) => favoriteIds?.has(item.id) ?? true),
   };
-  const matches = findMatches(index, deferredQuery);
+  const matches = findMatches(index, trailingQuery);
   const hasMatches = matches.nameMatches.length + matches.textMatches.length > 0;
   return {
     ...matches,
-    query: normalizeText(deferredQuery),
-    suggestion: hasMatches ? undefined : findNearestName(index, deferredQuery),
+    query: normalizeText(trailingQuery),
+    suggestion: hasMatches ? undefined : findNearestName(index, trailingQuery),
   };
 }

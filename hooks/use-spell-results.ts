@@ -1,8 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { usePreparedIndex } from '@/hooks/use-prepared-index';
+import { useTrailingValue } from '@/hooks/use-trailing-value';
 import type { Spell } from '@/types/spell';
 import { matchesFilters, type SpellFilters } from '@/utils/spell-filters';
 import { formatLevelHeading } from '@/utils/spell-format';
@@ -26,20 +27,20 @@ export interface SpellResults {
 
 /** Searches and filters `spells`. The results may trail the arguments by a render, so that input is never held up. */
 export function useSpellResults(spells: readonly Spell[], query: string, filters: SpellFilters): SpellResults {
-  const deferredQuery = useDeferredValue(query);
-  const deferredFilters = useDeferredValue(filters);
+  const trailingQuery = useTrailingValue(query);
+  const trailingFilters = useTrailingValue(filters);
   const fullIndex = useMemo(() => {
     const index = buildSpellIndex(spells);
     return { ...index, entries: sortBy(index.entries, (entry) => `${entry.item.level}${entry.name}`) };
   }, [spells]);
   usePreparedIndex(fullIndex);
   const index = useMemo(
-    () => ({ ...fullIndex, entries: fullIndex.entries.filter((entry) => matchesFilters(entry.item, deferredFilters)) }),
-    [fullIndex, deferredFilters],
+    () => ({ ...fullIndex, entries: fullIndex.entries.filter((entry) => matchesFilters(entry.item, trailingFilters)) }),
+    [fullIndex, trailingFilters],
   );
 
   return useMemo(() => {
-    if (normalizeText(deferredQuery) === '') {
+    if (normalizeText(trailingQuery) === '') {
       const spellsByLevel = groupBy(
         index.entries.map((entry) => entry.item),
         (spell) => spell.level,
@@ -52,15 +53,15 @@ export function useSpellResults(spells: readonly Spell[], query: string, filters
         })),
       };
     }
-    const { nameMatches, textMatches } = findMatches(index, deferredQuery);
+    const { nameMatches, textMatches } = findMatches(index, trailingQuery);
     const sections = [
       { title: 'By name', spells: nameMatches },
-      { title: 'In the rules text', spells: textMatches, snippetQuery: deferredQuery },
+      { title: 'In the rules text', spells: textMatches, snippetQuery: trailingQuery },
     ].filter((section) => section.spells.length > 0);
     return {
       isSearching: true,
       sections,
-      suggestion: sections.length === 0 ? findNearestName(index, deferredQuery) : undefined,
+      suggestion: sections.length === 0 ? findNearestName(index, trailingQuery) : undefined,
     };
-  }, [index, deferredQuery]);
+  }, [index, trailingQuery]);
 }
