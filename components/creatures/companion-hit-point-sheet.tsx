@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AmountDisplay } from '@/components/play/parts/amount-display';
 import { DamageTypeChips } from '@/components/play/parts/damage-type-chips';
+import { KeypadHeader } from '@/components/play/parts/keypad-header';
 import { NumberPad } from '@/components/play/parts/number-pad';
 import { OutcomeButton } from '@/components/play/parts/outcome-button';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
-import { AppText } from '@/components/ui/app-text';
 import { Grid } from '@/components/ui/grid';
 import { ModalSheet } from '@/components/ui/modal-sheet';
-import { Row } from '@/components/ui/stack';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import {
   damageCompanion,
@@ -51,16 +49,12 @@ export function CompanionHitPointSheet({
 
   return (
     <ModalSheet title={name} subtitle={`${hp} of ${statBlock.hp} Hit Points`} onClose={onClose}>
-      <AmountDisplay amount={amount} />
-      {damageTypes.length > 0 && (
-        <>
-          <AppText variant="caption" color="secondaryText" isCentered>
-            Tap the damage type if it is one of these.
-          </AppText>
-          <Row isWrapping style={styles.chips}>
-            <DamageTypeChips damageTypes={damageTypes} selectedType={damageType} onChange={setDamageType} />
-          </Row>
-        </>
+      {damageTypes.length === 0 ? (
+        <AmountDisplay amount={amount} />
+      ) : (
+        <KeypadHeader amount={amount} note="Tap the damage type if it is one of these.">
+          <DamageTypeChips damageTypes={damageTypes} selectedType={damageType} onChange={setDamageType} />
+        </KeypadHeader>
       )}
       <NumberPad onChange={setAmount} />
       <Grid columnCount={2} gap="sm">
@@ -82,7 +76,3 @@ export function CompanionHitPointSheet({
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { justifyContent: 'center' },
-});

@@ -60,6 +60,7 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
   const [view, setView] = useState<PlayView>('combat');
   const [filter, setFilter] = useState<TurnFilter>('all');
   const isDown = usePlayState(sheet, ({ hp }) => hp === 0);
+  const formId = sheet.form?.statBlock.id;
   const valueSource = { sheet, onOpenValue: useOpenBreakdown() };
 
   const viewControl = <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />;
@@ -99,14 +100,14 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
   return (
     <SplitView
       listWidth={Math.min(MAX_FIRST_PANE_WIDTH, contentWidth / 2)}
-      detail={isWide && <Pane view={view} combat={turnOptions} overview={skills} />}
+      detail={isWide && <Pane key={formId} view={view} combat={turnOptions} overview={skills} />}
     >
       <Column gap="sm" style={[styles.pinned, isWide && styles.widePinned]}>
         {!isShort && viewControl}
         <HitPointBar sheet={sheet} />
       </Column>
       {/* Dropping to 0 HP returns to the top, where the death saves are. So does a change of form. */}
-      <Pane key={`${isDown}/${sheet.form?.statBlock.id}`} view={view} combat={combat} overview={overview} />
+      <Pane key={`${isDown}/${formId}`} view={view} combat={combat} overview={overview} />
     </SplitView>
   );
 }

@@ -33,7 +33,7 @@ export function isCastOnSelfOnly({ range }: Spell): boolean {
 }
 
 /** Whether the effect changes nothing by itself, and only lists what applies in a circumstance. */
-function isReminder(activeEffect: ActiveEffectDef): boolean {
+export function isReminderEffect(activeEffect: ActiveEffectDef): boolean {
   return !activeEffect.conditions?.length && listAllEffects(activeEffect).every(({ circumstance }) => circumstance);
 }
 
@@ -42,6 +42,6 @@ export function isCastOnSelfByDefault(spell: Spell): boolean {
   const { activeEffect, cannotTargetCaster, save } = spell;
   if (!activeEffect || cannotTargetCaster) return false;
   if (isCastOnSelfOnly(spell)) return true;
-  if (save !== undefined) return isHelpfulEffect(activeEffect) && isReminder(activeEffect);
-  return isHelpfulEffect(activeEffect) || isReminder(activeEffect);
+  if (save !== undefined) return isHelpfulEffect(activeEffect) && isReminderEffect(activeEffect);
+  return isHelpfulEffect(activeEffect) || isReminderEffect(activeEffect);
 }

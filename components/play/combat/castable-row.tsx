@@ -11,11 +11,15 @@ import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
+import { useLayout } from '@/hooks/use-layout';
 import { isCastOnSelfOnly, listCastOptions, needsCastInput } from '@/rules';
 import type { CastableSpell, Sheet } from '@/types/sheet';
 
 /** A longer summary would need more than two lines on a phone. */
 const MAX_EFFECT_SUMMARY_LENGTH = 44;
+
+/** Above this font scale the name needs the room. */
+const MAX_FONT_SCALE_WITH_ART = 1.5;
 
 interface CastableRowProps {
   sheet: Sheet;
@@ -26,6 +30,7 @@ interface CastableRowProps {
 export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
   const openOverlay = useOpenOverlay();
+  const { fontScale } = useLayout();
   const { id: castableId, spell } = castable;
   const { isAvailable, needsInput } = usePlayState(sheet, (playState) => ({
     isAvailable: listCastOptions(playState, sheet, castable).some(({ disabledReason }) => !disabledReason),
@@ -53,7 +58,7 @@ export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement
         hasSeveralSources && castable.sourceLabel,
         summarizeSpell(sheet, castable, effectSummary.length <= MAX_EFFECT_SUMMARY_LENGTH ? effectSummary : undefined),
       ])}
-      leading={<SpellArt imageKey={spell.imageKey} style={styles.art} />}
+      leading={fontScale <= MAX_FONT_SCALE_WITH_ART && <SpellArt imageKey={spell.imageKey} style={styles.art} />}
       trailing={<SpellBadges spell={spell} />}
       onPress={() => openOverlay({ kind: 'spell', castableId })}
       accessory={

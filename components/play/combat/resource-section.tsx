@@ -4,6 +4,7 @@ import { joinFacts } from '@/components/breakdown/join-facts';
 import { CollapsibleGroup } from '@/components/play/parts/collapsible-group';
 import { CountControl } from '@/components/play/parts/count-control';
 import { describeRecovery } from '@/components/play/parts/summaries';
+import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { IconAction } from '@/components/ui/icon-action';
@@ -79,7 +80,7 @@ function ResourceRow({ sheet, resource }: { sheet: Sheet; resource: SheetResourc
     </Row>
   );
   return (
-    <ListRow
+    <WrappingRow
       title={name}
       subtitle={joinFacts([
         isNameShared && resource.sourceLabel,

@@ -20,7 +20,13 @@ import { SPELL_LEVELS } from '@/constants/game';
 import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { useAppSelector } from '@/hooks/use-store';
-import { isCastOnSelfByDefault, isCastOnSelfOnly, isHelpfulEffect, scalesWithSlotLevel } from '@/rules';
+import {
+  isCastOnSelfByDefault,
+  isCastOnSelfOnly,
+  isHelpfulEffect,
+  isReminderEffect,
+  scalesWithSlotLevel,
+} from '@/rules';
 import { selectSpells } from '@/store/content';
 import type { ActiveEffect } from '@/types/play-state';
 import type { Sheet } from '@/types/sheet';
@@ -74,13 +80,18 @@ function getGroupTitle(spell: Spell): (typeof GROUP_TITLES)[number] {
   return isHelpful ? 'Helpful spells' : 'Harmful spells';
 }
 
+/** The common effects come first: those that change a number, from the lowest level up. */
+function sortEffectSpells(spells: Spell[]): Spell[] {
+  return sortBy(spells, [({ activeEffect }) => activeEffect && isReminderEffect(activeEffect), 'level', 'name']);
+}
+
 function EffectList({ sheet, onSelect }: { sheet: Sheet; onSelect: (spell: Spell) => void }): ReactElement {
   const spells = useAppSelector(selectSpells);
   const summarizeEffect = useEffectSummary();
   const [query, setQuery] = useState('');
   const searchText = query.trim().toLowerCase();
   const matches = spells.filter(({ name, activeEffect }) => activeEffect && name.toLowerCase().includes(searchText));
-  const spellsByGroup = groupBy(sortBy(matches, ['level', 'name']), getGroupTitle);
+  const spellsByGroup = groupBy(sortEffectSpells(matches), getGroupTitle);
 
   function renderRow(spell: Spell): ReactElement {
     const isActive = sheet.activeEffects.some(({ id }) => id === spell.id);

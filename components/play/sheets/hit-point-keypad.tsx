@@ -1,21 +1,17 @@
 import capitalize from 'lodash/capitalize';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AmountDisplay } from '@/components/play/parts/amount-display';
 import { DamageTypeChips } from '@/components/play/parts/damage-type-chips';
+import { KeypadHeader } from '@/components/play/parts/keypad-header';
 import { NumberPad } from '@/components/play/parts/number-pad';
 import { OutcomeButton } from '@/components/play/parts/outcome-button';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
 import { AppButton } from '@/components/ui/app-button';
 import { AppChip } from '@/components/ui/app-chip';
-import { AppText } from '@/components/ui/app-text';
 import { Grid } from '@/components/ui/grid';
 import { RowGroup } from '@/components/ui/row-group';
-import { Row } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
-import { useLayout } from '@/hooks/use-layout';
 import {
   applyDamage,
   applyHealing,
@@ -51,7 +47,6 @@ function describeDefenses(sheet: Sheet, amount: number, damageType: DamageType |
 /** The keypad for damage, healing and Temporary Hit Points. Each button previews its result. */
 export function HitPointKeypad({ sheet, playState, onClose }: OverlayProps): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
-  const { isShort } = useLayout();
   const [amount, setAmount] = useState(0);
   const [damageType, setDamageType] = useState<DamageType>();
   const [isCritical, setIsCritical] = useState(false);
@@ -60,6 +55,7 @@ export function HitPointKeypad({ sheet, playState, onClose }: OverlayProps): Rea
   const damageAmount = isHalved ? Math.floor(amount / 2) : amount;
   const { hp, tempHp, lifeStatus } = playState;
   const damageTypes = listDefendedDamageTypes(sheet);
+  const hasDefenses = damageTypes.length > 0 || listDamageDefenses(sheet).length > 0;
   const isAtZero = lifeStatus === 'dying' || lifeStatus === 'stable';
   const dropsToZero = hp > 0 && applyDamage(playState, sheet, damageAmount, { damageType }).lifeStatus === 'dying';
   const rescueActions = dropsToZero
@@ -87,20 +83,13 @@ export function HitPointKeypad({ sheet, playState, onClose }: OverlayProps): Rea
           />
         </RowGroup>
       ))}
-      {!isShort && <AmountDisplay amount={amount} />}
-      {(damageTypes.length > 0 || listDamageDefenses(sheet).length > 0) && (
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {describeDefenses(sheet, damageAmount, damageType)}
-        </AppText>
-      )}
-      <Row isWrapping style={styles.chips}>
-        {isShort && <AmountDisplay amount={amount} />}
+      <KeypadHeader amount={amount} note={hasDefenses ? describeDefenses(sheet, damageAmount, damageType) : undefined}>
         <DamageTypeChips damageTypes={damageTypes} selectedType={damageType} onChange={setDamageType} />
         {isAtZero && (
           <AppChip label="Critical Hit" isSelected={isCritical} onPress={() => setIsCritical(!isCritical)} />
         )}
         <AppChip label="Half damage" isSelected={isHalved} onPress={() => setIsHalved(!isHalved)} />
-      </Row>
+      </KeypadHeader>
       {tempHp > 0 && (
         <AppButton
           label={amount === 0 ? 'Clear Temporary HP' : `Set Temporary HP to ${amount}`}
@@ -137,7 +126,3 @@ export function HitPointKeypad({ sheet, playState, onClose }: OverlayProps): Rea
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { justifyContent: 'center' },
-});

@@ -48,7 +48,7 @@ export function LogSheet({ sheet: { characterId }, onClose }: OverlayProps): Rea
               title={title}
               subtitle={changes.join('\n')}
               trailing={
-                <AppText variant="caption" color="secondaryText">
+                <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
                   {TIME_FORMAT.format(time)}
                 </AppText>
               }

@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import { createSampleCharacter, type SampleCharacterOptions } from '@/dev/sample-characters';
+import { createDevSettingsEntry } from '@/dev/settings';
 import { findControl, tapControl } from '@/scripts/browser/device';
 import type { Scene, SceneContext } from '@/scripts/screenshots/scene';
 
@@ -138,6 +139,22 @@ export const scenes: Scene[] = [
       await capture('05-upcast');
     },
   ),
+  {
+    name: 'play-locked',
+    data: {
+      characters: ['Brakka', 'Maelis'].map((name) =>
+        createSampleCharacter({ id: name.toLowerCase(), name, classLevels: { fighter: 1 } }),
+      ),
+    },
+    storageEntries: [createDevSettingsEntry({ server: 'memory', isPanelHidden: false })],
+    async run({ page, capture }) {
+      await tapControls(page, 'Developer tools', /^Grant the monthly/);
+      await tapControl(page, 'Characters', 'tab');
+      await tapControls(page, 'Play Maelis', 'Developer tools', /^Lapse/);
+      await findControl(page, 'See plans').waitFor();
+      await capture('lapsed');
+    },
+  },
   {
     name: 'play-text-dice',
     async run({ page, capture }) {
