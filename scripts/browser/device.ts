@@ -35,6 +35,15 @@ export async function launchApp(page: Page, url: string): Promise<void> {
   await page.getByRole('tab', { name: 'Spells' }).waitFor({ timeout: STARTUP_TIMEOUT_MS });
 }
 
+/** Writes from a page that stays open, because Playwright's `storageState` can drop the last entries of a large seed. */
+async function seedStorage(page: Page, url: string, entries: [string, string][]): Promise<void> {
+  const blankUrl = new URL('/blank', url).href;
+  await page.route(blankUrl, (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto(blankUrl);
+  await page.evaluate((pairs) => pairs.forEach(([key, value]) => localStorage.setItem(key, value)), entries);
+  await page.unroute(blankUrl);
+}
+
 /** Creates a browser context with its own storage, which stands for one device. */
 export async function createDevice(browser: Browser, url: string, options: DeviceOptions = {}): Promise<Page> {
   const {
@@ -44,18 +53,18 @@ export async function createDevice(browser: Browser, url: string, options: Devic
     colorScheme = 'dark',
     deviceScaleFactor,
   } = options;
-  const localStorage = [...createStorageEntries(data), ...storageEntries].map(([name, value]) => ({ name, value }));
   const context = await browser.newContext({
     viewport,
     colorScheme,
     deviceScaleFactor,
-    storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   // A dev server's Fast Refresh would reload the page in the middle of a run.
   await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
   await context.addInitScript(KEEP_CLIPPED_VIEWS_SCRIPT);
-  return context.newPage();
+  const page = await context.newPage();
+  await seedStorage(page, url, [...createStorageEntries(data), ...storageEntries]);
+  return page;
 }
 
 export async function openDevice(browser: Browser, url: string, options: DeviceOptions = {}): Promise<Page> {

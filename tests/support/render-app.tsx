@@ -7,6 +7,8 @@ import type { StoredData } from '@/dev/stored-data';
 import type { Services } from '@/services';
 import { createTestServices } from '@/tests/support/test-services';
 
+const TAB_TRANSITION_MS = 80;
+
 /** Lets pending promises and the renders that they cause finish. */
 export async function flushUpdates() {
   await act(() => new Promise<void>((resolve) => setImmediate(resolve)));
@@ -60,8 +62,14 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   await flushUpdates();
 }
 
+/** The tab navigator updates its state once more, from a timer, after a tab has changed. */
+export async function waitForTabTransition() {
+  await act(() => new Promise<void>((resolve) => setTimeout(resolve, TAB_TRANSITION_MS)));
+}
+
 export async function openTab(name: 'Spells' | 'Characters' | 'Glossary' | 'Homebrew') {
   await pressControl(name, 'tab');
+  await waitForTabTransition();
 }
 
 export async function enterText(label: string, text: string) {
