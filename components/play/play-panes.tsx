@@ -59,7 +59,7 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
   const { isWide, isShort, contentWidth } = useLayout();
   const [view, setView] = useState<PlayView>('combat');
   const [filter, setFilter] = useState<TurnFilter>('all');
-  const isDown = usePlayState(sheet, ({ hp }) => hp === 0);
+  const lifeStatus = usePlayState(sheet, (playState) => playState.lifeStatus);
   const formId = sheet.form?.statBlock.id;
   const valueSource = { sheet, onOpenValue: useOpenBreakdown() };
 
@@ -106,8 +106,8 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
         {!isShort && viewControl}
         <HitPointBar sheet={sheet} />
       </Column>
-      {/* Dropping to 0 HP returns to the top, where the death saves are. So does a change of form. */}
-      <Pane key={`${isDown}/${formId}`} view={view} combat={combat} overview={overview} />
+      {/* A change of life status or form returns to the top, where its card is. */}
+      <Pane key={`${lifeStatus}/${formId}`} view={view} combat={combat} overview={overview} />
     </SplitView>
   );
 }

@@ -6,15 +6,17 @@ import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
+import { usePlayState } from '@/hooks/play/use-play-state';
 import { usePalette } from '@/hooks/use-palette';
 import type { Sheet } from '@/types/sheet';
 
-/** Names the effects that last until the next turn, such as Shield, and ends them all in one tap. */
+/** Names the effects that last until the next turn, such as Shield, and ends them all in one tap. At 0 HP it hides. */
 export function TurnEffectBar({ sheet }: { sheet: Sheet }): ReactElement | null {
   const palette = usePalette();
   const executeCommand = usePlayCommand(sheet.characterId);
   const names = sheet.activeEffects.filter(({ definition }) => definition.endsNextTurn).map(({ name }) => name);
-  if (names.length === 0) return null;
+  const isDown = usePlayState(sheet, ({ hp }) => hp === 0);
+  if (names.length === 0 || isDown) return null;
   return (
     <Row gap="xs" style={[styles.bar, { backgroundColor: palette.surface, borderColor: palette.outline }]}>
       <Column isFlexible>

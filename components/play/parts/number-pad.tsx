@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
@@ -23,7 +23,7 @@ function appendDigit(amount: number, digit: number): number {
 }
 
 /** Enters a whole number from 0 to 999 without the system keyboard. 0 means that nothing is entered. */
-export function NumberPad({ onChange }: NumberPadProps): ReactElement {
+export const NumberPad = memo(function NumberPad({ onChange }: NumberPadProps): ReactElement {
   const { isShort } = useLayout();
 
   function renderKey(label: string, update: AmountUpdate, content: ReactElement): ReactElement {
@@ -59,7 +59,7 @@ export function NumberPad({ onChange }: NumberPadProps): ReactElement {
       )}
     </Grid>
   );
-}
+});
 
 const styles = StyleSheet.create({
   key: { flexGrow: 1, minHeight: 50, alignItems: 'center', justifyContent: 'center' },

@@ -17,6 +17,13 @@ async function scrollToControl(page: Page, name: string | RegExp): Promise<void>
   await findControl(page, name).evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
+/** Ends on the Characters tab. */
+async function runDeveloperTool(page: Page, name: RegExp): Promise<void> {
+  await tapControl(page, 'Spells', 'tab');
+  await tapControls(page, 'Settings', 'Developer tools', name, 'Back');
+  await tapControl(page, 'Characters', 'tab');
+}
+
 /** A scene that starts in Play, with one character on the device. */
 function createPlayScene(
   name: string,
@@ -148,9 +155,9 @@ export const scenes: Scene[] = [
     },
     storageEntries: [createDevSettingsEntry({ server: 'memory', isPanelHidden: false })],
     async run({ page, capture }) {
-      await tapControls(page, 'Developer tools', /^Grant the monthly/);
-      await tapControl(page, 'Characters', 'tab');
-      await tapControls(page, 'Play Maelis', 'Developer tools', /^Lapse/);
+      await runDeveloperTool(page, /^Grant the monthly/);
+      await tapControl(page, 'Play Maelis');
+      await runDeveloperTool(page, /^Lapse/);
       await findControl(page, 'See plans').waitFor();
       await capture('lapsed');
     },

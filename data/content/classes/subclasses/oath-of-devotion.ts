@@ -85,6 +85,7 @@ export const oathOfDevotion: Subclass = {
               { op: 'add', target: 'save.dex', value: 2 },
             ],
             endsOn: 'short',
+            endsNextTurn: true,
             endsWhenIncapacitated: true,
           },
         },
