@@ -11,6 +11,7 @@ import { selectAccess } from '@/store/entitlement/access';
 import { createFormSchema } from '@/store/homebrew/form-schema';
 import { saveHomebrewEntry } from '@/store/homebrew/thunks';
 import { showToast } from '@/store/overlays';
+import { keepUnseenHomebrewEdit } from '@/store/sync/recoverable-versions';
 import type { HomebrewKind } from '@/types/record';
 
 export interface EntryForm {
@@ -35,6 +36,7 @@ export function useEntryForm(kind: HomebrewKind, initialEntry: HomebrewEntry): E
 
   function storeEntry(entry: HomebrewEntry): void {
     leaveUnguarded(() => {
+      void dispatch(keepUnseenHomebrewEdit(initialEntry));
       dispatch(saveHomebrewEntry(tagEntry(kind, entry)));
       dispatch(showToast(`${entry.name.trim()} is saved in Homebrew.`));
       navigation.goBack();

@@ -1,6 +1,5 @@
-import { useDeferredValue } from 'react';
-
 import { usePreparedIndex } from '@/hooks/use-prepared-index';
+import { useTrailingValue } from '@/hooks/use-trailing-value';
 import { listFeatures } from '@/rules/homebrew/kinds';
 import type { HomebrewKind, HomebrewRecord } from '@/types/record';
 import { buildSearchIndex, findMatches, type SearchFields } from '@/utils/text-search';
@@ -14,9 +13,9 @@ function getSearchFields(record: HomebrewRecord): SearchFields {
 
 /** Returns the records that match, best match first, and otherwise in their order. They may trail `query` by a render. */
 export function useLibraryResults(records: HomebrewRecord[], query: string, kind?: HomebrewKind): HomebrewRecord[] {
-  const deferredQuery = useDeferredValue(query);
+  const trailingQuery = useTrailingValue(query);
   const index = buildSearchIndex(records, getSearchFields);
   usePreparedIndex(index);
-  const { nameMatches, textMatches } = findMatches(index, deferredQuery);
+  const { nameMatches, textMatches } = findMatches(index, trailingQuery);
   return [...nameMatches, ...textMatches].filter((record) => kind === undefined || record.kind === kind);
 }

@@ -139,6 +139,7 @@ export const activeEffectDefSchema: z.ZodType<ActiveEffectDef, ActiveEffectDef> 
   endsOn: z.enum(['short', 'long', 'manual']),
   endsWhenIncapacitated: z.boolean().optional(),
   endsWhenUnconscious: z.boolean().optional(),
+  endsNextTurn: z.boolean().optional(),
 });
 
 export const resourceSchema = z.object({
