@@ -38,10 +38,11 @@ export function AppShell(): ReactElement {
   const themePreference = useAppSelector((state) => state.preferences.theme);
   return (
     <ThemeProvider preference={themePreference}>
-      <ErrorBoundary onError={crashReporter.reportError}>
-        <ThemedNavigation />
-      </ErrorBoundary>
-      <StorageAlerts />
+      <StorageAlerts>
+        <ErrorBoundary onError={crashReporter.reportError}>
+          <ThemedNavigation />
+        </ErrorBoundary>
+      </StorageAlerts>
       <Toast />
     </ThemeProvider>
   );

@@ -11,6 +11,7 @@ import {
   renderApp,
   resizeWindow,
   restartApp,
+  waitForTabTransition,
 } from '@/tests/support/render-app';
 
 const SEARCH_LABEL = 'Search spells and rules text';
@@ -137,6 +138,7 @@ describe('a system search result', () => {
     await openTab('Glossary');
 
     await act(async () => systemSearch.openUrl('castquill://spells/bless'));
+    await waitForTabTransition();
 
     expect(getHeading('Bless')).toBeOnTheScreen();
   });
