@@ -36,6 +36,8 @@ function createPlayScene(
     async run(context) {
       await tapControl(context.page, 'Characters', 'tab');
       await tapControl(context.page, /^Play /);
+      // The turn filter is in the deferred part of the screen.
+      await findControl(context.page, 'Reaction').waitFor();
       await run(context);
     },
   };
