@@ -11,6 +11,7 @@ import { SPACING } from '@/constants/theme';
 import type { GlossaryResults } from '@/hooks/use-glossary';
 import { useAppDispatch } from '@/hooks/use-store';
 import { openRule } from '@/store/overlays';
+import { convertToPlainText } from '@/utils/markdown';
 
 interface GlossarySearchResultsProps {
   results: GlossaryResults;
@@ -44,14 +45,20 @@ export function GlossarySearchResults({ results, onSearch }: GlossarySearchResul
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={styles.item}>
           <Card aria-label={`${item.title}, ${item.category}`} onPress={() => dispatch(openRule(item.id))}>
             <AppText variant="label" color="goldText">
               {item.category}
             </AppText>
             <AppText variant="strong">{item.title}</AppText>
-            <MatchSnippet markdown={item.text} query={query} />
+            {index < nameMatches.length ? (
+              <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+                {convertToPlainText(item.text.split('\n', 1)[0])}
+              </AppText>
+            ) : (
+              <MatchSnippet markdown={item.text} query={query} />
+            )}
           </Card>
         </View>
       )}

@@ -14,7 +14,7 @@ import { formatCount } from '@/utils/format';
 function describeUnreadableValues(values: UnreadableValue[]): string {
   return values.some((value) => value.reason === 'newerVersion')
     ? 'Update Castquill to open what a newer version saved. It is kept exactly as it was.'
-    : 'The damaged data is kept on this device, and everything else loaded normally.';
+    : 'Its data is kept, and everything else loaded.';
 }
 
 interface StorageAlertsProps {
@@ -40,7 +40,7 @@ export function StorageAlerts({ children }: StorageAlertsProps): ReactElement {
               tone="danger"
               icon="content-save-alert-outline"
               title="Your latest changes aren't saved"
-              message="Your device may be full. Free up some space before you close Castquill."
+              message="Free up space before you close Castquill."
               action={{ label: 'Retry', onPress: () => void dispatch(flushStorage()) }}
             />
           ) : (
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_COLUMN_WIDTH,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
+    paddingVertical: SPACING.sm,
   },
 });
