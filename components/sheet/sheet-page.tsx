@@ -13,7 +13,6 @@ import { StoryTab } from '@/components/sheet/story-tab';
 import type { SheetTabProps } from '@/components/sheet/tab-props';
 import { IconAction } from '@/components/ui/icon-action';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import type { CharacterView } from '@/store/sheet/selectors';
 
 const TABS = {
@@ -64,14 +63,9 @@ export function SheetPage({ view, width, onBack }: SheetPageProps): ReactElement
             <SheetActions view={view} />
           </>
         }
-        tabBar={
-          <SegmentedControl
-            options={tabNames.map((name) => ({ value: name, label: name }))}
-            value={tab}
-            onChange={setSelectedTab}
-          />
-        }
-        tabName={tab}
+        tabNames={tabNames}
+        selectedTab={tab}
+        onSelectTab={setSelectedTab}
         onScroll={(offset) => setIsNameHidden(offset > NAME_OFFSET)}
       >
         <TabContent view={view} width={width} onOpenValue={setValueKey} />

@@ -1,36 +1,41 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-interface SheetScrollViewProps {
+interface SheetScrollViewProps<TabName extends string> {
   header: ReactNode;
-  /** Stays at the top once `header` has scrolled away. */
-  tabBar: ReactNode;
-  /** The content scrolls back to its start when this changes. */
-  tabName: string;
+  tabNames: TabName[];
+  selectedTab: TabName;
+  onSelectTab: (tabName: TabName) => void;
   onScroll: (offset: number) => void;
   children: ReactNode;
 }
 
-/** Pins a copy of `tabBar` above the content, because on Android a stuck `stickyHeaderIndices` header drops taps. */
-export function SheetScrollView({ header, tabBar, tabName, onScroll, children }: SheetScrollViewProps): ReactElement {
+/** Pins a copy of the tab bar past `header`, because on Android a stuck `stickyHeaderIndices` header drops taps. */
+export function SheetScrollView<TabName extends string>({
+  header,
+  tabNames,
+  selectedTab,
+  onSelectTab,
+  onScroll,
+  children,
+}: SheetScrollViewProps<TabName>): ReactElement {
   const { background: backgroundColor } = usePalette();
   const scrollRef = useRef<ScrollView>(null);
-  const scrollOffsetRef = useRef(0);
   const headerHeightRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [isTabBarPinned, setIsTabBarPinned] = useState(false);
 
-  useEffect(() => {
-    if (scrollOffsetRef.current > headerHeightRef.current)
-      scrollRef.current?.scrollTo({ y: headerHeightRef.current, animated: false });
-  }, [tabName]);
+  function selectTab(tabName: TabName): void {
+    if (isTabBarPinned) scrollRef.current?.scrollTo({ y: headerHeightRef.current, animated: false });
+    onSelectTab(tabName);
+  }
 
   function trackScroll(offset: number): void {
-    scrollOffsetRef.current = offset;
     setIsTabBarPinned(offset > headerHeightRef.current);
     onScroll(offset);
   }
@@ -39,6 +44,13 @@ export function SheetScrollView({ header, tabBar, tabName, onScroll, children }:
     headerHeightRef.current = height;
   }
 
+  const tabBar = (
+    <SegmentedControl
+      options={tabNames.map((name) => ({ value: name, label: name }))}
+      value={selectedTab}
+      onChange={selectTab}
+    />
+  );
   return (
     <Column isFlexible onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
       <ScrollView
