@@ -1,7 +1,6 @@
-import type { Page } from 'playwright-core';
-
 import { createSampleCharacter, createSampleCharacters } from '@/dev/sample-characters';
 import { tapControl } from '@/scripts/browser/device';
+import { openSheet, scrollToHeading } from '@/scripts/screenshots/character-steps';
 import type { Scene } from '@/scripts/screenshots/scene';
 import type { Character } from '@/types/character';
 
@@ -14,16 +13,6 @@ const warlockWithMissingContent: Character = {
   selections: { ...warlock.selections, 'warlock/subclass': ['deleted-subclass'] },
   preparedSpellIds: { warlock: [...warlock.preparedSpellIds.warlock, 'deleted-spell'] },
 };
-
-async function openSheet(page: Page, name: string): Promise<void> {
-  await tapControl(page, 'Characters', 'tab');
-  await tapControl(page, new RegExp(`^${name},`));
-}
-
-async function scrollToHeading(page: Page, name: string): Promise<void> {
-  const heading = page.getByRole('heading', { name, exact: true }).last();
-  await heading.evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 export const scenes: Scene[] = [
   {

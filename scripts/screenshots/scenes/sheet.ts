@@ -1,23 +1,11 @@
-import type { Page } from 'playwright-core';
-
 import { createSampleCharacters } from '@/dev/sample-characters';
 import { tapControl } from '@/scripts/browser/device';
+import { openSheet, scrollToHeading } from '@/scripts/screenshots/character-steps';
 import type { Scene } from '@/scripts/screenshots/scene';
-import type { Character } from '@/types/character';
 
 const [maelis, , odette, vesper] = createSampleCharacters();
 const BIOGRAPHY =
   'Raised in the stacks of the Lantern Archive, Maelis took her oath the night it burned.\n\nShe keeps the last catalogue card in her spellbook, and means to find every volume on it.';
-
-async function openSheet(page: Page, { name }: Character): Promise<void> {
-  await tapControl(page, 'Characters', 'tab');
-  await tapControl(page, new RegExp(`^${name},`));
-}
-
-async function scrollToHeading(page: Page, name: string): Promise<void> {
-  const heading = page.getByRole('heading', { name, exact: true }).last();
-  await heading.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-}
 
 export const scenes: Scene[] = [
   {
@@ -28,16 +16,16 @@ export const scenes: Scene[] = [
       ],
     },
     async run({ page, capture }) {
-      await openSheet(page, maelis);
+      await openSheet(page, maelis.name);
       await capture('stats');
-      await scrollToHeading(page, 'Gear and attacks');
+      await scrollToHeading(page, 'Gear and attacks', 'center');
       await capture('spellcasting');
       await tapControl(page, 'Spells');
       await capture('spells');
       await tapControl(page, 'Features');
       await tapControl(page, /^Arcane Recovery,/);
       await capture('features');
-      await scrollToHeading(page, 'Build');
+      await scrollToHeading(page, 'Build', 'center');
       await capture('build');
       await tapControl(page, 'Story');
       await capture('story');
@@ -56,8 +44,8 @@ export const scenes: Scene[] = [
     name: 'sheet-warlock',
     data: { characters: [vesper] },
     async run({ page, capture }) {
-      await openSheet(page, vesper);
-      await scrollToHeading(page, 'Spellcasting');
+      await openSheet(page, vesper.name);
+      await scrollToHeading(page, 'Spellcasting', 'center');
       await capture('pact-slots');
       await tapControl(page, 'Change portrait');
       await capture('portrait');
@@ -72,7 +60,7 @@ export const scenes: Scene[] = [
     name: 'sheet-prepare',
     data: { isPaid: true, characters: [maelis, odette] },
     async run({ page, isWide, capture }) {
-      await openSheet(page, odette);
+      await openSheet(page, odette.name);
       await tapControl(page, 'Prepare Cleric spells');
       await tapControl(page, 'Prepare Bane', 'checkbox');
       await capture('limit');
@@ -90,7 +78,7 @@ export const scenes: Scene[] = [
     name: 'sheet-equipment',
     data: { characters: [maelis] },
     async run({ page, capture }) {
-      await openSheet(page, maelis);
+      await openSheet(page, maelis.name);
       await tapControl(page, /^Equipment/);
       await tapControl(page, 'Add items');
       await capture('catalog');
@@ -113,7 +101,7 @@ export const scenes: Scene[] = [
       await tapControl(page, 'Increase charges');
       await capture('custom-use');
       await tapControl(page, 'Save item');
-      await scrollToHeading(page, 'Coins');
+      await scrollToHeading(page, 'Coins', 'center');
       await capture('list');
       await tapControl(page, /^\+1 Longsword/);
       await capture('item');
