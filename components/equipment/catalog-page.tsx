@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import sumBy from 'lodash/sumBy';
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CatalogItemSheet } from '@/components/equipment/catalog-item-sheet';
@@ -17,6 +17,7 @@ import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { countColumns, useLayout } from '@/hooks/use-layout';
 import { useAppDispatch } from '@/hooks/use-store';
+import { useTrailingValue } from '@/hooks/use-trailing-value';
 import { showToast } from '@/store/overlays';
 import { addCatalogItem } from '@/store/sheet/inventory';
 import type { Character } from '@/types/character';
@@ -31,7 +32,7 @@ export function CatalogPage({ character }: { character: Character }): ReactEleme
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<CatalogCategory>('All');
   const [openItem, setOpenItem] = useState<Item>();
-  const deferredQuery = useDeferredValue(query);
+  const trailingQuery = useTrailingValue(query);
   const columnCount = countColumns(contentWidth, MIN_ROW_WIDTH * fontScale, SPACING.sm);
 
   function addItem(item: Item, quantity: number): void {
@@ -89,7 +90,7 @@ export function CatalogPage({ character }: { character: Character }): ReactEleme
       </ScrollView>
       <FlashList
         key={`${category}/${columnCount}`}
-        data={findCatalogItems(deferredQuery, category)}
+        data={findCatalogItems(trailingQuery, category)}
         numColumns={columnCount}
         renderItem={renderItem}
         maintainVisibleContentPosition={{ disabled: true }}
