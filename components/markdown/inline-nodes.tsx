@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { CloseSheetContext } from '@/components/ui/modal-sheet';
+import { CloseSheetContext } from '@/components/ui/sheet-context';
 import { FONTS } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { usePalette } from '@/hooks/use-palette';

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/app-text';
 import { IconAction } from '@/components/ui/icon-action';
+import { CloseSheetContext } from '@/components/ui/sheet-context';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
@@ -18,9 +19,6 @@ import { usePalette } from '@/hooks/use-palette';
 
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: 200 };
-
-/** Closes the enclosing sheet. `undefined` outside a sheet. */
-export const CloseSheetContext = createContext<(() => void) | undefined>(undefined);
 
 interface ModalSheetProps {
   title: string;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { AppText } from '@/components/ui/app-text';
-import { CloseSheetContext } from '@/components/ui/modal-sheet';
+import { CloseSheetContext } from '@/components/ui/sheet-context';
 import { Column } from '@/components/ui/stack';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';

@@ -1,6 +1,5 @@
 import { describe, expect, test } from 'vitest';
 
-import { officialContent } from '@/data/content';
 import { listCompanions, type ResolvedCompanion } from '@/rules';
 import { getCastableId, startPlay, type PlayFixture } from '@/tests/rules/play/support';
 
