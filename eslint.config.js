@@ -16,7 +16,7 @@ function forbidImports(files, directories, packages = []) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['server/', 'build/', 'android/', 'ios/', '**/.expo/', 'services/api/schema.d.ts']),
+  globalIgnores(['server/', '**/build/', 'android/', 'ios/', '**/.expo/', 'services/api/schema.d.ts']),
   expoConfig,
   { settings: { 'import/resolver': { typescript: true } } },
   {
