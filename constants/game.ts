@@ -79,3 +79,6 @@ export const SPELL_LEVELS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
 
 export const MAX_CHARACTER_LEVEL = 20;
 export const MAX_CHARACTER_NAME_LENGTH = 40;
+
+/** Bounds the numbers in homebrew, and the values that the engine computes from them. */
+export const MAX_MAGNITUDE = 9999;

@@ -1,4 +1,4 @@
-import type { Ability, ActionType, CastingKind, FeatCategory, SkillId } from '@/types/game';
+import type { Ability, ActionType, CastingKind, FeatCategory, RestKind, SkillId } from '@/types/game';
 
 export const ABILITY_NAMES: Record<Ability, string> = {
   str: 'Strength',
@@ -51,3 +51,7 @@ export const FEAT_CATEGORY_NAMES: Record<FeatCategory, string> = {
   'fighting-style': 'Fighting Style',
   'epic-boon': 'Epic Boon',
 };
+
+export const REST_NAMES: Record<RestKind, string> = { short: 'Short Rest', long: 'Long Rest' };
+
+export const REST_OPTIONS = (['short', 'long'] as const).map((value) => ({ value, label: REST_NAMES[value] }));

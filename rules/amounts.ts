@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 
+import { MAX_MAGNITUDE } from '@/constants/game';
 import type { Amount, DiceFormula, Formula } from '@/types/effect';
 import type { Ability, Dice } from '@/types/game';
 
@@ -18,8 +19,6 @@ export interface AmountOptions {
 }
 
 const SPELLCASTING_ABILITIES: Ability[] = ['int', 'wis', 'cha'];
-
-const MAX_MAGNITUDE = 9999;
 
 /** Keeps homebrew formulas and multipliers that compound from reaching Infinity. */
 export function clampMagnitude(value: number): number {

@@ -11,6 +11,7 @@ import { formatEntryKind } from '@/components/homebrew/kind-labels';
 import { EntryArt } from '@/components/homebrew/library/entry-art';
 import { SectionHeading } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
+import { NO_SCROLL_ANCHORING } from '@/constants/lists';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import type { Backup } from '@/store/backup/format';
 import {
@@ -127,7 +128,7 @@ export function ImportList({ preview, portraits, choices, header, onChoose }: Im
       data={entries}
       renderItem={renderEntry}
       getItemType={({ type }) => type}
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={<View style={[styles.row, styles.heading]}>{header}</View>}
     />
   );

@@ -9,6 +9,7 @@ import { ReadOnlyNotice } from '@/components/characters/read-only-notice';
 import { RosterFooter } from '@/components/characters/roster-footer';
 import { EmptyState } from '@/components/ui/empty-state';
 import { SearchField } from '@/components/ui/search-field';
+import { NO_SCROLL_ANCHORING } from '@/constants/lists';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useAppSelector } from '@/hooks/use-store';
@@ -22,7 +23,6 @@ const MIN_SEARCHABLE_COUNT = 8;
 const MIN_FULL_CARD_WIDTH = 360;
 /** How far beyond the viewport cards are mounted, in points. */
 const DRAW_DISTANCE = 200;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface RosterProps {
   characters: Character[];

@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
+import { NO_SCROLL_ANCHORING } from '@/constants/lists';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { countColumns, useLayout } from '@/hooks/use-layout';
@@ -93,7 +94,7 @@ export function CatalogPage({ character }: { character: Character }): ReactEleme
         data={findCatalogItems(trailingQuery, category)}
         numColumns={columnCount}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollColumn } from '@/components/ui/screen';
+import { NO_SCROLL_ANCHORING } from '@/constants/lists';
 import { SPACING } from '@/constants/theme';
 import type { GlossaryResults } from '@/hooks/use-glossary';
 import { useAppDispatch } from '@/hooks/use-store';
@@ -44,7 +45,7 @@ export function GlossarySearchResults({ results, onSearch }: GlossarySearchResul
       contentContainerStyle={styles.list}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       renderItem={({ item, index }) => (
         <View style={styles.item}>
           <Card aria-label={`${item.title}, ${item.category}`} onPress={() => dispatch(openRule(item.id))}>

@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { SectionHeading } from '@/components/ui/section';
 import { Row } from '@/components/ui/stack';
+import { NO_SCROLL_ANCHORING } from '@/constants/lists';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { SpellSection } from '@/hooks/use-spell-results';
@@ -33,7 +34,6 @@ interface SpellSectionListProps {
 
 /** About one row of cards beyond the viewport. Every row within it renders again on each keystroke. */
 const DRAW_DISTANCE = 200;
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** Spells in sections with sticky headers. A tap on a header jumps to another section. */
 export function SpellSectionList({

@@ -1,7 +1,7 @@
 import capitalize from 'lodash/capitalize';
 import upperFirst from 'lodash/upperFirst';
 
-import { ACTION_TYPE_NAMES, FEAT_CATEGORY_NAMES } from '@/constants/labels';
+import { ACTION_TYPE_NAMES, FEAT_CATEGORY_NAMES, REST_NAMES } from '@/constants/labels';
 import type { ContentIndex } from '@/rules/content-index';
 import { describeEffect, describeState } from '@/rules/homebrew/describe-effect';
 import { describeDiceFormula, describeFormula, formatDieSize, getAbilityName } from '@/rules/homebrew/describe-formula';
@@ -19,7 +19,7 @@ import type {
   SpellGrant,
   SpellGrantTerms,
 } from '@/types/feature';
-import type { RestKind, RollKind } from '@/types/game';
+import type { RollKind } from '@/types/game';
 import { formatCount } from '@/utils/format';
 
 export interface BenefitDescription {
@@ -33,7 +33,6 @@ export interface DescriptionContext {
   resources: ResourceDef[];
 }
 
-export const REST_NAMES: Record<RestKind, string> = { short: 'Short Rest', long: 'Long Rest' };
 export const ROLL_KIND_NAMES: Record<RollKind, string> = {
   damage: 'Damage',
   healing: 'Healing',

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { ABILITIES, CONDITION_IDS, DAMAGE_TYPES } from '@/constants/game';
-
-const MAX_MAGNITUDE = 9999;
+import { ABILITIES, CONDITION_IDS, DAMAGE_TYPES, MAX_MAGNITUDE } from '@/constants/game';
 
 export const abilitySchema = z.enum(ABILITIES);
 export const abilityOrSpellcastingSchema = z.enum([...ABILITIES, 'spellcasting']);

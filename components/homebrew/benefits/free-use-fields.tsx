@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 
 import { AmountField } from '@/components/homebrew/fields/amount-field';
 import { SingleChipField } from '@/components/homebrew/fields/chip-fields';
-import { createOptions, REST_OPTIONS } from '@/components/homebrew/fields/options';
+import { createOptions } from '@/components/homebrew/fields/options';
 import { RowGroup } from '@/components/ui/row-group';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { REST_OPTIONS } from '@/constants/labels';
 import type { SpellGrantTerms } from '@/types/feature';
 
 const DEFAULT_FREE_USES = {

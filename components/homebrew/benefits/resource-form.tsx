@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { AmountField } from '@/components/homebrew/fields/amount-field';
 import type { ItemFormProps } from '@/components/homebrew/fields/card-list-field';
 import { SingleChipField } from '@/components/homebrew/fields/chip-fields';
-import { REST_OPTIONS } from '@/components/homebrew/fields/options';
 import { formatCountOrNone, StepperRow } from '@/components/homebrew/fields/stepper-row';
 import { NameField } from '@/components/homebrew/fields/text-fields';
+import { REST_OPTIONS } from '@/constants/labels';
 import { joinPath } from '@/hooks/homebrew/use-form-field';
 import type { ResourceDef } from '@/types/feature';
 

@@ -5,7 +5,7 @@ import { ABILITY_NAMES } from '@/constants/labels';
 import { DAMAGE_TYPES, SPELL_LEVELS } from '@/constants/game';
 import { officialContent } from '@/data/content';
 import { getContentIndex, getProficiencyName } from '@/rules';
-import { REST_NAMES, ROLL_KIND_NAMES } from '@/rules/homebrew/describe-benefits';
+import { ROLL_KIND_NAMES } from '@/rules/homebrew/describe-benefits';
 import { formatDieSize } from '@/rules/homebrew/describe-formula';
 import { groupProficiencyTargets } from '@/rules/homebrew/targets';
 import type { Ability } from '@/types/game';
@@ -55,7 +55,6 @@ export const CASTER_CLASS_OPTIONS = createEntryOptions(
 );
 export const DAMAGE_TYPE_OPTIONS = createCapitalizedOptions(DAMAGE_TYPES);
 export const DIE_SIZE_OPTIONS = DIE_SIZES.map((size) => ({ value: size, label: formatDieSize(size) }));
-export const REST_OPTIONS = createOptions(REST_NAMES);
 export const ROLL_KIND_OPTIONS = createOptions(ROLL_KIND_NAMES);
 export const SPELL_LEVEL_OPTIONS = SPELL_LEVELS.map((level): FieldOption<number> => ({
   value: level,

@@ -11,6 +11,7 @@ import { SearchHeader } from '@/components/search/search-header';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import { ScrollColumn } from '@/components/ui/screen';
+import { NO_SCROLL_ANCHORING } from '@/constants/lists';
 import { SPACING } from '@/constants/theme';
 import { useLibraryResults } from '@/hooks/homebrew/use-library-results';
 import { useOpenEditor } from '@/hooks/homebrew/use-open-editor';
@@ -18,8 +19,6 @@ import { usePaywall } from '@/hooks/use-paywall';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectAccess } from '@/store/entitlement/access';
 import type { HomebrewKind, HomebrewRecord } from '@/types/record';
-
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 function ReadOnlyNotice(): ReactElement {
   const openPaywall = usePaywall();

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { REST_OPTIONS } from '@/components/play/parts/rest-options';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -11,6 +10,7 @@ import { ModalSheet } from '@/components/ui/modal-sheet';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
+import { REST_OPTIONS } from '@/constants/labels';
 import { useAppDispatch } from '@/hooks/use-store';
 import { addCustomCounter } from '@/store/play/customizations';
 import { restKindSchema } from '@/store/schemas/common';

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
 import { ChangeList } from '@/components/play/parts/change-list';
-import { REST_OPTIONS } from '@/components/play/parts/rest-options';
 import { HitDicePicker } from '@/components/play/sheets/hit-dice-picker';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
 import { AppButton } from '@/components/ui/app-button';
@@ -10,6 +9,7 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { REST_OPTIONS } from '@/constants/labels';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { useCommandPreview, usePlayCommand } from '@/hooks/play/use-play-command';
 import {
