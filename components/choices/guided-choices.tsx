@@ -1,16 +1,13 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { ChoiceStep } from '@/components/choices/choice-step';
 import { ChoicesOverview } from '@/components/choices/choices-overview';
 import { useChoiceRun } from '@/hooks/builder/use-choice-run';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useStepBack } from '@/hooks/builder/use-step-back';
 import { useAppDispatch } from '@/hooks/use-store';
 import { storeCharacter } from '@/store/characters';
 import type { Character } from '@/types/character';
 import type { Sheet } from '@/types/sheet';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface GuidedChoicesProps {
   character: Character;
@@ -20,14 +17,9 @@ interface GuidedChoicesProps {
 /** The run through "Choices to make". Every selection is saved at once. */
 export function GuidedChoices({ character, sheet }: GuidedChoicesProps): ReactElement {
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
   const run = useChoiceRun(character, sheet);
   const item = run.steps.at(-1);
-  // Android's back button and the iOS swipe return one step, as the Back button does.
-  usePreventRemove(item !== undefined, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) run.openPreviousStep();
-    else navigation.dispatch(action);
-  });
+  useStepBack(run.openPreviousStep, item !== undefined);
 
   if (!item) return <ChoicesOverview characterName={character.name} sheet={sheet} run={run} />;
   return (

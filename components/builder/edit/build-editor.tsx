@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { ABILITIES } from '@/constants/game';
+import { useStepBack } from '@/hooks/builder/use-step-back';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { removeLastLevel } from '@/rules';
@@ -34,6 +35,7 @@ export function BuildEditor({ character, sheet }: BuildEditorProps): ReactElemen
   const navigation = useAppNavigation();
   const content = useAppSelector(selectContent);
   const [review, setReview] = useState<'levelDown' | 'tableRule'>();
+  useStepBack(() => setReview(undefined), review !== undefined);
   const { id: characterId, roundsHalfCastersDown } = character;
   const scores = ABILITIES.map(
     (ability) => `${upperFirst(ability)}\u00A0${sheet.computedValues[`ability.${ability}`].total}`,

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { createHero, expectChange, loadCharacters } from '@/tests/app/builder/support';
 import { openSheet } from '@/tests/app/sheet/support';
@@ -16,6 +17,13 @@ async function openEditBuild(character: Character) {
   await pressControl('More actions');
   await pressControl(/^Edit build/);
   return services;
+}
+
+/** Sends what iOS sends for a swipe back on the top screen, which differs if that screen prevents its removal. */
+async function swipeBack() {
+  const { props } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!;
+  const handleSwipe = props.preventNativeDismiss ? props.onNativeDismissCancelled : props.onDismissed;
+  await act(async () => handleSwipe({ nativeEvent: { dismissCount: 1 } }));
 }
 
 describe('Level up', () => {
@@ -65,6 +73,26 @@ describe('Edit build', () => {
     const [{ levels, selections }] = await loadCharacters(services);
     expect(levels).toHaveLength(3);
     expect(selections['wizard/4/feat']).toBeUndefined();
+  });
+
+  test('a swipe back from the level down review returns to Edit build', async () => {
+    await openEditBuild(wizard);
+    await pressControl(/^Level down/);
+
+    await swipeBack();
+
+    expect(await findControl(/^Level down Remove level 4/)).toBeOnTheScreen();
+  });
+
+  test('a swipe back from the review of an unsaved change asks first', async () => {
+    await openEditBuild(wizard);
+    await pressControl(/^Species/);
+    await pressControl('Dwarf', 'radio');
+    await pressControl('Review change');
+
+    await swipeBack();
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   test('a new species is previewed, and stored only on Apply', async () => {
