@@ -68,7 +68,9 @@ export function SheetScrollView<TabName extends string>({
         </Column>
         {/* The minimum height keeps the tab bar at the top after a switch to a shorter tab. */}
         <View style={{ minHeight: viewportHeight }}>
-          <View style={styles.block}>{tabBar}</View>
+          <View aria-hidden={isTabBarPinned} collapsable={false} style={styles.block}>
+            {tabBar}
+          </View>
           <View style={[styles.block, styles.content]}>{children}</View>
         </View>
       </ScrollView>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { createSampleCharacter } from '@/dev/sample-characters';
 import { openCard, openSheet } from '@/tests/app/sheet/support';
@@ -20,6 +20,10 @@ const fighter = {
 async function chooseMenuItem(name: string | RegExp) {
   await pressControl('More actions');
   await pressControl(name);
+}
+
+function scrollPastTabs() {
+  fireEvent.scroll(screen.getByTestId('sheet-scroll-view'), { nativeEvent: { contentOffset: { y: 600 } } });
 }
 
 test('a number opens its Breakdown', async () => {
@@ -63,9 +67,18 @@ test('a feature expands to its rules', async () => {
 test('the tabs stay in reach after scrolling past them', async () => {
   await openSheet(fighter);
 
-  fireEvent.scroll(screen.getByTestId('sheet-scroll-view'), { nativeEvent: { contentOffset: { y: 600 } } });
+  scrollPastTabs();
 
-  expect(listControlNames().filter((name) => name === 'Features')).toHaveLength(2);
+  expect(await findControl('Features')).toBeOnTheScreen();
+  expect(within(screen.getByTestId('sheet-scroll-view')).queryByRole('button', { name: 'Features' })).toBeNull();
+});
+
+test('a screen reader meets the pinned tabs once', async () => {
+  await openSheet(fighter);
+
+  scrollPastTabs();
+
+  expect(listControlNames().filter((name) => name === 'Features')).toHaveLength(1);
 });
 
 test('a new name shows in the list', async () => {
