@@ -47,7 +47,9 @@ export function SubscriptionCard(): ReactElement {
             {expiresAt ? `Your subscription ended on ${formatDate(expiresAt)}` : "You're on the free plan"}
           </AppText>
           <AppText variant="caption" color="secondaryText">
-            Every spell and rule, and one character. Subscribe for more characters, homebrew and sync.
+            {expiresAt
+              ? "That's by this device's date. If the date is wrong or you've renewed, go online to get it back."
+              : 'Every spell and rule, and one character. Subscribe for more characters, homebrew and sync.'}
           </AppText>
         </Column>
         <AppButton label={`Get ${TIER_NAME}`} onPress={() => openPaywall('characters')} />

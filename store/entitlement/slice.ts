@@ -10,6 +10,8 @@ export const entitlementSchema = z.object({
   isAccountOnly: z.boolean().optional(),
   /** Whether `expiresAt` had passed when the clock was last read. */
   isExpired: z.boolean(),
+  /** Whether the player has been told of an expiry that the server could not confirm. */
+  isExpiryReported: z.boolean().optional(),
 });
 
 export type EntitlementState = z.infer<typeof entitlementSchema>;

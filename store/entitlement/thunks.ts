@@ -4,6 +4,7 @@ import type { AppThunk, RootState } from '@/store';
 import { selectCorrectedTime, setServerOffset } from '@/store/clock';
 import { selectAccess } from '@/store/entitlement/access';
 import { setEntitlement } from '@/store/entitlement/slice';
+import { showToast } from '@/store/overlays';
 import { handleRefusedToken } from '@/store/sync/ownership';
 
 const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
@@ -11,9 +12,15 @@ const CLOCK_TOLERANCE_MS = 5 * 60 * 1000;
 export type PurchaseOutcome = PurchaseResult['status'] | 'failed';
 export type RestoreOutcome = 'verified' | 'nothingToRestore' | 'restoreFailed';
 
-/** Milliseconds until `expiresAt`, by the server's clock where it is known. */
+/**
+ * Milliseconds until `expiresAt`, by the server's clock where it is known. The stored offset is stale once the player
+ * corrects a slow clock, so it only shortens the time while `deviceTime` is before the last verification.
+ */
 export function getTimeUntilExpiry(state: RootState, expiresAt: string, deviceTime: number): number {
-  return Date.parse(expiresAt) - selectCorrectedTime(state, deviceTime);
+  const { lastVerifiedAt } = state.entitlement;
+  const correctedTime = selectCorrectedTime(state, deviceTime);
+  const isDeviceTimePossible = lastVerifiedAt !== null && deviceTime >= Date.parse(lastVerifiedAt);
+  return Date.parse(expiresAt) - (isDeviceTimePossible ? Math.min(deviceTime, correctedTime) : correctedTime);
 }
 
 /** Stores an answer that the server has just given. */
@@ -40,6 +47,16 @@ export function checkExpiry(): AppThunk {
   };
 }
 
+/** Tells the player, once, that only the device's clock has ended the subscription. */
+function reportUnconfirmedExpiry(): AppThunk {
+  return (dispatch, getState) => {
+    const { entitlement } = getState();
+    if (!entitlement.isExpired || entitlement.isExpiryReported) return;
+    dispatch(setEntitlement({ ...entitlement, isExpiryReported: true }));
+    dispatch(showToast("By this device's date, your subscription has ended. If it hasn't, go online to get it back."));
+  };
+}
+
 /** Verifies the subscription again. When that fails, or there is nothing to verify, the last result holds. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { billing }) => {
@@ -49,6 +66,7 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
       // Sync may be off or paused, and then nothing else would ask the player to sign in again.
       const isSameSession = getState().account.session === account.session;
       if (isSameSession && hasErrorCode(error, 'unauthenticated')) dispatch(handleRefusedToken());
+      if (hasErrorCode(error, 'unreachable')) dispatch(reportUnconfirmedExpiry());
       return undefined;
     });
     // A purchase, a sign-in or a sign-out during the request has the newer answer.

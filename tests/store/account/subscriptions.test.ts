@@ -36,6 +36,15 @@ async function openMonthlySubscriber() {
   return device;
 }
 
+async function openOfflineYearlySubscriber(getTime: () => number) {
+  const server = createTestServer();
+  await subscribeAccount(server);
+  const device = await openDevice(server, {}, getTime);
+  await device.signIn();
+  device.services.network.setOnline(false);
+  return device;
+}
+
 test.each([
   ['purchased', 'verified', true],
   ['pending', 'pending', false],
@@ -124,6 +133,65 @@ test('a clock that is two years fast does not lock a subscriber out', async () =
   await device.signIn();
 
   expect(isPaid(device)).toBe(true);
+});
+
+test('correcting a slow clock while offline does not end a subscription', async () => {
+  let clockErrorMs = -730 * DAY_MS;
+  const device = await openOfflineYearlySubscriber(() => Date.now() + clockErrorMs);
+
+  clockErrorMs = 0;
+  await device.store.dispatch(refreshEntitlement());
+
+  expect(isPaid(device)).toBe(true);
+});
+
+test('correcting a fast clock while offline brings a subscription back', async () => {
+  let clockErrorMs = 0;
+  const device = await openOfflineYearlySubscriber(() => Date.now() + clockErrorMs);
+  clockErrorMs = 730 * DAY_MS;
+  await device.store.dispatch(refreshEntitlement());
+
+  clockErrorMs = 0;
+  await device.store.dispatch(refreshEntitlement());
+
+  expect(isPaid(device)).toBe(true);
+});
+
+test('a clock that stays slow does not extend a subscription while offline', async () => {
+  const device = await openOfflineYearlySubscriber(() => Date.now() - 730 * DAY_MS);
+  await startMonitor(device);
+
+  await vi.advanceTimersByTimeAsync(366 * DAY_MS);
+
+  expect(isPaid(device)).toBe(false);
+});
+
+test("an expiry while offline tells the player that it goes by the device's date", async () => {
+  const device = await openMonthlySubscriber();
+  device.services.network.setOnline(false);
+
+  await vi.advanceTimersByTimeAsync(31 * DAY_MS);
+
+  expect(device.getState().overlays.toastMessage).toMatch(/^By this device's date/);
+});
+
+test('an expiry while offline is not reported again after a restart', async () => {
+  const device = await openMonthlySubscriber();
+  device.services.network.setOnline(false);
+  await vi.advanceTimersByTimeAsync(31 * DAY_MS);
+
+  await device.restart();
+  await startMonitor(device);
+
+  expect(device.getState().overlays.toastMessage).toBeUndefined();
+});
+
+test('a renewal while online reports no expiry', async () => {
+  const device = await openMonthlySubscriber();
+
+  await vi.advanceTimersByTimeAsync(31 * DAY_MS);
+
+  expect(device.getState().overlays.toastMessage).toBeUndefined();
 });
 
 test('an outdated clock correction does not extend a subscription', async () => {
