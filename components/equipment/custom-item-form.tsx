@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { BaseItemField } from '@/components/equipment/base-item-field';
 import { BonusFields } from '@/components/equipment/bonus-fields';
@@ -13,13 +13,13 @@ import {
   MAX_ITEM_NOTES_LENGTH,
 } from '@/components/equipment/custom-item-schema';
 import { UsageFields } from '@/components/equipment/usage-fields';
+import { ControlledTextField } from '@/components/forms/controlled-text-field';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Column } from '@/components/ui/stack';
-import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useInventory } from '@/hooks/sheet/use-inventory';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -33,17 +33,6 @@ interface CustomItemFormProps {
   view: CharacterView;
   /** The entry to edit. Omit it for a new item. */
   inventoryId?: string;
-}
-
-function renderTextField(name: 'name' | 'weight' | 'notes', props: TextFieldProps): ReactElement {
-  return (
-    <Controller<CustomItemValues, typeof name>
-      name={name}
-      render={({ field, fieldState }) => (
-        <TextField {...props} value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} />
-      )}
-    />
-  );
 }
 
 export function CustomItemForm({ view, inventoryId }: CustomItemFormProps): ReactElement {
@@ -87,27 +76,33 @@ export function CustomItemForm({ view, inventoryId }: CustomItemFormProps): Reac
         header={<ScreenHeader title={line ? 'Edit item' : 'Custom item'} subtitle={character.name} leading="close" />}
         footer={footer}
       >
-        {renderTextField('name', {
-          label: 'Name',
-          placeholder: 'Cloak of Protection',
-          maxLength: MAX_ITEM_NAME_LENGTH,
-          autoCapitalize: 'words',
-        })}
+        <ControlledTextField
+          control={form.control}
+          name="name"
+          label="Name"
+          placeholder="Cloak of Protection"
+          maxLength={MAX_ITEM_NAME_LENGTH}
+          autoCapitalize="words"
+        />
         <BaseItemField />
         <BonusFields />
         <UsageFields />
-        {renderTextField('weight', {
-          label: 'Weight in pounds',
-          hint: 'Leave it empty to use the weight of the base item.',
-          keyboardType: 'decimal-pad',
-          maxLength: 7,
-        })}
-        {renderTextField('notes', {
-          label: 'Notes',
-          placeholder: 'What it does, and where you found it',
-          multiline: true,
-          maxLength: MAX_ITEM_NOTES_LENGTH,
-        })}
+        <ControlledTextField
+          control={form.control}
+          name="weight"
+          label="Weight in pounds"
+          hint="Leave it empty to use the weight of the base item."
+          keyboardType="decimal-pad"
+          maxLength={7}
+        />
+        <ControlledTextField
+          control={form.control}
+          name="notes"
+          label="Notes"
+          placeholder="What it does, and where you found it"
+          multiline
+          maxLength={MAX_ITEM_NOTES_LENGTH}
+        />
       </Screen>
       <DiscardDialog prompt={discardPrompt} message="This item hasn't been saved." />
     </FormProvider>
