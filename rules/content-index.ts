@@ -3,6 +3,17 @@ import type { Content } from '@/types/content';
 /** For each content array, its entries by id. */
 export type ContentIndex = { [Kind in keyof Content]: ReadonlyMap<string, Content[Kind][number]> };
 
+/** The array of `Content` that holds each kind of entry. */
+export const CONTENT_KEYS = {
+  spell: 'spells',
+  class: 'classes',
+  subclass: 'subclasses',
+  species: 'species',
+  background: 'backgrounds',
+  feat: 'feats',
+  invocation: 'invocations',
+} as const;
+
 const indexCache = new WeakMap<object, ReadonlyMap<string, unknown>>();
 
 function indexById<Entry extends { id: string }>(entries: Entry[]): ReadonlyMap<string, Entry> {

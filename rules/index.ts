@@ -10,7 +10,7 @@ export * from '@/rules/builder/prerequisite-checks';
 export type { EditResult, Refusal, RuleCheck } from '@/rules/builder/results';
 export * from '@/rules/builder/spell-preparation';
 export * from '@/rules/builder/suggested-picks';
-export { getContentIndex, type ContentIndex } from '@/rules/content-index';
+export { CONTENT_KEYS, getContentIndex, type ContentIndex } from '@/rules/content-index';
 export * from '@/rules/creatures/describe-stat-block';
 export * from '@/rules/creatures/stat-block';
 export * from '@/rules/creatures/summons';

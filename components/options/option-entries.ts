@@ -1,7 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 
 import { ABILITY_NAMES, FEAT_CATEGORY_NAMES } from '@/constants/labels';
-import type { ContentIndex } from '@/rules';
+import { CONTENT_KEYS, type ContentIndex } from '@/rules';
 import type { Background, ClassDef, Feat, Invocation, Species, Subclass } from '@/types/character-option';
 import type { OptionReference } from '@/types/routes/builder';
 
@@ -12,15 +12,6 @@ export type TaggedOption =
   | { kind: 'background'; entry: Background }
   | { kind: 'feat'; entry: Feat }
   | { kind: 'invocation'; entry: Invocation };
-
-export const CONTENT_KEYS = {
-  class: 'classes',
-  subclass: 'subclasses',
-  species: 'species',
-  background: 'backgrounds',
-  feat: 'feats',
-  invocation: 'invocations',
-} as const;
 
 export function findOption({ kind, optionId }: OptionReference, index: ContentIndex): TaggedOption | undefined {
   const entry = index[CONTENT_KEYS[kind]].get(optionId);

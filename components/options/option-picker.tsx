@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { CreateHomebrewButton } from '@/components/homebrew/homebrew-entry-button';
 import { OptionCard } from '@/components/options/option-card';
-import { CONTENT_KEYS, findOption, type TaggedOption } from '@/components/options/option-entries';
+import { findOption, type TaggedOption } from '@/components/options/option-entries';
 import { OptionPage } from '@/components/options/option-page';
 import { AppText } from '@/components/ui/app-text';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -14,6 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
 import { useOptionDetail } from '@/hooks/builder/use-option-detail';
 import { countColumns, useLayout } from '@/hooks/use-layout';
+import { CONTENT_KEYS } from '@/rules';
 import type { ClassDef } from '@/types/character-option';
 
 const MIN_CARD_WIDTH = 136;

@@ -1,4 +1,4 @@
-import type { ContentIndex } from '@/rules/content-index';
+import { CONTENT_KEYS, type ContentIndex } from '@/rules/content-index';
 import type { Content } from '@/types/content';
 import type { FeatureDef } from '@/types/feature';
 import type { HomebrewEntries, HomebrewKind } from '@/types/record';
@@ -9,14 +9,6 @@ export type HomebrewEntry = HomebrewEntries[HomebrewKind];
 export type TaggedEntry = { [Kind in HomebrewKind]: { kind: Kind; entry: HomebrewEntries[Kind] } }[HomebrewKind];
 
 export const HOMEBREW_KINDS: readonly HomebrewKind[] = ['spell', 'subclass', 'background', 'feat', 'species'];
-
-const CONTENT_KEYS = {
-  spell: 'spells',
-  subclass: 'subclasses',
-  background: 'backgrounds',
-  feat: 'feats',
-  species: 'species',
-} as const;
 
 export function tagEntry(kind: HomebrewKind, entry: HomebrewEntry): TaggedEntry {
   return { kind, entry } as TaggedEntry;
