@@ -34,7 +34,7 @@ export function describeEquipment({ items, gp }: EquipmentPackage, index: Conten
   return [...names, `${gp} GP`].join(', ');
 }
 
-function listSubclassFacts({ spellcasting, alwaysPrepared }: Subclass, index: ContentIndex): EntryFact[] {
+function listSubclassEntryFacts({ spellcasting, alwaysPrepared }: Subclass, index: ContentIndex): EntryFact[] {
   const spellFacts = alwaysPrepared.map(({ level, spellIds }): EntryFact => [
     `Spells from level ${level}`,
     spellIds.map((spellId) => getSpellName(spellId, index)).join(', '),
@@ -49,7 +49,7 @@ function listSubclassFacts({ spellcasting, alwaysPrepared }: Subclass, index: Co
   ];
 }
 
-function listBackgroundFacts(background: Background, index: ContentIndex): EntryFact[] {
+function listBackgroundEntryFacts(background: Background, index: ContentIndex): EntryFact[] {
   const { abilityOptions, skills, featId, toolIds, startingEquipment } = background;
   const toolNames = toolIds.map((toolId) => getItemName(toolId, index));
   return [
@@ -65,9 +65,9 @@ function listBackgroundFacts(background: Background, index: ContentIndex): Entry
 export function listEntryFacts({ kind, entry }: TaggedEntry, index: ContentIndex): EntryFact[] {
   switch (kind) {
     case 'subclass':
-      return listSubclassFacts(entry, index);
+      return listSubclassEntryFacts(entry, index);
     case 'background':
-      return listBackgroundFacts(entry, index);
+      return listBackgroundEntryFacts(entry, index);
     case 'feat':
       return [
         ['Category', FEAT_CATEGORY_NAMES[entry.category] + (entry.isRepeatable ? ', repeatable' : '')],

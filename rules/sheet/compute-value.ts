@@ -79,9 +79,12 @@ function selectBase(bases: BaseOption[]): Term[] {
 function addBonus(terms: Term[], { effect, sourceLabel, detail, adjustmentId }: NumericEntry, amount: number): void {
   const { cap } = effect;
   const bonus = cap === undefined ? amount : Math.min(amount, Math.max(0, cap - sumTerms(terms)));
-  const twin = terms.find((term) => term.isApplied && term.sourceLabel === sourceLabel && term.detail === detail);
+  const sameSourceTerm = terms.find(
+    (term) => term.isApplied && term.sourceLabel === sourceLabel && term.detail === detail,
+  );
   if (adjustmentId) terms.push({ ...createTerm(sourceLabel, bonus, detail), adjustmentId });
-  else if (twin) terms[terms.indexOf(twin)] = { ...twin, value: twin.value + bonus };
+  else if (sameSourceTerm)
+    terms[terms.indexOf(sameSourceTerm)] = { ...sameSourceTerm, value: sameSourceTerm.value + bonus };
   else if (bonus !== 0 || bonus === amount) terms.push(createTerm(sourceLabel, bonus, detail));
   if (bonus < amount) terms.push(createUnappliedTerm(sourceLabel, amount - bonus, `Can't go above ${cap}`));
 }

@@ -16,12 +16,12 @@ const SOLO_DETAILS: Partial<Record<CasterType, string>> = {
   third: 'A third of your levels, rounded up',
 };
 
-function formatClassLevels(classes: BuildClass[]): string {
+function joinClassLevels(classes: BuildClass[]): string {
   return joinNames(classes.map(({ definition, level }) => `${definition.name} ${level}`));
 }
 
 function createMulticlassTerm(casterType: CasterType, classes: BuildClass[], roundsHalfCastersDown: boolean): Term {
-  const label = formatClassLevels(classes);
+  const label = joinClassLevels(classes);
   const levelCount = sumBy(classes, 'level');
   if (casterType === 'third')
     return createTerm(label, Math.floor(levelCount / 3), 'A third of your levels, rounded down');
@@ -33,7 +33,7 @@ function createMulticlassTerm(casterType: CasterType, classes: BuildClass[], rou
 
 function createSoloTerm(casterType: CasterType, classes: BuildClass[]): Term {
   const casterLevel = calculateSoloCasterLevel(casterType, sumBy(classes, 'level'));
-  return createTerm(formatClassLevels(classes), casterLevel, SOLO_DETAILS[casterType]);
+  return createTerm(joinClassLevels(classes), casterLevel, SOLO_DETAILS[casterType]);
 }
 
 function listCasterLevelTerms({ build }: SheetContext): Term[] {
@@ -57,7 +57,7 @@ function definePactSlots(context: SheetContext): SlotCounts['pactSlots'] {
     label: 'Pact Magic slots',
     format: 'number',
     glossaryId: 'pact-magic',
-    terms: [createTerm(formatClassLevels(pactClasses), count, `Level ${level} slots`)],
+    terms: [createTerm(joinClassLevels(pactClasses), count, `Level ${level} slots`)],
     minimum: 0,
   });
   return { count: total, level };

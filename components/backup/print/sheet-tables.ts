@@ -85,7 +85,7 @@ export function renderResources({ resources }: Sheet): Html | undefined {
 }
 
 /** "Action · Channel Divinity · WIS save DC 15". Unlike in Play, it says nothing about the uses that are left. */
-function describeAction(sheet: Sheet, { definition, dcKey, rolls }: SheetAction): string {
+function formatActionNote(sheet: Sheet, { definition, dcKey, rolls }: SheetAction): string {
   const { name, actionType, costs = [], save } = definition;
   const resourceNames = costs.map((cost) => 'resourceId' in cost && findResource(sheet, cost.resourceId)?.name);
   return joinFacts([
@@ -100,7 +100,7 @@ export function renderActions(sheet: Sheet): Html | undefined {
   const rows = sheet.actions.map(
     (action) =>
       html`<tr>
-        <td><b>${action.definition.name}</b> <small>${describeAction(sheet, action)}</small></td>
+        <td><b>${action.definition.name}</b> <small>${formatActionNote(sheet, action)}</small></td>
       </tr>`,
   );
   return renderTableSection('Actions', rows);
