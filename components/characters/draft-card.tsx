@@ -7,17 +7,23 @@ import { IconAction } from '@/components/ui/icon-action';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
+import type { ContentIndex } from '@/rules';
+import type { Character } from '@/types/character';
+
+function describeDraft({ levels, speciesId, backgroundId }: Character, index: ContentIndex): string {
+  const facts = joinFacts([
+    index.classes.get(levels[0]?.classId)?.name,
+    index.species.get(speciesId)?.name,
+    index.backgrounds.get(backgroundId)?.name,
+  ]);
+  return facts || 'Nothing chosen yet';
+}
 
 export function DraftCard(props: RosterEntryProps): ReactElement {
   const { character, onDelete } = props;
   const index = useContentIndex();
   const title = character.name.trim() || 'Unnamed hero';
-  const subtitle =
-    joinFacts([
-      index.classes.get(character.levels[0]?.classId)?.name,
-      index.species.get(character.speciesId)?.name,
-      index.backgrounds.get(character.backgroundId)?.name,
-    ]) || 'Nothing chosen yet';
+  const subtitle = describeDraft(character, index);
 
   return (
     <RosterCard

@@ -30,7 +30,7 @@ export function BuildSection({ view: { character, sheet, isReadOnly } }: { view:
     kind: OptionKind,
     option: BuildOption | undefined,
     detail?: string,
-    emblemId = option?.id,
+    emblemId?: string,
   ): ReactElement | null {
     if (!option) return null;
     return (

@@ -33,15 +33,18 @@ export function useImport(backup: Backup): ImportFlow {
   const preview = useAppSelector((state) => selectImportPreview(state, backup));
   const needsSubscription = useAppSelector((state) => selectNeedsSubscription(state, backup, choices));
 
-  function startImport(onImported: () => void): void {
+  async function runImport(onImported: () => void, onUnlocked?: () => void): Promise<void> {
     setIsImporting(true);
     setFailure(undefined);
-    void dispatch(importBackup(backup, choices)).then((outcome) => {
-      if (outcome === 'imported') return onImported();
-      setIsImporting(false);
-      if (outcome === 'needsSubscription') openPaywall('characters', () => startImport(onImported));
-      else setFailure(outcome);
-    });
+    const outcome = await dispatch(importBackup(backup, choices));
+    if (outcome === 'imported') return onImported();
+    setIsImporting(false);
+    if (outcome === 'needsSubscription') openPaywall('characters', onUnlocked);
+    else setFailure(outcome);
+  }
+
+  function startImport(onImported: () => void): void {
+    void runImport(onImported, () => void runImport(onImported));
   }
 
   return {

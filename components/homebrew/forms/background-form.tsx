@@ -1,3 +1,4 @@
+import omitBy from 'lodash/omitBy';
 import type { ReactElement } from 'react';
 
 import { DropdownField, MultiDropdownField } from '@/components/homebrew/fields/dropdown-fields';
@@ -34,7 +35,7 @@ function FeatFields(): ReactElement {
   }
 
   function changeSelection(choiceId: string, optionId?: string): void {
-    const { [choiceId]: _previous, ...otherSelections } = selections ?? {};
+    const otherSelections = omitBy(selections, (_optionIds, id) => id === choiceId);
     setSelections(optionId ? { ...otherSelections, [choiceId]: [optionId] } : otherSelections);
   }
 
