@@ -1,9 +1,7 @@
 import { createRuleCheck, refuse, type RuleCheck } from '@/rules/builder/results';
 import { findMulticlassProblem } from '@/rules/multiclassing';
 import { collectBuild } from '@/rules/progression/collect-build';
-import { findFeatProblem, findInvocationProblem } from '@/rules/progression/prerequisites';
 import type { Character } from '@/types/character';
-import type { Feat, Invocation } from '@/types/character-option';
 import type { Content } from '@/types/content';
 
 /** Checks the primary abilities of the new class and of every current one. A first or current class always passes. */
@@ -15,17 +13,4 @@ export function checkMulticlassPrerequisite(classId: string, character: Characte
 
   const classDefs = [newClass, ...build.classes.map(({ definition }) => definition)];
   return createRuleCheck(classDefs.flatMap((classDef) => findMulticlassProblem(build, classDef) ?? []).join(' '));
-}
-
-/** Checks the feat against the character as it is now. `listChoiceOptions` checks it at the level of a given choice. */
-export function checkFeatPrerequisite(feat: Feat, character: Character, content: Content): RuleCheck {
-  const build = collectBuild(character, content);
-  return createRuleCheck(findFeatProblem(build, { index: build.choices.length, characterLevel: build.level }, feat));
-}
-
-export function checkInvocationPrerequisite(invocation: Invocation, character: Character, content: Content): RuleCheck {
-  const build = collectBuild(character, content);
-  const choice = build.choices.find(({ definition }) => definition.kind === 'invocation');
-  if (!choice) return refuse('Requires a class that grants invocations.');
-  return createRuleCheck(findInvocationProblem(build, choice, invocation));
 }

@@ -67,7 +67,7 @@ export function formatActionName({ name, actionType, limit }: StatBlockAction): 
   return terms ? `${name} (${terms})` : name;
 }
 
-export function formatAttackRange({ kind, range }: NonNullable<StatBlockAction['attack']>): string {
+function formatAttackRange({ kind, range }: NonNullable<StatBlockAction['attack']>): string {
   return `${kind === 'melee' ? 'Reach' : 'Range'} ${range} ft.`;
 }
 

@@ -82,7 +82,7 @@ export function needsSummonInput({ definition, capacity, forms }: SummonOffer): 
 }
 
 /** Returns undefined when the content no longer has the companion's summon or form. */
-export function resolveCompanion(sheet: Sheet, companion: Companion): ResolvedCompanion | undefined {
+function resolveCompanion(sheet: Sheet, companion: Companion): ResolvedCompanion | undefined {
   const definition = sheet.bestiary.summons.get(companion.summonId);
   const creature = sheet.bestiary.creatures.get(companion.creatureId);
   if (!definition || !creature) return undefined;

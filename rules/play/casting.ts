@@ -132,7 +132,7 @@ export function findCastable(sheet: Sheet, castableId: string): CastableSpell | 
   return sheet.spells.find(({ id }) => id === castableId);
 }
 
-export function findCastOption(playState: PlayState, sheet: Sheet, input: CastInput): CastOption | undefined {
+function findCastOption(playState: PlayState, sheet: Sheet, input: CastInput): CastOption | undefined {
   const castable = findCastable(sheet, input.castableId);
   const options = castable ? listCastOptions(playState, sheet, castable) : [];
   return options.find(({ payment }) => isEqual(payment, input.payment));

@@ -7,7 +7,7 @@ import type { Feat, Invocation, Requirements } from '@/types/character-option';
 import type { Ability } from '@/types/game';
 
 /** The point in a character's history at which a prerequisite is checked. */
-export type BuildPosition = Pick<BuildChoice, 'index' | 'characterLevel'>;
+type BuildPosition = Pick<BuildChoice, 'index' | 'characterLevel'>;
 
 /** Returns the score with the permanent increases gained before the choice at `choiceIndex`. */
 export function calculateScoreAt(build: Build, ability: Ability, choiceIndex: number): number {

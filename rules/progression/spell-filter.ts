@@ -14,7 +14,7 @@ function parseRangeFeet(range: string): number {
   return Number(match[1].replace(/,/g, '')) * (match[2] === 'mile' ? FEET_PER_MILE : 1);
 }
 
-export function resolveMaxSpellLevel(build: Build, owner: Owner, filter: SpellChoiceFilter): number {
+function resolveMaxSpellLevel(build: Build, owner: Owner, filter: SpellChoiceFilter): number {
   if (filter.maxLevel !== 'castable') return filter.maxLevel;
   const ownerClass = findOwnerClass(build, owner);
   return ownerClass?.spellcasting ? getMaxSpellLevel(ownerClass.spellcasting.casterType, ownerClass.level) : 0;
