@@ -25,6 +25,14 @@ test('every link leads to a rule or a spell', () => {
   expect(brokenLinks.map(([link]) => link)).toEqual([]);
 });
 
+test.each([
+  ['imp', 'Fiend (Devil)'],
+  ['quasit', 'Fiend (Demon)'],
+  ['pteranodon', 'Beast (Dinosaur)'],
+])('the %s is a %s', (creatureId, expectedType) => {
+  expect(index.creatures.get(creatureId)?.creatureType).toBe(expectedType);
+});
+
 test('a stat block reads as text', () => {
   const text = describeStatBlock(resolveStatBlock(index.creatures.get('giant-spider')!));
   expect(text).toContain('**Bite.** +5 to hit · Reach 5 ft. · 1d8 + 3 Piercing and 2d6 Poison');

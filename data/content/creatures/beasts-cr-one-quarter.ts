@@ -278,7 +278,7 @@ export const challengeOneQuarterBeasts: Creature[] = [
     id: 'pteranodon',
     name: 'Pteranodon',
     size: 'medium',
-    creatureType: 'Beast',
+    creatureType: 'Beast (Dinosaur)',
     challengeRating: 1 / 4,
     ac: 13,
     hp: 13,
