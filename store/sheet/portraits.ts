@@ -1,15 +1,15 @@
 import type { AppThunk } from '@/store';
 import { removeCharacter, selectCharacter, updateCharacter } from '@/store/characters';
 import { showToast } from '@/store/overlays';
-import { selectUsedPortraitIds } from '@/store/sync/portraits';
+import { selectIsPortraitReferenced } from '@/store/sync/portraits';
 
-/** Runs `change`, then deletes the character's previous portrait file unless a copy or a recoverable version uses it. */
+/** Runs `change`, then deletes the character's previous portrait file unless anything else refers to it. */
 function changeAndPrunePortrait(characterId: string, change: AppThunk): AppThunk<Promise<void>> {
   return async (dispatch, getState, { portraits, flushWrites }) => {
     const previousId = selectCharacter(getState(), characterId)?.portraitId;
     dispatch(change);
     if (previousId === undefined || !(await flushWrites())) return;
-    if (selectUsedPortraitIds(getState()).includes(previousId)) return;
+    if (selectIsPortraitReferenced(getState(), previousId)) return;
     // A file that cannot be deleted only wastes space, so the failure is not shown.
     await portraits.remove(previousId).catch(() => undefined);
   };

@@ -17,6 +17,14 @@ export function selectUsedPortraitIds(state: RootState): string[] {
   return uniq(compact(owners.map(({ portraitId }) => portraitId)));
 }
 
+/** Whether a character, a recoverable version or a stored value that failed to load refers to `portraitId`. */
+export function selectIsPortraitReferenced(state: RootState, portraitId: string): boolean {
+  return (
+    selectUsedPortraitIds(state).includes(portraitId) ||
+    state.storageStatus.unreadableValues.some(({ rawValue }) => rawValue.includes(portraitId))
+  );
+}
+
 export function uploadPortraits(callServer: CallServer): AppThunk<Promise<void>> {
   return async (dispatch, getState, { portraits }) => {
     const state = getState();
@@ -74,13 +82,8 @@ export function deleteUnusedServerPortraits(callServer: CallServer): AppThunk<Pr
 export function removeUnusedPortraitFiles(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { portraits }) => {
     const usedAtLaunchIds = selectUsedPortraitIds(getState());
-    const storedIds = await portraits.listIds();
-    const state = getState();
-    for (const portraitId of difference(storedIds, usedAtLaunchIds, selectUsedPortraitIds(state))) {
-      const isInUnreadableValue = state.storageStatus.unreadableValues.some(({ rawValue }) =>
-        rawValue.includes(portraitId),
-      );
-      if (!isInUnreadableValue) await portraits.remove(portraitId);
+    for (const portraitId of difference(await portraits.listIds(), usedAtLaunchIds)) {
+      if (!selectIsPortraitReferenced(getState(), portraitId)) await portraits.remove(portraitId);
     }
   };
 }

@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
+import { openStore } from '@/store';
 import { selectCharacter } from '@/store/characters';
 import { duplicateCharacter } from '@/store/sheet/character-edits';
-import { pickPortrait, removeCharacterAndPortrait } from '@/store/sheet/portraits';
+import { pickPortrait, removeCharacterAndPortrait, setPortrait } from '@/store/sheet/portraits';
+import { addRecoverableVersion } from '@/store/sync/slice';
 import { buildCharacter } from '@/tests/support/build-character';
 import { openTestStore } from '@/tests/support/test-services';
 
@@ -42,6 +44,52 @@ describe('portraits', () => {
     store.dispatch(duplicateCharacter(character.id));
 
     await store.dispatch(removeCharacterAndPortrait(character.id));
+
+    expect(await services.portraits.listIds()).toEqual(['old']);
+  });
+
+  test('deleting a character deletes a file that only it used', async () => {
+    const { store, services } = await openStoreWithPortrait();
+
+    await store.dispatch(removeCharacterAndPortrait(character.id));
+
+    expect(await services.portraits.listIds()).toEqual([]);
+  });
+
+  test('removing a photo deletes its file', async () => {
+    const { store, services } = await openStoreWithPortrait();
+
+    await store.dispatch(setPortrait(character.id, undefined));
+
+    expect(await services.portraits.listIds()).toEqual([]);
+  });
+
+  test('removing a photo keeps its file while the change is not in storage', async () => {
+    const { store, services } = await openStoreWithPortrait();
+    services.storage.remainingWriteCount = 0;
+
+    await store.dispatch(setPortrait(character.id, undefined));
+
+    expect(await services.portraits.listIds()).toEqual(['old']);
+  });
+
+  test('removing a photo keeps a file that a recoverable version uses', async () => {
+    const { store, services } = await openStoreWithPortrait();
+    const { id: recordId, name, updatedAt, portraitId } = character;
+    const version = { id: 'version', recordId, name, summary: 'Fighter 1', updatedAt, portraitId, isSeen: false };
+    store.dispatch(addRecoverableVersion({ ...version, kind: 'character' }));
+
+    await store.dispatch(setPortrait(character.id, undefined));
+
+    expect(await services.portraits.listIds()).toEqual(['old']);
+  });
+
+  test('removing a photo keeps a file that an unreadable record refers to', async () => {
+    const { services } = await openStoreWithPortrait();
+    services.storage.values.set('record/character/copy', '{"data":{"portraitId":"old",');
+    const store = await openStore(services);
+
+    await store.dispatch(setPortrait(character.id, undefined));
 
     expect(await services.portraits.listIds()).toEqual(['old']);
   });
