@@ -2,6 +2,7 @@ import { addStartingEquipment } from '@/rules';
 import type { AppThunk, RootState } from '@/store';
 import { selectCharacter, storeCharacter, updateCharacter } from '@/store/characters';
 import { selectContent } from '@/store/content';
+import { selectNextCreatedAt } from '@/store/sheet/creation-time';
 import type { Character } from '@/types/character';
 
 export function selectDraftName(state: RootState, characterId: string): string {
@@ -17,8 +18,7 @@ export function storeDraftAnswers(draft: Character): AppThunk {
 export function finishDraft(characterId: string): AppThunk {
   return (dispatch, getState, { getTime }) => {
     const content = selectContent(getState());
-    // The free tier keeps its oldest character, so an old draft must not become older than a finished one.
-    const createdAt = new Date(getTime()).toISOString();
+    const createdAt = selectNextCreatedAt(getState(), getTime());
     dispatch(
       updateCharacter(characterId, (draft) => {
         if (!draft.draft) return draft;

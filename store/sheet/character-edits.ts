@@ -6,6 +6,7 @@ import { selectCharacter, selectCharacters, storeCharacter } from '@/store/chara
 import { selectContent } from '@/store/content';
 import { selectAccess } from '@/store/entitlement/access';
 import { saveRecords } from '@/store/records/thunks';
+import { selectNextCreatedAt } from '@/store/sheet/creation-time';
 import { selectCharacterView } from '@/store/sheet/selectors';
 import type { Character } from '@/types/character';
 import type { Content } from '@/types/content';
@@ -44,7 +45,7 @@ export function duplicateCharacter(characterId: string): AppThunk<Character | un
       ...original,
       id: createId(),
       name: createCopyName(original.name, usedNameKeys, MAX_CHARACTER_NAME_LENGTH),
-      createdAt: new Date(getTime()).toISOString(),
+      createdAt: selectNextCreatedAt(getState(), getTime()),
     };
     dispatch(storeCharacter(copy));
     return copy;

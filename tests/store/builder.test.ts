@@ -61,6 +61,15 @@ test("finishing an old draft does not displace the free tier's first character",
   expect([...selectAccess(store.getState()).readOnlyCharacterIds]).toEqual(['draft']);
 });
 
+test("finishing a draft while the clock is slow does not displace the free tier's first character", async () => {
+  const characters = [wizardDraft, buildCharacter({ classLevels: { bard: 1 } })];
+  const { store } = await openTestStore({ characters }, { getTime: () => 0 });
+
+  store.dispatch(finishDraft('draft'));
+
+  expect([...selectAccess(store.getState()).readOnlyCharacterIds]).toEqual(['draft']);
+});
+
 test('a suggestion for one choice does not depend on choices that are still open', () => {
   const rogue = setDraftBackground(setDraftClass(emptyDraft, 'rogue', officialContent), 'sage', officialContent);
 

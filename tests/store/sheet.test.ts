@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { openStore } from '@/store';
-import { selectCharacter } from '@/store/characters';
+import { selectCharacter, selectCharacters } from '@/store/characters';
 import { duplicateCharacter } from '@/store/sheet/character-edits';
 import { pickPortrait, removeCharacterAndPortrait, setPortrait } from '@/store/sheet/portraits';
 import { addRecoverableVersion } from '@/store/sync/slice';
@@ -107,6 +107,14 @@ describe('duplicateCharacter', () => {
     store.dispatch(duplicateCharacter(character.id));
 
     expect(store.dispatch(duplicateCharacter(character.id))?.name).toBe('Pip (copy 2)');
+  });
+
+  test('a copy made while the clock is slow is listed after its original', async () => {
+    const { store } = await openTestStore({ isPaid: true, characters: [character] }, { getTime: () => 0 });
+
+    const copy = store.dispatch(duplicateCharacter(character.id));
+
+    expect(selectCharacters(store.getState()).map(({ id }) => id)).toEqual([character.id, copy?.id]);
   });
 
   test('a long name is shortened without splitting a surrogate pair', async () => {
