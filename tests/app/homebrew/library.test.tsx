@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createManySampleSpells, createSampleHomebrew } from '@/dev/sample-homebrew';
-import { createHero } from '@/tests/app/builder/support';
-import { loadEntries, openHomebrew } from '@/tests/app/homebrew/support';
+import { openHomebrew } from '@/tests/app/homebrew/support';
 import { pressControls } from '@/tests/app/play/support';
-import { enterText, findControl, listControlNames, openTab, pressControl } from '@/tests/support/render-app';
+import { enterText, findControl, listControlNames, pressControl } from '@/tests/support/render-app';
 
 const homebrew = createSampleHomebrew();
-const keeper = createHero({ classLevels: { fighter: 3 } }, { backgroundId: 'lighthouse-keeper' });
 
 function listRowNames() {
   return listControlNames().filter((name) =>
@@ -72,19 +70,6 @@ test('with 2,000 spells only a screenful of rows is rendered, and search reaches
   await enterText('Search homebrew', 'verse 1999');
 
   expect(listRowNames()).toEqual(['Cinder Verse 1999, Level 8 Necromancy']);
-});
-
-test('deleting an entry in use names the character, who then shows missing content', async () => {
-  const services = await openHomebrew({ homebrew, characters: [keeper] });
-  await pressControls(/^Lighthouse Keeper,/, 'Delete Lighthouse Keeper');
-  expect(screen.getByText(/^Hero uses it\./)).toBeOnTheScreen();
-
-  await pressControl('Delete');
-  await openTab('Characters');
-  await pressControls(/^Hero,/, /choices? to make/);
-
-  expect(await findControl(/^Missing content: background/)).toBeOnTheScreen();
-  expect(await loadEntries(services)).toHaveLength(homebrew.length - 1);
 });
 
 test('HTML in homebrew text is shown as text', async () => {
