@@ -28,7 +28,8 @@ test('without a DSN, Sentry is not started', () => {
   expect(getClient()).toBeUndefined();
 });
 
-test('an event holds the error type, the stack and the release, and nothing of the player', async () => {
+/** Reports an error whose message and scope hold the player's data, and returns what was sent. */
+async function reportPersonalError() {
   const envelopes: Envelope[] = [];
   const reporter = startReporter(async (envelope) => {
     envelopes.push(envelope);
@@ -42,8 +43,18 @@ test('an event holds the error type, the stack and the release, and nothing of t
   await flush();
 
   const items = envelopes.flatMap(([, envelopeItems]) => envelopeItems);
+  return { envelopes, items, event: JSON.parse(JSON.stringify(items[0][1])) };
+}
+
+test('an error sends one event and no other item', async () => {
+  const { items } = await reportPersonalError();
+
   expect(items.map(([header]) => header.type)).toEqual(['event']);
-  const event = JSON.parse(JSON.stringify(items[0][1]));
+});
+
+test('an event holds the error type, the stack and the release', async () => {
+  const { event } = await reportPersonalError();
+
   expect(event.release).toBe('app.castquill@1.0.0+1');
   expect(event.exception.values).toContainEqual(
     expect.objectContaining({
@@ -51,6 +62,11 @@ test('an event holds the error type, the stack and the release, and nothing of t
       stacktrace: { frames: expect.arrayContaining([expect.objectContaining({ lineno: expect.any(Number) })]) },
     }),
   );
+});
+
+test('an event holds nothing of the player', async () => {
+  const { envelopes, event } = await reportPersonalError();
+
   expect(Object.keys(event).sort()).toEqual([
     'environment',
     'event_id',

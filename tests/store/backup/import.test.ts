@@ -56,15 +56,29 @@ test('a deleted character is restored with a timestamp later than its tombstone'
 describe('a colliding character', () => {
   const openEditedDevice = () => openStoreWithBackup(backup, { characters: [{ ...maelis, notes: 'Edited' }, zoe] });
 
-  test('is kept as a copy with its own name, play state and portrait', async () => {
+  async function importKeepingBoth() {
     const { store, services } = await openEditedDevice();
-
     await store.dispatch(importBackup(backup, { [MAELIS_KEY]: 'keepBoth' }));
-
     const [original, , copy] = selectCharacters(store.getState());
+    return { store, services, original, copy };
+  }
+
+  test('is kept as a copy beside the edited original', async () => {
+    const { original, copy } = await importKeepingBoth();
+
     expect(original.notes).toBe('Edited');
     expect(copy).toMatchObject({ name: 'Maelis (copy)', notes: maelis.notes });
+  });
+
+  test('gives its copy a play state of its own', async () => {
+    const { store, copy } = await importKeepingBoth();
+
     expect(selectRecord(store.getState(), 'playState', copy.id)).toMatchObject({ characterId: copy.id, hp: 22 });
+  });
+
+  test('gives its copy a portrait of its own', async () => {
+    const { services, original, copy } = await importKeepingBoth();
+
     expect(copy.portraitId).not.toBe(original.portraitId);
     expect(await services.portraits.read(copy.portraitId ?? '')).toBe(Object.values(backup.portraits)[0]);
   });
