@@ -53,7 +53,7 @@ function reportUnconfirmedExpiry(): AppThunk {
     const { entitlement } = getState();
     if (!entitlement.isExpired || entitlement.isExpiryReported) return;
     dispatch(setEntitlement({ ...entitlement, isExpiryReported: true }));
-    dispatch(showToast("By this device's date, your subscription has ended. If it hasn't, go online to get it back."));
+    dispatch(showToast("By this device's date, your subscription has ended. See Settings."));
   };
 }
 
