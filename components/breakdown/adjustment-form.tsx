@@ -4,13 +4,13 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
+import { ControlledTextField } from '@/components/forms/controlled-text-field';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/grid';
 import { Column, Row } from '@/components/ui/stack';
 import { Stepper } from '@/components/ui/stepper';
-import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/theme';
 import { formatSigned } from '@/utils/format';
 
@@ -39,20 +39,13 @@ export function AdjustmentForm({ step, onSave, onCancel }: AdjustmentFormProps):
   const handleSave = handleSubmit((values) => onSave(values));
   return (
     <Card isHighlighted style={styles.card}>
-      <Controller
+      <ControlledTextField
         control={control}
         name="label"
-        render={({ field, fieldState }) => (
-          <TextField
-            label="Where it comes from"
-            placeholder="Blessing of the shrine"
-            value={field.value}
-            onChangeText={field.onChange}
-            maxLength={MAX_LABEL_LENGTH}
-            returnKeyType="done"
-            error={fieldState.error?.message}
-          />
-        )}
+        label="Where it comes from"
+        placeholder="Blessing of the shrine"
+        maxLength={MAX_LABEL_LENGTH}
+        returnKeyType="done"
       />
       <Controller
         control={control}

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { ControlledTextField } from '@/components/forms/controlled-text-field';
 import type { OverlayProps } from '@/components/play/sheets/overlay-props';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column } from '@/components/ui/stack';
-import { TextField } from '@/components/ui/text-field';
 import { REST_OPTIONS } from '@/constants/labels';
 import { useAppDispatch } from '@/hooks/use-store';
 import { addCustomCounter } from '@/store/play/customizations';
@@ -40,34 +40,20 @@ export function CounterSheet({ sheet, onClose }: OverlayProps): ReactElement {
 
   return (
     <ModalSheet title="New counter" subtitle="For anything with limited uses" onClose={onClose}>
-      <Controller
+      <ControlledTextField
         control={control}
         name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            label="Name"
-            placeholder="Lucky coin"
-            value={field.value}
-            onChangeText={field.onChange}
-            maxLength={MAX_NAME_LENGTH}
-            error={fieldState.error?.message}
-          />
-        )}
+        label="Name"
+        placeholder="Lucky coin"
+        maxLength={MAX_NAME_LENGTH}
       />
-      <Controller
+      <ControlledTextField
         control={control}
         name="max"
-        render={({ field, fieldState }) => (
-          <TextField
-            label="Uses"
-            inputMode="numeric"
-            selectTextOnFocus
-            value={field.value}
-            onChangeText={field.onChange}
-            maxLength={3}
-            error={fieldState.error?.message}
-          />
-        )}
+        label="Uses"
+        inputMode="numeric"
+        selectTextOnFocus
+        maxLength={3}
       />
       <Column gap="xs">
         <AppText variant="label" color="secondaryText">
