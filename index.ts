@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { registerApp } from '@/app/register-app';
 import { createAccountServices } from '@/services/account';
+import { calculateDigest } from '@/services/digest';
 import { createFileService } from '@/services/files';
 import { NativePager } from '@/services/pager/native-pager';
 import { createFilePortraitStore } from '@/services/portraits/file-portrait-store';
@@ -14,6 +15,7 @@ registerApp({
     ...createAccountServices(),
     storage: AsyncStorage,
     createId: randomUUID,
+    calculateDigest,
     getTime: Date.now,
     getRandom: Math.random,
     Pager: NativePager,

@@ -9,6 +9,7 @@ import { createBrowserFileService } from '@/dev/fakes/files';
 import { StaticPager } from '@/dev/fakes/static-pager';
 import { createStoragePortraitStore } from '@/dev/fakes/storage-portrait-store';
 import { createFakeSystemSearch } from '@/dev/fakes/system-search';
+import { calculateDigest } from '@/services/digest';
 import { createFileService } from '@/services/files';
 import { libraryPhotoPicker } from '@/services/portraits/photo-picker';
 
@@ -19,6 +20,7 @@ registerApp({
     ...createDevAccountServices(),
     storage: AsyncStorage,
     createId: randomUUID,
+    calculateDigest,
     getTime: Date.now,
     getRandom: Math.random,
     Pager: StaticPager,

@@ -9,6 +9,8 @@ import type { SystemSearch } from '@/services/system-search/types';
 export interface Services extends AccountServices {
   storage: KeyValueStorage;
   createId: () => string;
+  /** A cryptographic hash of `text`. */
+  calculateDigest: (text: string) => Promise<string>;
   /** The device's clock, in epoch milliseconds. */
   getTime: () => number;
   /** A number from 0 up to, but not including, 1. */

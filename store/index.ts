@@ -45,7 +45,7 @@ export async function openStore(services: Services): Promise<AppStore> {
   const extraArgument: ThunkServices = { ...services, flushWrites: () => flushWrites() };
   const store = configureStore({
     reducer: rootReducer,
-    preloadedState: await loadStoredState(services.storage),
+    preloadedState: await loadStoredState(services),
     // Both development checks walk the whole state on each action, which takes many frames with a large library.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }),

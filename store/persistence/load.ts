@@ -1,13 +1,20 @@
 import attempt from 'lodash/attempt';
 import { z } from 'zod';
 
-import type { KeyValueStorage } from '@/services/storage';
 import type { RootState } from '@/store';
-import { PRESERVED_KEY_PREFIX, STORED_SLICE_NAMES, STORED_SLICE_SCHEMAS } from '@/store/persistence/format';
+import {
+  getRecordKey,
+  getSliceKey,
+  PRESERVED_KEY_PREFIX,
+  STORED_SLICE_NAMES,
+  STORED_SLICE_SCHEMAS,
+} from '@/store/persistence/format';
 import { readAllValues } from '@/store/persistence/journal';
 import type { UnreadableValue } from '@/store/persistence/status';
+import { type CacheServices, openValidationCache } from '@/store/persistence/validation-cache';
 import { createEmptyRecords, type RecordEntry } from '@/store/records/slice';
 import { parseRecord, type ParseResult, parseVersionedData, RECORD_KINDS } from '@/store/schemas/record';
+import type { RecordKind } from '@/types/record';
 
 const envelopeSchema = z.looseObject({ schemaVersion: z.int().positive(), data: z.unknown().optional() });
 
@@ -23,32 +30,57 @@ function parseEnvelope(
   return result.isValid ? { isValid: true, data: envelope.data } : result;
 }
 
+async function loadRecords(
+  kind: RecordKind,
+  values: Map<string, string>,
+  services: CacheServices,
+): Promise<{ entries: Record<string, RecordEntry>; unreadableValues: UnreadableValue[] }> {
+  const keyPrefix = getRecordKey(kind, '');
+  const pairs = [...values].filter(([key]) => key.startsWith(keyPrefix));
+  const cache = await openValidationCache(
+    kind,
+    pairs.map(([, rawValue]) => rawValue),
+    values,
+    services,
+  );
+  const entries: Record<string, RecordEntry> = {};
+  const unreadableValues: UnreadableValue[] = [];
+
+  for (const [key, rawValue] of pairs) {
+    const result: ParseResult<unknown> = cache.isKnownValid
+      ? { isValid: true, data: JSON.parse(rawValue) }
+      : parseEnvelope(rawValue, ({ schemaVersion, data }) => parseRecord(kind, schemaVersion, data));
+    if (result.isValid) entries[key.slice(keyPrefix.length)] = result.data as RecordEntry;
+    else unreadableValues.push({ key, reason: result.reason, rawValue });
+  }
+  if (!cache.isKnownValid && unreadableValues.length === 0) cache.markValid();
+  return { entries, unreadableValues };
+}
+
 /** Loads every stored value that is valid, and lists the others in `storageStatus`. */
-export async function loadStoredState(storage: KeyValueStorage): Promise<Partial<RootState>> {
+export async function loadStoredState(services: CacheServices): Promise<Partial<RootState>> {
+  const values = await readAllValues(services.storage);
   const records = createEmptyRecords();
   const slices: Record<string, unknown> = {};
   const unreadableValues: UnreadableValue[] = [];
 
-  for (const [key, rawValue] of await readAllValues(storage)) {
-    const [area, name, id] = key.split('/');
-    const kind = area === 'record' ? RECORD_KINDS.find((candidate) => candidate === name) : undefined;
-    const sliceName = area === 'slice' ? STORED_SLICE_NAMES.find((candidate) => candidate === name) : undefined;
-
-    if (kind) {
-      const result = parseEnvelope(rawValue, ({ schemaVersion, data }) => parseRecord(kind, schemaVersion, data));
-      if (result.isValid) (records[kind] as Record<string, RecordEntry>)[id] = result.data as unknown as RecordEntry;
-      else unreadableValues.push({ key, reason: result.reason, rawValue });
-    } else if (sliceName) {
-      const schema = STORED_SLICE_SCHEMAS[sliceName];
-      const result = parseEnvelope(rawValue, ({ schemaVersion, data }) =>
-        parseVersionedData(schema, schemaVersion, data),
-      );
-      if (result.isValid) slices[sliceName] = result.data.data;
-      else unreadableValues.push({ key, reason: result.reason, rawValue });
-    } else if (key.startsWith(PRESERVED_KEY_PREFIX)) {
-      unreadableValues.push({ key, reason: 'damaged', rawValue });
-    }
+  for (const kind of RECORD_KINDS) {
+    const loaded = await loadRecords(kind, values, services);
+    (records[kind] as Record<string, RecordEntry>) = loaded.entries;
+    unreadableValues.push(...loaded.unreadableValues);
   }
-
+  for (const name of STORED_SLICE_NAMES) {
+    const key = getSliceKey(name);
+    const rawValue = values.get(key);
+    if (rawValue === undefined) continue;
+    const result = parseEnvelope(rawValue, ({ schemaVersion, data }) =>
+      parseVersionedData(STORED_SLICE_SCHEMAS[name], schemaVersion, data),
+    );
+    if (result.isValid) slices[name] = result.data.data;
+    else unreadableValues.push({ key, reason: result.reason, rawValue });
+  }
+  for (const [key, rawValue] of values) {
+    if (key.startsWith(PRESERVED_KEY_PREFIX)) unreadableValues.push({ key, reason: 'damaged', rawValue });
+  }
   return { ...slices, records, storageStatus: { unreadableValues, hasWriteFailed: false } };
 }

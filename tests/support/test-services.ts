@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { createMemoryStorage } from '@/dev/fakes/memory-storage';
-import { StaticPager } from '@/dev/fakes/static-pager';
 import { createStoragePortraitStore } from '@/dev/fakes/storage-portrait-store';
 import { createFakeSystemSearch } from '@/dev/fakes/system-search';
 import { createStorageEntries, type StoredData } from '@/dev/stored-data';
@@ -15,9 +14,10 @@ export function createTestServices(data: StoredData = {}, overrides: Partial<Ser
     ...createTestAccountServices(),
     storage: createMemoryStorage(createStorageEntries(data)),
     createId: randomUUID as () => string,
+    calculateDigest: async (text: string) => createHash('sha256').update(text).digest('hex'),
     getTime: () => Date.now(),
     getRandom: Math.random,
-    Pager: StaticPager,
+    Pager: (({ pageIndex, children }) => children[pageIndex]) as Services['Pager'],
     photoPicker: { pickPortrait: async (): Promise<string | undefined> => undefined },
     portraits: createStoragePortraitStore(createMemoryStorage()),
     files: createTestFileService(),
