@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useId } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ImageStyle, type StyleProp, StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import { SPELL_IMAGES } from '@/data/illustrations/spell-images';
@@ -9,7 +9,7 @@ import { getHomebrewArtParts } from '@/utils/homebrew-art';
 interface SpellArtProps {
   imageKey: string;
   /** Gives the picture its size. */
-  style: StyleProp<ViewStyle>;
+  style: StyleProp<ImageStyle>;
 }
 
 function HomebrewArt({ imageKey, style }: SpellArtProps): ReactElement {
@@ -36,15 +36,14 @@ export function SpellArt({ imageKey, style }: SpellArtProps): ReactElement {
   const image = SPELL_IMAGES[imageKey];
   if (!image) return <HomebrewArt imageKey={imageKey} style={style} />;
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: image.color }, style]}>
-      <Image
-        source={image.source}
-        recyclingKey={imageKey}
-        cachePolicy="memory"
-        alt=""
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
+    <Image
+      aria-hidden
+      source={image.source}
+      recyclingKey={imageKey}
+      cachePolicy="memory"
+      alt=""
+      style={[styles.frame, { backgroundColor: image.color }, style]}
+    />
   );
 }
 

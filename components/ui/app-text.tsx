@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, TEXT_STYLES } from '@/constants/theme';
-import { usePalette } from '@/hooks/use-palette';
+import { useColorStyles } from '@/hooks/use-color-styles';
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
@@ -22,12 +22,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[TEXT_STYLES[variant], { color: palette[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[styles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  centered: { textAlign: 'center' },
+});

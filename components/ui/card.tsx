@@ -1,7 +1,8 @@
+import memoize from 'lodash/memoize';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { type Palette, RADIUS, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 export interface CardProps extends ViewProps {
@@ -14,11 +15,11 @@ export interface CardProps extends ViewProps {
 }
 
 export function Card({ isHighlighted, isFlush, onPress, style, ...viewProps }: CardProps): ReactElement {
-  const palette = usePalette();
+  const colorStyles = getColorStyles(usePalette());
   const cardStyle = [
     styles.card,
     !isFlush && styles.padded,
-    { backgroundColor: palette.surface, borderColor: isHighlighted ? palette.gold : palette.outline },
+    isHighlighted ? colorStyles.highlighted : colorStyles.idle,
     style,
   ];
   if (!onPress) return <View style={cardStyle} {...viewProps} />;
@@ -26,11 +27,19 @@ export function Card({ isHighlighted, isFlush, onPress, style, ...viewProps }: C
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [cardStyle, pressed && { backgroundColor: palette.goldTint, borderColor: palette.gold }]}
+      style={({ pressed }) => [cardStyle, pressed && colorStyles.pressed]}
       {...viewProps}
     />
   );
 }
+
+const getColorStyles = memoize((palette: Palette) =>
+  StyleSheet.create({
+    idle: { backgroundColor: palette.surface, borderColor: palette.outline },
+    highlighted: { backgroundColor: palette.surface, borderColor: palette.gold },
+    pressed: { backgroundColor: palette.goldTint, borderColor: palette.gold },
+  }),
+);
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, borderWidth: 1, overflow: 'hidden' },

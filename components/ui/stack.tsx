@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
@@ -10,7 +11,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, isFlexible, style, ...viewProps }: StackProps): ReactElement {
-  return <View style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...viewProps} />;
+  return <View style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
 export function Row({
@@ -22,11 +23,13 @@ export function Row({
 }: StackProps & { isWrapping?: boolean }): ReactElement {
   return (
     <View
-      style={[styles.row, { gap: SPACING[gap] }, isWrapping && styles.wrapping, isFlexible && styles.flexible, style]}
+      style={[styles.row, gapStyles[gap], isWrapping && styles.wrapping, isFlexible && styles.flexible, style]}
       {...viewProps}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues(SPACING, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, ImageStyle } from 'react-native';
 
 import { SpellArt } from '@/components/spells/spell-art';
 import { Emblem } from '@/components/ui/emblem';
@@ -7,7 +7,7 @@ import type { TaggedEntry } from '@/rules/homebrew/kinds';
 
 interface EntryArtProps {
   taggedEntry: TaggedEntry;
-  style: StyleProp<ViewStyle>;
+  style: StyleProp<ImageStyle>;
 }
 
 export function EntryArt({ taggedEntry: { kind, entry }, style }: EntryArtProps): ReactElement {
