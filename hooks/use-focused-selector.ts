@@ -1,13 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 
 import { useAppSelector } from '@/hooks/use-store';
+import { useTrailingValue } from '@/hooks/use-trailing-value';
 import type { RootState } from '@/store';
 
-/** Like `useAppSelector`, but keeps its last result while the screen is covered, so that the screen does not re-render. */
+/**
+ * Like `useAppSelector`, but keeps its last result while the screen is covered, so that the screen does not re-render.
+ * It catches up once the return to the screen has been painted.
+ */
 export function useFocusedSelector<Result>(
   selector: (state: RootState) => Result,
   isEqual: (previous: Result, next: Result) => boolean = Object.is,
 ): Result {
   const isFocused = useIsFocused();
-  return useAppSelector(selector, (previous, next) => !isFocused || isEqual(previous, next));
+  const isPaused = !useTrailingValue(isFocused) || !isFocused;
+  return useAppSelector(selector, (previous, next) => isPaused || isEqual(previous, next));
 }

@@ -6,6 +6,7 @@ import { FirstCharacterPrompt } from '@/components/characters/first-character-pr
 import { NewCharacterAction } from '@/components/characters/new-character-action';
 import { Roster } from '@/components/characters/roster';
 import { SheetPage } from '@/components/sheet/sheet-page';
+import { Deferred } from '@/components/ui/deferred';
 import { IconAction } from '@/components/ui/icon-action';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -50,17 +51,19 @@ export function CharacterOverviewScreen(): ReactElement {
           <NewCharacterAction onPress={startBuilder} />
         </ScreenHeader>
         <SyncBanner />
-        {characters.length === 0 ? (
-          <FirstCharacterPrompt onCreate={startBuilder} />
-        ) : (
-          <Roster
-            characters={characters}
-            width={listWidth}
-            selectedId={view?.character.id}
-            onOpen={openCharacter}
-            onCreate={startBuilder}
-          />
-        )}
+        <Deferred>
+          {characters.length === 0 ? (
+            <FirstCharacterPrompt onCreate={startBuilder} />
+          ) : (
+            <Roster
+              characters={characters}
+              width={listWidth}
+              selectedId={view?.character.id}
+              onOpen={openCharacter}
+              onCreate={startBuilder}
+            />
+          )}
+        </Deferred>
       </SplitView>
     </Screen>
   );

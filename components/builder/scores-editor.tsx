@@ -8,7 +8,6 @@ import { TwoColumns } from '@/components/builder/two-columns';
 import { AbilityIncreaseList } from '@/components/choices/ability-increase-list';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
-import { Deferred } from '@/components/ui/deferred';
 import { Grid } from '@/components/ui/grid';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -114,10 +113,10 @@ export function ScoresEditor({ character, onChange }: EditorProps): ReactElement
     <TwoColumns
       primary={baseScores}
       secondary={
-        <Deferred>
+        <>
           {increases}
           <ResultingNumbers character={character} />
-        </Deferred>
+        </>
       }
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ColumnPair } from '@/components/sheet/column-pair';
+import { Deferred } from '@/components/ui/deferred';
 import { ScrollColumn } from '@/components/ui/screen';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -16,7 +17,7 @@ export function TwoColumns({ primary, secondary, isSingleColumn }: TwoColumnsPro
   const canSplit = isWide && !isSingleColumn;
   return (
     <ScrollColumn isFullWidth={canSplit}>
-      <ColumnPair width={canSplit ? contentWidth : 0} first={primary} second={secondary} />
+      <ColumnPair width={canSplit ? contentWidth : 0} first={primary} second={<Deferred>{secondary}</Deferred>} />
     </ScrollColumn>
   );
 }

@@ -13,12 +13,12 @@ import { LifeStatusCard } from '@/components/play/combat/life-status-card';
 import { ResourceSection } from '@/components/play/combat/resource-section';
 import { StatusChips } from '@/components/play/combat/status-chips';
 import { TurnOptions } from '@/components/play/combat/turn-options';
-import { Deferred } from '@/components/ui/deferred';
 import { ScrollColumn } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { SplitView } from '@/components/ui/split-view';
 import { Column } from '@/components/ui/stack';
+import { Staggered } from '@/components/ui/staggered';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useOpenBreakdown } from '@/hooks/play/use-open-overlay';
 import { usePlayState } from '@/hooks/play/use-play-state';
@@ -76,25 +76,23 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
     </Column>
   );
   const combat = (
-    <>
+    <Staggered>
       {renderSummary(<StatusChips sheet={sheet} />)}
       <CompanionSection sheet={sheet} />
       <ResourceSection sheet={sheet} />
-      {!isWide && <Deferred>{turnOptions}</Deferred>}
-    </>
+      {!isWide && turnOptions}
+    </Staggered>
   );
   const overview = (
-    <>
+    <Staggered>
       {renderSummary()}
       <SaveSection {...valueSource} />
       <Section title="Abilities">
         <AbilityGrid {...valueSource} />
       </Section>
-      <Deferred>
-        {!isWide && skills}
-        <TraitSections {...valueSource} />
-      </Deferred>
-    </>
+      {!isWide && skills}
+      <TraitSections {...valueSource} />
+    </Staggered>
   );
 
   return (

@@ -1,24 +1,20 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/app-text';
+import { Deferred } from '@/components/ui/deferred';
 import { IconAction } from '@/components/ui/icon-action';
-import { CloseSheetContext } from '@/components/ui/sheet-context';
+import { SheetPanel } from '@/components/ui/sheet-panel';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useModalPresence } from '@/hooks/use-modal-presence';
 import { usePalette } from '@/hooks/use-palette';
 
-const MAX_SHEET_WIDTH = 560;
-const ANIMATION_CONFIG = { duration: 200 };
+/** The scrim answers the tap in the first frame, and darkens on the UI thread while the panel renders. */
+const SCRIM_ANIMATION = { animationName: { from: { opacity: 0.4 } }, animationDuration: 200 };
 
 interface ModalSheetProps {
   title: string;
@@ -35,17 +31,6 @@ interface ModalSheetProps {
   children: ReactNode;
 }
 
-const HeaderContext = createContext<ReactNode>(null);
-
-/** The header is the sheet's handle, not a sticky header, whose buttons lose taps on Android once it is stuck. */
-function SheetHandle(): ReactNode {
-  return use(HeaderContext);
-}
-
-function renderBackdrop(props: BottomSheetBackdropProps): ReactElement {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessible={false} />;
-}
-
 /** A bottom sheet that is open while it is mounted. It is as tall as its content, and scrolls past the window's height. */
 export function ModalSheet({
   title,
@@ -58,8 +43,6 @@ export function ModalSheet({
   children,
 }: ModalSheetProps): ReactElement {
   const palette = usePalette();
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   useBackButton(onBack);
   useModalPresence();
 
@@ -83,48 +66,23 @@ export function ModalSheet({
       </Row>
     </View>
   );
-  const marginHorizontal = Math.max(0, (width - MAX_SHEET_WIDTH) / 2);
 
   return (
     <Portal>
       <View role="dialog" aria-label={title} aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        <HeaderContext value={header}>
-          <BottomSheet
-            onClose={onClose}
-            enablePanDownToClose
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            topInset={insets.top}
-            maxDynamicContentSize={height - insets.top - SPACING.xl}
-            keyboardBlurBehavior="restore"
-            animationConfigs={ANIMATION_CONFIG}
-            backdropComponent={renderBackdrop}
-            backgroundComponent={null}
-            handleComponent={SheetHandle}
-            style={[styles.sheet, { marginHorizontal, backgroundColor: palette.background, borderColor: palette.gold }]}
-          >
-            <BottomSheetScrollView key={scrollKey} keyboardShouldPersistTaps="handled">
-              <View style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}>
-                <CloseSheetContext value={onClose}>{children}</CloseSheetContext>
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </HeaderContext>
+        <Animated.View style={[styles.scrim, SCRIM_ANIMATION]} />
+        <Deferred>
+          <SheetPanel header={header} scrollKey={scrollKey} onClose={onClose}>
+            {children}
+          </SheetPanel>
+        </Deferred>
       </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: {
-    borderTopLeftRadius: 20,
-    borderTopRightRadius: 20,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    overflow: 'hidden',
-  },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.6)' },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingBottom: SPACING.sm },
   handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, marginVertical: SPACING.sm },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 });

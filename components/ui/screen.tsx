@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
+import { Deferred } from '@/components/ui/deferred';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
@@ -25,6 +26,7 @@ export function ScrollColumn({ isFullWidth, children }: ScrollColumnProps): Reac
 }
 
 interface ScreenProps extends ScrollColumnProps {
+  /** Appears at once, and the rest in the next render, so that the screen starts to slide in without waiting for it. */
   header?: ReactNode;
   /** Stays at the bottom and above the keyboard, for the main action. */
   footer?: ReactNode;
@@ -49,16 +51,18 @@ export function Screen({ header, footer, isScrollable = true, isFullWidth, child
     >
       <View style={[styles.fill, insetStyle]}>
         {header}
-        {isScrollable ? (
-          <ScrollColumn isFullWidth={isFullWidth}>{children}</ScrollColumn>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? (
-          <View style={[styles.footer, { borderColor: palette.outline }]}>
-            <View style={[styles.footerContent, styles.column]}>{footer}</View>
-          </View>
-        ) : null}
+        <Deferred isEnabled={header !== undefined}>
+          {isScrollable ? (
+            <ScrollColumn isFullWidth={isFullWidth}>{children}</ScrollColumn>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {footer ? (
+            <View style={[styles.footer, { borderColor: palette.outline }]}>
+              <View style={[styles.footerContent, styles.column]}>{footer}</View>
+            </View>
+          ) : null}
+        </Deferred>
       </View>
     </KeyboardAvoidingView>
   );

@@ -9,9 +9,9 @@ import { CastableRow } from '@/components/play/combat/castable-row';
 import { StandardActions } from '@/components/play/combat/standard-actions';
 import { CollapsibleGroup } from '@/components/play/parts/collapsible-group';
 import { AppText } from '@/components/ui/app-text';
-import { Deferred } from '@/components/ui/deferred';
 import { Notice } from '@/components/ui/notice';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Staggered } from '@/components/ui/staggered';
 import { ACTION_TYPE_NAMES } from '@/constants/labels';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { filterTurnOptions, isCombatAction, type TurnFilter } from '@/rules';
@@ -32,7 +32,7 @@ const ATTACK_TITLES: Record<TurnFilter, string> = {
   reaction: 'Opportunity Attack',
 };
 
-function SpellSections({ sheet, spells }: { sheet: Sheet; spells: CastableSpell[] }): ReactElement[] {
+function renderSpellGroups(sheet: Sheet, spells: CastableSpell[]): ReactElement[] {
   const spellsByLevel = groupBy(
     sortBy(spells, ({ spell }) => spell.name),
     ({ spell }) => spell.level,
@@ -87,7 +87,7 @@ export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps)
     );
 
   return (
-    <>
+    <Staggered>
       <SegmentedControl options={FILTER_OPTIONS} value={filter} onChange={onFilterChange} />
       {isEmpty && filter !== 'all' && (
         <AppText color="secondaryText" isCentered>
@@ -103,12 +103,10 @@ export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps)
       )}
       {renderActions('On a hit', riders)}
       {renderActions('Features', combatActions)}
-      <Deferred>
-        <SpellSections sheet={sheet} spells={spells} />
-        {filter === 'all' && <PrepareNotices sheet={sheet} />}
-        {renderActions('More features', supportActions)}
-        <StandardActions filter={filter} />
-      </Deferred>
-    </>
+      {renderSpellGroups(sheet, spells)}
+      {filter === 'all' && <PrepareNotices sheet={sheet} />}
+      {renderActions('More features', supportActions)}
+      <StandardActions filter={filter} />
+    </Staggered>
   );
 }
