@@ -23,6 +23,8 @@ export interface SpellResults {
   isSearching: boolean;
   /** A near name, offered when nothing matches. */
   suggestion?: Spell;
+  /** Identifies the query and the filters that the results are for. */
+  searchKey: string;
 }
 
 /** Searches and filters `spells`. The results may trail the arguments by a render, so that input is never held up. */
@@ -40,12 +42,14 @@ export function useSpellResults(spells: readonly Spell[], query: string, filters
   );
 
   return useMemo(() => {
+    const searchKey = JSON.stringify([trailingQuery, trailingFilters]);
     if (normalizeText(trailingQuery) === '') {
       const spellsByLevel = groupBy(
         index.entries.map((entry) => entry.item),
         (spell) => spell.level,
       );
       return {
+        searchKey,
         isSearching: false,
         sections: Object.values(spellsByLevel).map((levelSpells) => ({
           title: formatLevelHeading(levelSpells[0].level),
@@ -59,9 +63,10 @@ export function useSpellResults(spells: readonly Spell[], query: string, filters
       { title: 'In the rules text', spells: textMatches, snippetQuery: trailingQuery },
     ].filter((section) => section.spells.length > 0);
     return {
+      searchKey,
       isSearching: true,
       sections,
       suggestion: sections.length === 0 ? findNearestName(index, trailingQuery) : undefined,
     };
-  }, [index, trailingQuery]);
+  }, [index, trailingQuery, trailingFilters]);
 }

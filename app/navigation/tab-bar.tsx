@@ -15,6 +15,45 @@ const TAB_ICONS: Record<string, IconName> = {
   Homebrew: 'flask-round-bottom',
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: string;
+  isSelected: boolean;
+  isInRail: boolean;
+}
+
+function TabButton({ routeKey, name, isSelected, isInRail, navigation }: TabButtonProps): ReactElement {
+  const palette = usePalette();
+  const color = isSelected ? 'goldText' : 'secondaryText';
+
+  function handlePress(): void {
+    // The tab's stack listens to this event, and returns to its first screen when it is already selected.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(name);
+  }
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={name}
+      aria-selected={isSelected}
+      onPress={handlePress}
+      style={[styles.tab, !isInRail && styles.barTab]}
+    >
+      {({ pressed }) => (
+        <>
+          <View style={[styles.indicator, (isSelected || pressed) && { backgroundColor: palette.goldTint }]}>
+            <Icon name={TAB_ICONS[name]} color={color} />
+          </View>
+          <AppText color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+            {name}
+          </AppText>
+        </>
+      )}
+    </Pressable>
+  );
+}
+
 /** A bottom bar, or a rail in a wide window. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
@@ -25,38 +64,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View role="tablist" style={[layoutStyle, { backgroundColor: palette.surface, borderColor: palette.outline }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const color = isSelected ? 'goldText' : 'secondaryText';
-
-        function handlePress(): void {
-          // The tab's stack listens to this event, and returns to its first screen when it is already selected.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(route.name);
-        }
-
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={handlePress}
-            style={[styles.tab, !isWide && styles.barTab]}
-          >
-            {({ pressed }) => (
-              <>
-                <View style={[styles.indicator, (isSelected || pressed) && { backgroundColor: palette.goldTint }]}>
-                  <Icon name={TAB_ICONS[route.name]} color={color} />
-                </View>
-                <AppText color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
-                  {route.name}
-                </AppText>
-              </>
-            )}
-          </Pressable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <TabButton
+          key={key}
+          routeKey={key}
+          name={name}
+          isSelected={index === state.index}
+          isInRail={isWide}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -8,14 +8,14 @@ import { StepHeader } from '@/components/builder/step-header';
 import { StepPage } from '@/components/builder/step-page';
 import type { AppButtonProps } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
+import { Deferred } from '@/components/ui/deferred';
 import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import { useSaveDraft } from '@/hooks/builder/use-save-draft';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { updateBuilderState } from '@/store/builder/draft-edits';
-import { selectDraftName, storeDraftAnswers } from '@/store/builder/drafts';
+import { selectDraftName, selectDraftStepIndex, storeDraftAnswers } from '@/store/builder/drafts';
 import { BUILDER_STEPS, listStepProblems } from '@/store/builder/steps';
 import { selectContent } from '@/store/content';
 import { findNameProblem } from '@/store/sheet/character-name';
@@ -34,9 +34,8 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
   const content = useAppSelector(selectContent);
   const saveDraft = useSaveDraft(draft);
   const [hasTriedSave, setHasTriedSave] = useState(false);
-  const stepIndex = Math.min(draft.builder?.stepIndex ?? 0, LAST_STEP_INDEX);
+  const stepIndex = useAppSelector((state) => Math.min(selectDraftStepIndex(state, draft.id), LAST_STEP_INDEX));
   // The two pages that a swipe can reveal mount and update in a later render, which keeps each tap cheap.
-  const deferredStepIndex = useDeferredValue(stepIndex, Infinity);
   const deferredDraft = useDeferredValue(draft);
   const problems = listStepProblems(draft, content);
   const nameProblem = useAppSelector((state) => findNameProblem(selectDraftName(state, draft.id)));
@@ -45,7 +44,7 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
 
   function openStep(nextIndex: number): void {
     Keyboard.dismiss();
-    if (nextIndex !== stepIndex) storeDraft(updateBuilderState(draft, { stepIndex: nextIndex }));
+    if (nextIndex !== stepIndex) dispatch(storeDraftAnswers(draft, nextIndex));
   }
   useBackButton(() => openStep(stepIndex - 1), useIsFocused() && stepIndex > 0);
 
@@ -84,13 +83,15 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
       <Pager pageIndex={stepIndex} onPageChange={openStep}>
         {BUILDER_STEPS.map(({ id }, index) => (
           <Fragment key={id}>
-            {(index === stepIndex || Math.abs(index - deferredStepIndex) <= 1) && (
-              <StepPage
-                stepId={id}
-                character={index === stepIndex ? draft : deferredDraft}
-                nameError={nameError}
-                onChange={storeDraft}
-              />
+            {Math.abs(index - stepIndex) <= 1 && (
+              <Deferred isEnabled={index !== stepIndex}>
+                <StepPage
+                  stepId={id}
+                  character={index === stepIndex ? draft : deferredDraft}
+                  nameError={nameError}
+                  onChange={storeDraft}
+                />
+              </Deferred>
             )}
           </Fragment>
         ))}

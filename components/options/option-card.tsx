@@ -18,13 +18,13 @@ interface OptionCardProps {
   isSelected: boolean;
   /** A reason to choose it, such as "Suits a Wizard". */
   hint?: string;
-  onSelect: () => void;
-  onOpenDetail: () => void;
+  onSelect: (optionId: string) => void;
+  onOpenDetail: (optionId: string) => void;
 }
 
 export function OptionCard({ option, isSelected, hint, onSelect, onOpenDetail }: OptionCardProps): ReactElement {
   const palette = usePalette();
-  const { name, summary, source } = option.entry;
+  const { id, name, summary, source } = option.entry;
   const caption = formatOptionCaption(option, useContentIndex());
   return (
     <Card isFlush isHighlighted={isSelected} style={styles.card}>
@@ -33,7 +33,7 @@ export function OptionCard({ option, isSelected, hint, onSelect, onOpenDetail }:
         aria-label={source === 'homebrew' ? `${name}, Homebrew` : name}
         aria-checked={isSelected}
         accessibilityHint={[caption, summary, hint].filter(Boolean).join('. ')}
-        onPress={onSelect}
+        onPress={() => onSelect(id)}
         style={({ pressed }) => [styles.card, (pressed || isSelected) && { backgroundColor: palette.goldTint }]}
       >
         <Emblem id={getEmblemId(option)} style={styles.emblem} />
@@ -63,7 +63,7 @@ export function OptionCard({ option, isSelected, hint, onSelect, onOpenDetail }:
         </Column>
       </Pressable>
       <View style={styles.info}>
-        <IconAction icon="information-outline" label={`About ${name}`} isOnArt onPress={onOpenDetail} />
+        <IconAction icon="information-outline" label={`About ${name}`} isOnArt onPress={() => onOpenDetail(id)} />
       </View>
     </Card>
   );

@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { CreateHomebrewButton } from '@/components/homebrew/homebrew-entry-button';
 import { OptionCard } from '@/components/options/option-card';
@@ -47,9 +48,15 @@ function getClassHint({ kind, entry }: TaggedOption, classDef?: ClassDef): strin
 export function OptionPicker({ kind, selectedId, classId = '', header, onSelect }: OptionPickerProps): ReactElement {
   const index = useContentIndex();
   const { isWide, isShort, contentWidth, fontScale } = useLayout();
-  const openDetail = useOptionDetail(kind, onSelect);
-  const options = [...index[CONTENT_KEYS[kind]].keys()].flatMap(
-    (optionId) => findOption({ kind, optionId }, index) ?? [],
+  const openOptionDetail = useOptionDetail(kind, onSelect);
+  // Stable handlers let a pick re-render only the two cards that it changes.
+  const selectOption = useLatestCallback(onSelect);
+  const openDetail = useLatestCallback((optionId: string) =>
+    openOptionDetail(optionId, { isPicked: optionId === selectedId }),
+  );
+  const options = useMemo(
+    () => [...index[CONTENT_KEYS[kind]].keys()].flatMap((optionId) => findOption({ kind, optionId }, index) ?? []),
+    [index, kind],
   );
   const selectedOption = options.find(({ entry }) => entry.id === selectedId);
   const hasPane = isWide && !isShort;
@@ -66,15 +73,15 @@ export function OptionPicker({ kind, selectedId, classId = '', header, onSelect 
       <ScrollColumn isFullWidth>
         {header ?? (!isShort && <AppText color="secondaryText">{INTRODUCTIONS[kind]}</AppText>)}
         <Column role="radiogroup">
-          <Grid columnCount={Math.min(columnCount, hasPane ? MAX_COLUMN_COUNT - 1 : MAX_COLUMN_COUNT)}>
+          <Grid isStaggered columnCount={Math.min(columnCount, hasPane ? MAX_COLUMN_COUNT - 1 : MAX_COLUMN_COUNT)}>
             {options.map((option) => (
               <OptionCard
                 key={option.entry.id}
                 option={option}
                 isSelected={option === selectedOption}
                 hint={getClassHint(option, index.classes.get(classId))}
-                onSelect={() => onSelect(option.entry.id)}
-                onOpenDetail={() => openDetail(option.entry.id, { isPicked: option === selectedOption })}
+                onSelect={selectOption}
+                onOpenDetail={openDetail}
               />
             ))}
           </Grid>

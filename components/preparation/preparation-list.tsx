@@ -45,7 +45,7 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
   const { isShort } = useLayout();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(EMPTY_SPELL_FILTERS);
-  const { sections, isSearching, suggestion } = useSpellResults(spells, query, filters);
+  const { sections, isSearching, suggestion, searchKey } = useSpellResults(spells, query, filters);
 
   function renderSpell(spell: Spell, { snippetQuery }: SpellSection): ReactElement {
     const { isChecked, alwaysPreparedSource } = getStatus(spell.id);
@@ -89,7 +89,7 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
       <SpellSectionList
         sections={sections}
         columnCount={1}
-        scrollKey={JSON.stringify([mode, query, filters])}
+        scrollKey={`${mode}/${searchKey}`}
         renderSpell={renderSpell}
         footer={<CreateHomebrewButton kind="spell" classId={casting.spellListClassIds[0]} />}
       />

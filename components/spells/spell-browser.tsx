@@ -32,7 +32,7 @@ export function SpellBrowser({ width, selectedSpellId, onSelect }: SpellBrowserP
   const [query, setQuery] = useState('');
   const { filters, isFavoritesOnly } = useAppSelector((state) => state.spellFilters);
   const spells = useAppSelector(selectBrowsedSpells);
-  const { sections, isSearching, suggestion } = useSpellResults(spells, query, filters);
+  const { sections, isSearching, suggestion, searchKey } = useSpellResults(spells, query, filters);
   const cardColumnCount = Math.max(2, countColumns(width - 2 * SPACING.lg, MIN_CARD_WIDTH, SPACING.md));
   const showsRows = isSearching || isShort || fontScale > 1.5;
 
@@ -66,7 +66,7 @@ export function SpellBrowser({ width, selectedSpellId, onSelect }: SpellBrowserP
         <SpellSectionList
           sections={sections}
           columnCount={showsRows ? 1 : cardColumnCount}
-          scrollKey={JSON.stringify([query, filters, isFavoritesOnly])}
+          scrollKey={`${isFavoritesOnly}/${searchKey}`}
           renderSpell={renderSpell}
         />
       ) : (

@@ -2,6 +2,7 @@ import capitalize from 'lodash/capitalize';
 import xor from 'lodash/xor';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppChip } from '@/components/ui/app-chip';
@@ -34,6 +35,26 @@ const LIST_FILTERS: Record<ListFilterKey, { title: string; options: { value: str
   schools: { title: 'School', options: SPELL_SCHOOLS.map((school) => ({ value: school, label: capitalize(school) })) },
 };
 
+interface ListFilterChipProps {
+  filterKey: ListFilterKey;
+  values: (string | number)[];
+  onOpen: (filterKey: ListFilterKey) => void;
+}
+
+function ListFilterChip({ filterKey, values, onOpen }: ListFilterChipProps): ReactElement {
+  const { title, options } = LIST_FILTERS[filterKey];
+  const labels = options.filter(({ value }) => values.includes(value)).map(({ label }) => label);
+  return (
+    <AppChip
+      label={labels.length > 1 ? `${title} · ${labels.length}` : (labels[0] ?? title)}
+      icon="menu-down"
+      accessibilityLabel={[`${title} filter`, ...labels].join(', ')}
+      isSelected={labels.length > 0}
+      onPress={() => onOpen(filterKey)}
+    />
+  );
+}
+
 interface SpellFilterBarProps {
   filters: SpellFilters;
   onChange: (filters: SpellFilters) => void;
@@ -43,22 +64,14 @@ interface SpellFilterBarProps {
 
 export function SpellFilterBar({ filters, onChange, hidesClassFilter }: SpellFilterBarProps): ReactElement {
   const [openKey, setOpenKey] = useState<ListFilterKey>();
+  const { isConcentration, isRitual } = filters;
   const getValues = (key: ListFilterKey): (string | number)[] => filters[key];
 
-  function renderListChip(key: ListFilterKey): ReactElement {
-    const { title, options } = LIST_FILTERS[key];
-    const labels = options.filter(({ value }) => getValues(key).includes(value)).map(({ label }) => label);
-    const label = labels.length > 1 ? `${title} · ${labels.length}` : (labels[0] ?? title);
-    return (
-      <AppChip
-        label={label}
-        icon="menu-down"
-        accessibilityLabel={[`${title} filter`, ...labels].join(', ')}
-        isSelected={labels.length > 0}
-        onPress={() => setOpenKey(key)}
-      />
-    );
-  }
+  // A stable handler lets a change re-render only its own chip.
+  const changeFilters = useLatestCallback((changes: Partial<SpellFilters>) => onChange({ ...filters, ...changes }));
+  const renderListChip = (key: ListFilterKey): ReactElement => (
+    <ListFilterChip filterKey={key} values={filters[key]} onOpen={setOpenKey} />
+  );
 
   return (
     <>
@@ -74,7 +87,7 @@ export function SpellFilterBar({ filters, onChange, hidesClassFilter }: SpellFil
             label="Clear"
             icon="close"
             accessibilityLabel="Clear all filters"
-            onPress={() => onChange(EMPTY_SPELL_FILTERS)}
+            onPress={() => changeFilters(EMPTY_SPELL_FILTERS)}
           />
         )}
         {!hidesClassFilter && renderListChip('classIds')}
@@ -82,14 +95,10 @@ export function SpellFilterBar({ filters, onChange, hidesClassFilter }: SpellFil
         {renderListChip('levels')}
         <AppChip
           label="Concentration"
-          isSelected={filters.isConcentration}
-          onPress={() => onChange({ ...filters, isConcentration: !filters.isConcentration })}
+          isSelected={isConcentration}
+          onPress={() => changeFilters({ isConcentration: !isConcentration })}
         />
-        <AppChip
-          label="Ritual"
-          isSelected={filters.isRitual}
-          onPress={() => onChange({ ...filters, isRitual: !filters.isRitual })}
-        />
+        <AppChip label="Ritual" isSelected={isRitual} onPress={() => changeFilters({ isRitual: !isRitual })} />
         {renderListChip('schools')}
       </ScrollView>
       {openKey && (
@@ -104,7 +113,7 @@ export function SpellFilterBar({ filters, onChange, hidesClassFilter }: SpellFil
                 key={value}
                 label={label}
                 isSelected={getValues(openKey).includes(value)}
-                onPress={() => onChange({ ...filters, [openKey]: xor(getValues(openKey), [value]) })}
+                onPress={() => changeFilters({ [openKey]: xor(getValues(openKey), [value]) })}
               />
             ))}
           </Row>

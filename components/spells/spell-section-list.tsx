@@ -99,11 +99,13 @@ export function SpellSectionList({
 
   return (
     <>
+      {/* A new list for each layout, or the cells of the denser one would stay in the pool and keep re-rendering. */}
       <FlashList
+        key={columnCount}
         ref={listRef}
         data={items}
         renderItem={renderItem}
-        getItemType={(item) => (item.spells ? `columns-${columnCount}` : 'header')}
+        getItemType={(item) => (item.spells ? 'spells' : 'header')}
         drawDistance={DRAW_DISTANCE}
         stickyHeaderIndices={headerIndexes}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -7,13 +7,15 @@ import { createCharacterDraft } from '@/rules';
 import type { Character } from '@/types/character';
 
 function hasSameAnswers(previous?: Character, next?: Character): boolean {
-  const omitName = (draft?: Character): unknown => draft && { ...draft, name: '', updatedAt: '' };
-  return shallowEqual(omitName(previous), omitName(next));
+  const getAnswers = (draft?: Character): unknown =>
+    draft && { ...draft, ...draft.builder, builder: undefined, stepIndex: 0, name: '', updatedAt: '' };
+  return shallowEqual(getAnswers(previous), getAnswers(next));
 }
 
 /**
  * Returns the stored draft, an empty one until the first answer is stored, or none once it is finished or deleted.
- * Typing the name re-renders nothing here, so `draft.name` can be stale: read it with `selectDraftName`.
+ * Typing the name or changing the step re-renders nothing here, so read those with `selectDraftName` and
+ * `selectDraftStepIndex`.
  */
 export function useDraft(characterId: string): { draft?: Character; isStored: boolean } {
   const { getTime } = useServices();

@@ -1,5 +1,6 @@
 import { addStartingEquipment } from '@/rules';
 import type { AppThunk, RootState } from '@/store';
+import { updateBuilderState } from '@/store/builder/draft-edits';
 import { selectCharacter, storeCharacter, updateCharacter } from '@/store/characters';
 import { selectContent } from '@/store/content';
 import { selectNextCreatedAt } from '@/store/sheet/creation-time';
@@ -9,9 +10,19 @@ export function selectDraftName(state: RootState, characterId: string): string {
   return selectCharacter(state, characterId)?.name ?? '';
 }
 
-/** Stores every field of `draft` but its name, which the name field stores on its own. */
-export function storeDraftAnswers(draft: Character): AppThunk {
-  return (dispatch, getState) => dispatch(storeCharacter({ ...draft, name: selectDraftName(getState(), draft.id) }));
+export function selectDraftStepIndex(state: RootState, characterId: string): number {
+  return selectCharacter(state, characterId)?.builder?.stepIndex ?? 0;
+}
+
+/** Stores every field of `draft` but its name and its step. These keep their stored values, unless `stepIndex` is given. */
+export function storeDraftAnswers(draft: Character, stepIndex?: number): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const namedDraft = { ...draft, name: selectDraftName(state, draft.id) };
+    dispatch(
+      storeCharacter(updateBuilderState(namedDraft, { stepIndex: stepIndex ?? selectDraftStepIndex(state, draft.id) })),
+    );
+  };
 }
 
 /** Turns a draft into a character with its starting equipment. Does nothing to a character that is no draft. */
