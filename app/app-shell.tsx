@@ -7,6 +7,7 @@ import { createLinkingOptions } from '@/app/navigation/linking';
 import { RootNavigator } from '@/app/navigation/root-navigator';
 import { ThemeProvider } from '@/app/theme-provider';
 import { THEMES } from '@/app/themes';
+import { usePreload } from '@/app/use-preload';
 import { AccountHost } from '@/components/account/account-host';
 import { TextDiceRollSheet } from '@/components/dice/text-dice-roll-sheet';
 import { RuleSheet } from '@/components/glossary/rule-sheet';
@@ -36,6 +37,7 @@ function ThemedNavigation(): ReactElement {
 export function AppShell(): ReactElement {
   const { crashReporter } = useServices();
   const themePreference = useAppSelector((state) => state.preferences.theme);
+  usePreload();
   return (
     <ThemeProvider preference={themePreference}>
       <StorageAlerts>
