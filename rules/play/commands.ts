@@ -56,7 +56,12 @@ function applyCommand(playState: PlayState, sheet: Sheet, command: PlayCommand):
     case 'setTemporaryHp':
       return setTemporaryHp(playState, command.amount, command);
     case 'deathSave':
-      return applyDeathSave(playState, sheet, command.outcome);
+      // A death save is made at the start of a turn.
+      return applyDeathSave(
+        playState.lifeStatus === 'dying' ? startTurn(playState, sheet) : playState,
+        sheet,
+        command.outcome,
+      );
     case 'setDeathSaveCount':
       return setDeathSaveCount(playState, sheet, command.counter, command.count);
     case 'stabilize':

@@ -1,3 +1,4 @@
+import { startTurn } from '@/rules/play/active-effects';
 import { applyIncapacitation } from '@/rules/play/concentration';
 import type { PlayState } from '@/types/play-state';
 import type { Sheet } from '@/types/sheet';
@@ -20,7 +21,7 @@ export function markStable(playState: PlayState): PlayState {
 }
 
 export function markDead(playState: PlayState, sheet: Sheet): PlayState {
-  return applyIncapacitation({ ...playState, hp: 0, tempHp: 0, lifeStatus: 'dead' }, sheet);
+  return applyIncapacitation({ ...startTurn(playState, sheet), hp: 0, tempHp: 0, lifeStatus: 'dead' }, sheet);
 }
 
 /** Returns a dead character to life with 1 HP and one level of Exhaustion fewer. */

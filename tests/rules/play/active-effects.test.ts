@@ -66,6 +66,20 @@ describe('starting a turn', () => {
     );
     expect(listEffectIds(play.run({ type: 'startTurn' }))).toEqual(['rage']);
   });
+
+  it('is implied by a death save', () => {
+    const play = startPlay({ classLevels: { barbarian: 2 } }).run({
+      type: 'performAction',
+      actionId: 'reckless-attack',
+    });
+    const dying = play.run({ type: 'damage', amount: play.playState.hp });
+    expect(listEffectIds(dying.run({ type: 'deathSave', outcome: 'natural20' }))).toEqual([]);
+  });
+});
+
+it('death ends an effect that would last until the next turn', () => {
+  const play = startPlay({ classLevels: { barbarian: 2 } }).run({ type: 'performAction', actionId: 'reckless-attack' });
+  expect(listEffectIds(play.run({ type: 'damage', amount: 999 }))).toEqual([]);
 });
 
 it('a Long Rest removes the effect of a deleted spell', () => {
