@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { SpellBrowser } from '@/components/spells/spell-browser';
@@ -20,7 +20,8 @@ export function SpellListScreen(): ReactElement {
     Keyboard.dismiss();
     navigation.navigate('SpellDetail', { spellId });
   });
-  const selectedSpell = useSpell(selectedId ?? FIRST_SPELL.id) ?? FIRST_SPELL;
+  const [firstResultId, setFirstResultId] = useState(FIRST_SPELL.id);
+  const selectedSpell = useSpell(selectedId ?? firstResultId) ?? FIRST_SPELL;
   const listWidth = isWide ? Math.round(contentWidth / 2) : contentWidth;
 
   return (
@@ -30,6 +31,7 @@ export function SpellListScreen(): ReactElement {
           width={listWidth}
           selectedSpellId={isWide ? selectedSpell.id : undefined}
           onSelect={selectSpell}
+          onFirstResult={isWide ? setFirstResultId : undefined}
         />
       </SplitView>
     </Screen>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { FavoritesFilterAction } from '@/components/favorites/favorites-filter-action';
 import { SearchHeader } from '@/components/search/search-header';
@@ -22,10 +22,12 @@ interface SpellBrowserProps {
   width: number;
   selectedSpellId?: string;
   onSelect: (spellId: string) => void;
+  /** Called with the spell at the top of the results, whenever that changes. */
+  onFirstResult?: (spellId: string) => void;
 }
 
 /** The Spells tab's search, filters and list: cards by level, or ranked rows while searching. */
-export function SpellBrowser({ width, selectedSpellId, onSelect }: SpellBrowserProps): ReactElement {
+export function SpellBrowser({ width, selectedSpellId, onSelect, onFirstResult }: SpellBrowserProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { fontScale, isShort } = useLayout();
@@ -35,6 +37,11 @@ export function SpellBrowser({ width, selectedSpellId, onSelect }: SpellBrowserP
   const { sections, isSearching, suggestion, searchKey } = useSpellResults(spells, query, filters);
   const cardColumnCount = Math.max(2, countColumns(width - 2 * SPACING.lg, MIN_CARD_WIDTH, SPACING.md));
   const showsRows = isSearching || isShort || fontScale > 1.5;
+
+  const firstSpellId = sections.at(0)?.spells[0].id;
+  useEffect(() => {
+    if (firstSpellId) onFirstResult?.(firstSpellId);
+  }, [firstSpellId, onFirstResult]);
 
   function renderSpell(spell: Spell, section: SpellSection): ReactElement {
     const spellProps = { spell, isSelected: spell.id === selectedSpellId, onPress: onSelect };

@@ -108,6 +108,15 @@ test('a spell named in the text opens that spell', async () => {
   expect(getHeading('Magic Missile')).toBeOnTheScreen();
 });
 
+test('until a spell is picked, the one beside the list is the first result', async () => {
+  resizeWindow(TABLET);
+  await renderApp();
+
+  await enterText(SEARCH_LABEL, 'bless');
+
+  expect(getHeading('Bless')).toBeOnTheScreen();
+});
+
 test('the spell beside the list stays on screen when the window narrows', async () => {
   resizeWindow(TABLET);
   await renderApp();
