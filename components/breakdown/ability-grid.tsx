@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAbilityColumnCount } from '@/components/breakdown/use-ability-column-count';
 import type { ValueSourceProps } from '@/components/breakdown/value-source';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -14,8 +15,9 @@ import { formatSigned } from '@/utils/format';
 
 /** The six scores, each with its modifier on a badge. */
 export function AbilityGrid({ sheet, onOpenValue }: ValueSourceProps): ReactElement {
+  const columnCount = useAbilityColumnCount();
   return (
-    <Grid columnCount={3} gap="sm">
+    <Grid columnCount={columnCount} gap="sm">
       {ABILITIES.map((ability) => {
         const valueKey = `ability.${ability}`;
         const score = sheet.computedValues[valueKey].total;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { describeValue, RollModeMark } from '@/components/breakdown/roll-mode-mark';
 import type { ValueSourceProps } from '@/components/breakdown/value-source';
@@ -41,7 +41,11 @@ export function ValueTile({
       style={[styles.tile, isCompact && styles.compactTile]}
     >
       <Row style={styles.valueRow}>
-        {isProficient && <Icon name="rhombus" size={12} />}
+        {isProficient && (
+          <View style={styles.proficiencyMark}>
+            <Icon name="rhombus" size={12} />
+          </View>
+        )}
         <AppText variant="value" maxFontSizeMultiplier={1.3} style={isCompact && styles.compactValue}>
           {text ?? (value.format === 'feet' ? value.total : formatTotal(value))}
         </AppText>
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
   },
   compactValue: { fontSize: 16, lineHeight: 22 },
   valueRow: { gap: 0, columnGap: 2, flexWrap: 'wrap', justifyContent: 'center' },
+  proficiencyMark: { marginRight: 4 },
   bonusDice: { fontSize: 11, lineHeight: 14 },
   label: { letterSpacing: 0.2 },
 });

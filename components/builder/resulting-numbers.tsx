@@ -27,7 +27,7 @@ function listKeyValues({ spellcasting }: Sheet): [label: string, valueKey: strin
     ['Speed', 'speed.walk'],
     ['Initiative', 'initiative'],
     classId ? ['Spell DC', `save.dc.${classId}`] : ['Proficiency', 'proficiency'],
-    classId ? ['Spell attack', `spell.attack.${classId}`] : ['Perception', 'passive.perception'],
+    classId ? ['Spell hit', `spell.attack.${classId}`] : ['Perception', 'passive.perception'],
   ];
 }
 

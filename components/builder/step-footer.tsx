@@ -39,5 +39,5 @@ export function StepFooter({ status, action, onBack }: StepFooterProps): ReactEl
 
 const styles = StyleSheet.create({
   back: { minWidth: 80 },
-  action: { flex: 1 },
+  action: { flex: 1, minWidth: 0 },
 });

@@ -60,7 +60,7 @@ export function CharacterCard(props: RosterEntryProps): ReactElement | null {
     <RosterCard
       {...props}
       title={name}
-      subtitle={classLevels}
+      subtitle={classLevels.replace(/ (?=\d)/g, '\u00A0')}
       label={label}
       accessory={isReadOnly ? <Icon name="lock-outline" color="secondaryText" /> : playButton}
     >

@@ -14,7 +14,7 @@ export function ReadOnlyNotice({ title = 'Read-only character' }: ReadOnlyNotice
       icon="lock-outline"
       tone="info"
       title={title}
-      message="The free plan plays your first character. Subscribe to edit and play the rest. Nothing has been deleted."
+      message="Nothing is deleted. Subscribe to edit and play more than your first character."
       onPress={() => openPaywall('characters')}
     />
   );

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CharacterPortrait } from '@/components/characters/character-portrait';
 import { SwipeToDelete } from '@/components/characters/swipe-to-delete';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/stack';
-import { SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE_WITH_ART, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { Character } from '@/types/character';
 
@@ -45,6 +45,7 @@ export function RosterCard({
   children,
 }: RosterCardProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const requestDeletion = (): void => onDelete(character);
   return (
     <SwipeToDelete onDelete={requestDeletion}>
@@ -62,7 +63,9 @@ export function RosterCard({
             onPress={() => !isSwiping && onOpen(character)}
             style={({ pressed }) => [styles.content, pressed && !isSwiping && { backgroundColor: palette.pressed }]}
           >
-            <CharacterPortrait character={character} size={isCompact ? 60 : 72} />
+            {fontScale <= MAX_FONT_SCALE_WITH_ART && (
+              <CharacterPortrait character={character} size={isCompact ? 60 : 72} />
+            )}
             <Column isFlexible style={styles.details}>
               <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                 {title}

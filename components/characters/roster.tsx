@@ -81,7 +81,7 @@ export function Roster({ characters, width, selectedId, onOpen, onCreate }: Rost
     <View style={styles.column}>
       {isSearchable && (
         <View style={styles.search}>
-          <SearchField placeholder="Search by name or class" query={query} onChange={setQuery} />
+          <SearchField placeholder="Search characters" query={query} onChange={setQuery} />
         </View>
       )}
       <FlashList

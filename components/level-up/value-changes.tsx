@@ -25,7 +25,7 @@ function renderChange({ key, label, before, after }: ValueChange): ReactElement 
       <Row isWrapping style={styles.values}>
         <AppText color="secondaryText">{before}</AppText>
         <Icon name="arrow-right" size={16} color="secondaryText" />
-        <AppText variant="strong" color="goldText">
+        <AppText variant="strong" color="goldText" style={styles.after}>
           {after}
         </AppText>
       </Row>
@@ -56,5 +56,6 @@ export function ValueChanges({ changes }: { changes: ValueChange[] }): ReactElem
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end', paddingHorizontal: SPACING.md, paddingVertical: 10 },
   label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  after: { minWidth: 28, textAlign: 'right' },
   values: { flexShrink: 1, justifyContent: 'flex-end' },
 });

@@ -51,7 +51,7 @@ function createSpellGroups(casting: SpellcastingDef | undefined, otherColumns: L
   ];
   return [
     { label: 'Numbers', columns: [...otherColumns, ...countColumns] },
-    { label: 'Spell slots', columns: slotColumns },
+    { label: 'Slots', columns: slotColumns },
   ];
 }
 
@@ -70,7 +70,7 @@ export function listClassColumnGroups(classDef: ClassDef, index: ContentIndex): 
     .flatMap(({ features }) => features.map(({ level }) => level));
   const firstSubclassLevel = Math.min(...subclassLevels);
   const columns = [
-    { name: 'Prof. bonus', cells: TABLE_LEVELS.map((level) => formatSigned(calculateProficiencyBonus(level))) },
+    { name: 'Prof.', cells: TABLE_LEVELS.map((level) => formatSigned(calculateProficiencyBonus(level))) },
     createTextColumn('Features', (level) => [
       ...listFeatureNames(classDef.features, level),
       ...(level > firstSubclassLevel && subclassLevels.includes(level) ? ['Subclass feature'] : []),

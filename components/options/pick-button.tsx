@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppButton } from '@/components/ui/app-button';
-import { Notice } from '@/components/ui/notice';
+import { AppText } from '@/components/ui/app-text';
 import type { PickStatus } from '@/types/routes/builder';
 
 interface PickButtonProps extends PickStatus {
@@ -12,7 +12,11 @@ interface PickButtonProps extends PickStatus {
 export function PickButton({ name, isPicked, unavailableReason, onPick }: PickButtonProps): ReactElement {
   return (
     <>
-      {unavailableReason ? <Notice icon="lock-outline" tone="neutral" title={unavailableReason} /> : null}
+      {unavailableReason ? (
+        <AppText variant="strong" isCentered maxFontSizeMultiplier={1.3}>
+          {unavailableReason}
+        </AppText>
+      ) : null}
       <AppButton
         label={isPicked ? 'Picked' : `Pick ${name}`}
         icon={isPicked ? 'check' : undefined}

@@ -56,7 +56,8 @@ function Pane({ view, combat, overview }: PaneProps): ReactElement {
 
 /** Combat or Overview under the Hit Points, which never scroll away. A wide window has two panes. */
 export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
-  const { isWide, isShort, contentWidth } = useLayout();
+  const { isWide, contentWidth, fontScale, isShort: isShortWindow } = useLayout();
+  const isShort = isShortWindow || fontScale > 1.5;
   const [view, setView] = useState<PlayView>('combat');
   const [filter, setFilter] = useState<TurnFilter>('all');
   const lifeStatus = usePlayState(sheet, (playState) => playState.lifeStatus);

@@ -59,6 +59,7 @@ export const LIBRARIES_BY_LICENSE: Record<string, string[]> = {
     'react-native-svg',
     'react-native-worklets',
     'react-redux',
+    'use-latest-callback',
     'zod',
   ],
 };

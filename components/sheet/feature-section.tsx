@@ -22,7 +22,9 @@ export function FeatureSection({ title, features = [], otherNames = [] }: Featur
         {features.map((feature) => (
           <FeatureRow key={feature.id} feature={feature} subtitle={feature.sourceLabel} />
         ))}
-        {otherNames.length > 0 && <ListRow title={otherNames.join(', ')} />}
+        {otherNames.length > 0 && (
+          <ListRow title={otherNames.join(', ')} subtitle="Proficiencies, defenses or spells" />
+        )}
       </RowGroup>
     </Section>
   );

@@ -47,7 +47,7 @@ function ListFilterChip({ filterKey, values, onOpen }: ListFilterChipProps): Rea
   return (
     <AppChip
       label={labels.length > 1 ? `${title} · ${labels.length}` : (labels[0] ?? title)}
-      icon="menu-down"
+      hasMenu
       accessibilityLabel={[`${title} filter`, ...labels].join(', ')}
       isSelected={labels.length > 0}
       onPress={() => onOpen(filterKey)}

@@ -77,7 +77,7 @@ export function SpellSectionList({
     }
     const count = (
       <Row gap="xs">
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.3}>
           {formatCount(section.spells.length, 'spell')}
         </AppText>
         {canJump && <Icon name="unfold-more-horizontal" size={18} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -12,6 +12,8 @@ export interface AppChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   icon?: IconName;
+  /** Adds a caret, for a chip that opens a list. */
+  hasMenu?: boolean;
   tone?: 'neutral' | 'danger';
   /** Adds a button that removes the chip. */
   onRemove?: () => void;
@@ -27,6 +29,7 @@ export function AppChip({
   isSelected = false,
   isDisabled,
   icon,
+  hasMenu,
   tone = 'neutral',
   onRemove,
   accessibilityLabel,
@@ -37,7 +40,7 @@ export function AppChip({
       ? ({ text: 'danger', border: 'danger' } as const)
       : ({ text: 'text', border: 'outline' } as const);
   const textColor = isSelected ? 'onGold' : idleColors.text;
-  return (
+  const chip = (
     <Chip
       mode="outlined"
       onPress={onPress}
@@ -59,15 +62,31 @@ export function AppChip({
         },
         isDisabled && styles.disabled,
       ]}
-      textStyle={[styles.text, { color: palette[textColor], fontFamily: isSelected ? FONTS.semiBold : FONTS.regular }]}
+      textStyle={[
+        styles.text,
+        hasMenu && styles.menuText,
+        { color: palette[textColor], fontFamily: isSelected ? FONTS.semiBold : FONTS.regular },
+      ]}
     >
       {label}
     </Chip>
+  );
+  if (!hasMenu) return chip;
+  // Paper's only trailing icon is a second button.
+  return (
+    <View>
+      {chip}
+      <View style={styles.caret}>
+        <Icon name="menu-down" size={18} color={textColor} />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   chip: { borderRadius: RADIUS.pill, maxWidth: '100%' },
   text: { fontSize: 14, marginVertical: 7 },
+  menuText: { marginRight: 28 },
+  caret: { position: 'absolute', top: 0, right: 8, bottom: 0, justifyContent: 'center', pointerEvents: 'none' },
   disabled: { opacity: 0.45 },
 });

@@ -7,7 +7,13 @@ import { useColorStyles } from '@/hooks/use-color-styles';
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Large styles grow less, as they do in the system's own type scale. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5, largeValue: 1.4, value: 1.6 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.5,
+  largeValue: 1.4,
+  value: 1.6,
+};
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;

@@ -42,23 +42,18 @@ export function ConfirmDialog({
         onDismiss={onCancel}
         style={[styles.dialog, { width: Math.min(MAX_DIALOG_WIDTH, width * 0.88), borderColor: palette.gold }]}
       >
-        <ScrollView
-          role="alertdialog"
-          aria-label={title}
-          style={[styles.scroll, { maxHeight: height * 0.75 }]}
-          contentContainerStyle={styles.content}
-        >
-          <Column gap="sm">
-            <AppText variant="title" role="heading">
+        <Column role="alertdialog" aria-label={title} gap="lg" style={[styles.content, { maxHeight: height * 0.85 }]}>
+          <ScrollView contentContainerStyle={styles.text}>
+            <AppText variant="title" role="heading" maxFontSizeMultiplier={1.25}>
               {title}
             </AppText>
             <AppText color="secondaryText">{message}</AppText>
-          </Column>
+          </ScrollView>
           <Row isWrapping style={styles.actions}>
             <AppButton label={cancelLabel} variant="text" onPress={onCancel} />
             <AppButton label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
           </Row>
-        </ScrollView>
+        </Column>
       </Dialog>
     </Portal>
   );
@@ -66,7 +61,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: { alignSelf: 'center', borderRadius: 16, borderWidth: 1 },
-  scroll: { marginTop: 0 },
-  content: { gap: SPACING.lg, padding: 20 },
+  content: { marginTop: 0, padding: 20 },
+  text: { gap: SPACING.sm },
   actions: { justifyContent: 'flex-end' },
 });

@@ -6,6 +6,7 @@ import { AppButton, type ButtonAction } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 interface EmptyStateProps {
@@ -19,15 +20,23 @@ interface EmptyStateProps {
 /** The empty, error, locked or not-found state of a screen, with the next step. */
 export function EmptyState({ icon, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
   const palette = usePalette();
+  const { isShort, fontScale } = useLayout();
+  const isCramped = isShort || fontScale > 1.5;
   return (
-    <View style={styles.container}>
-      <View style={styles.emblem}>
-        <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
-          <Polygon points="50,2 92,26 92,74 50,98 8,74 8,26" fill="none" stroke={palette.outline} />
-          <Polygon points="50,11 84,30.5 84,69.5 50,89 16,69.5 16,30.5" fill={palette.goldTint} stroke={palette.gold} />
-        </Svg>
-        <Icon name={icon} size={40} />
-      </View>
+    <View style={[styles.container, isCramped && styles.cramped]}>
+      {!isCramped && (
+        <View style={styles.emblem}>
+          <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
+            <Polygon points="50,2 92,26 92,74 50,98 8,74 8,26" fill="none" stroke={palette.outline} />
+            <Polygon
+              points="50,11 84,30.5 84,69.5 50,89 16,69.5 16,30.5"
+              fill={palette.goldTint}
+              stroke={palette.gold}
+            />
+          </Svg>
+          <Icon name={icon} size={40} />
+        </View>
+      )}
       <AppText variant="title" role="heading" isCentered>
         {title}
       </AppText>
@@ -47,9 +56,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+    width: '100%',
     maxWidth: 400,
     padding: SPACING.xl,
   },
+  cramped: { padding: SPACING.md },
   emblem: { width: 104, height: 104, alignItems: 'center', justifyContent: 'center', marginBottom: SPACING.sm },
-  action: { marginTop: SPACING.md, minWidth: 200 },
+  action: { marginTop: SPACING.md, minWidth: 200, maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { ART_COLORS, type ColorName, MIN_TOUCH_SIZE, RADIUS } from '@/constants/theme';
@@ -34,12 +34,12 @@ export function IconAction({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
-        isOnArt && styles.onArt,
         pressed && { backgroundColor: palette.pressed },
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} size={24} color={color} tint={isOnArt ? artTint : undefined} />
+      {isOnArt && <View style={styles.disc} />}
+      <Icon name={icon} size={isOnArt ? 22 : 24} color={color} tint={isOnArt ? artTint : undefined} />
     </Pressable>
   );
 }
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  onArt: { backgroundColor: ART_COLORS.scrim },
+  disc: { position: 'absolute', inset: 5, borderRadius: RADIUS.pill, backgroundColor: ART_COLORS.scrim },
   disabled: { opacity: 0.35 },
 });

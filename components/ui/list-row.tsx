@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
+import { Pressable, type PressableProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { type ColorName, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+
+const MIN_TEXT_WIDTH = 110;
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> {
   title: string;
@@ -13,9 +15,11 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label'
   icon?: IconName;
   /** Shown in place of `icon`. */
   leading?: ReactNode;
+  /** Shown right after the title. */
+  badge?: ReactNode;
   /** Shown at the end, inside the pressable area. */
   trailing?: ReactNode;
-  /** A control of its own at the end, outside the pressable area. */
+  /** A control of its own at the end, outside the pressable area. It moves to its own line rather than squeeze the text. */
   accessory?: ReactNode;
   hasChevron?: boolean;
   color?: ColorName;
@@ -28,6 +32,7 @@ export function ListRow({
   subtitle,
   icon,
   leading,
+  badge,
   trailing,
   accessory,
   hasChevron,
@@ -37,13 +42,30 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const contentStyle = [styles.content, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
+  const titleText = (
+    <AppText
+      variant="strong"
+      style={styles.title}
+      maxFontSizeMultiplier={1.7}
+      color={isDisabled ? 'secondaryText' : color}
+    >
+      {title}
+    </AppText>
+  );
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} color={isDisabled ? 'secondaryText' : color} />)}
       <Column isFlexible>
-        <AppText variant="strong" color={isDisabled ? 'secondaryText' : color}>
-          {title}
-        </AppText>
+        {badge ? (
+          <Row gap="xs" isWrapping>
+            {titleText}
+            {badge}
+          </Row>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <AppText variant="caption" color="secondaryText">
             {subtitle}
@@ -62,13 +84,13 @@ export function ListRow({
           role="button"
           disabled={isDisabled}
           onPress={onPress}
-          style={({ pressed }) => [styles.content, pressed && { backgroundColor: palette.pressed }]}
+          style={({ pressed }) => [contentStyle, pressed && { backgroundColor: palette.pressed }]}
           {...accessibilityProps}
         >
           {content}
         </Pressable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
     </View>
@@ -76,9 +98,10 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
@@ -86,5 +109,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  accessory: { paddingRight: SPACING.sm },
+  title: { flexShrink: 1 },
+  accessory: { paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
 });

@@ -52,11 +52,11 @@ export function ModalSheet({
       <Row gap="xs">
         {leading}
         <Column isFlexible>
-          <AppText variant="title" role="heading">
+          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.25}>
             {title}
           </AppText>
           {subtitle ? (
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
               {subtitle}
             </AppText>
           ) : null}

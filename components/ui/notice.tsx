@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppButton, type ButtonAction } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
-import { type Tone, TONE_COLORS } from '@/constants/theme';
+import { SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+
+const MIN_WIDTH_FOR_INLINE_ACTION = 360;
 
 interface NoticeProps {
   icon: IconName;
   title: string;
   message?: string;
   tone?: Tone;
-  /** A button at the end. */
+  /** A button at the end, or under the text in a narrow window. */
   action?: ButtonAction;
   /** Makes the whole notice a button. Use it instead of `action`. */
   onPress?: () => void;
@@ -23,17 +26,25 @@ export function Notice({ icon, title, message, tone = 'gold', action, onPress }:
   const palette = usePalette();
   const { foreground, background } = TONE_COLORS[tone];
   const borderColor = tone === 'gold' ? palette.gold : palette[foreground];
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_ACTION;
+  const button = action && <AppButton {...action} variant="text" isCompact style={isNarrow && styles.buttonBelow} />;
   return (
     <Card onPress={onPress} aria-live="polite" style={{ backgroundColor: palette[background], borderColor }}>
       <Row gap="md">
-        <Icon name={icon} color={foreground} />
+        {fontScale <= 1.5 && <Icon name={icon} color={foreground} />}
         <Column isFlexible>
           <AppText variant="strong">{title}</AppText>
           {message ? <AppText variant="caption">{message}</AppText> : null}
         </Column>
-        {action && <AppButton {...action} variant="text" isCompact />}
+        {!isNarrow && button}
         {onPress && <Icon name="chevron-right" color="text" />}
       </Row>
+      {isNarrow && button}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  buttonBelow: { alignSelf: 'flex-end', marginBottom: -SPACING.sm },
+});

@@ -34,7 +34,14 @@ export function ScreenHeader({
       {leading === 'close' && <IconAction icon="close" label="Close" onPress={handleLeave} />}
       <Column isFlexible>
         {title ? (
-          <AppText variant={isTabRoot ? 'display' : 'title'} role="heading" numberOfLines={1}>
+          <AppText
+            variant={isTabRoot ? 'display' : 'title'}
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+            maxFontSizeMultiplier={isTabRoot ? 1 : 1.2}
+          >
             {title}
           </AppText>
         ) : null}

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
 import { FONTS, RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
+
+const NARROW_SEGMENT_WIDTH = 110;
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -17,6 +19,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
+  const hasNarrowSegments = useWindowDimensions().width / options.length < NARROW_SEGMENT_WIDTH;
   return (
     <SegmentedButtons
       value={value}
@@ -26,7 +29,7 @@ export function SegmentedControl<Value extends string>({
         ...option,
         accessibilityLabel: option.label,
         uncheckedColor: palette.secondaryText,
-        labelMaxFontSizeMultiplier: 1.3,
+        labelMaxFontSizeMultiplier: hasNarrowSegments ? 1.05 : 1.3,
         style: [styles.segment, { borderColor: option.value === value ? palette.gold : 'transparent' }],
         labelStyle: [styles.label, { fontFamily: option.value === value ? FONTS.semiBold : FONTS.regular }],
       }))}

@@ -4,6 +4,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { RADIUS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { hideToast } from '@/store/overlays';
 
@@ -13,6 +14,7 @@ const DURATION_MS = 3500;
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const message = useAppSelector((state) => state.overlays.toastMessage);
+  const { isShort } = useLayout();
   useAnnouncement(message);
   if (message === undefined) return null;
   return (
@@ -22,7 +24,8 @@ export function Toast(): ReactElement | null {
       duration={DURATION_MS}
       onDismiss={() => dispatch(hideToast())}
       pointerEvents="none"
-      wrapperStyle={styles.wrapper}
+      maxFontSizeMultiplier={1.4}
+      wrapperStyle={[styles.wrapper, !isShort && styles.aboveTabs]}
       style={styles.toast}
     >
       {message}
@@ -31,6 +34,7 @@ export function Toast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: 72, alignSelf: 'center', maxWidth: 480 },
+  wrapper: { alignSelf: 'center', maxWidth: 480 },
+  aboveTabs: { bottom: 72 },
   toast: { borderRadius: RADIUS.control },
 });

@@ -31,7 +31,8 @@ export interface SheetComparison {
 
 const ABSENT = '—';
 const OMITTED_KEY = /^(check\.|save\.concentration|save\.death|slots\.)/;
-const SECONDARY_KEY = /^(skill\.|passive\.|save\.(?!dc)|attack\.roll\.|damage\.|feature\.dc\.|carry\.)/;
+const SECONDARY_KEY =
+  /^(skill\.|passive\.|save\.(?!dc)|attack\.roll\.|damage\.|feature\.dc\.|carry\.|(save\.dc|spell\.attack)\.(int|wis|cha)$)/;
 
 /** Returns the label and formatted value of every number worth comparing, by key. */
 function collectDisplayValues(sheet: Sheet): Map<string, [label: string, text: string]> {

@@ -1,6 +1,6 @@
 import capitalize from 'lodash/capitalize';
 
-import { ABILITY_NAMES, FEAT_CATEGORY_NAMES, SKILL_NAMES } from '@/constants/labels';
+import { ABILITY_NAMES, SKILL_NAMES } from '@/constants/labels';
 import type { ContentIndex } from '@/rules/content-index';
 import { getSpellName } from '@/rules/homebrew/describe-benefits';
 import { describeSteps } from '@/rules/homebrew/describe-formula';
@@ -70,7 +70,7 @@ export function listEntryFacts({ kind, entry }: TaggedEntry, index: ContentIndex
       return listBackgroundEntryFacts(entry, index);
     case 'feat':
       return [
-        ['Category', FEAT_CATEGORY_NAMES[entry.category] + (entry.isRepeatable ? ', repeatable' : '')],
+        ['Repeatable', entry.isRepeatable ? 'Yes' : undefined],
         ['Prerequisite', entry.prerequisite],
       ];
     case 'species':

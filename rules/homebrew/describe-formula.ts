@@ -59,6 +59,9 @@ function describeSource(formula: Formula, formatValue: FormatValue): string {
 export function describeFormula(amount: Amount, formatValue: FormatValue = String): string {
   if (typeof amount === 'number') return formatValue(amount);
   const { from, multiplier = 1, roundsUp, offset, minimum } = amount;
+  if (from === 'slotLevel' && offset && offset < 0 && Number.isInteger(offset / multiplier) && minimum === undefined) {
+    return `${multiplier} per slot level above ${-offset / multiplier}`;
+  }
   let words = describeSource(amount, formatValue);
   if (multiplier === 0.5) words = `half ${words}${roundsUp ? ' (rounded up)' : ''}`;
   else if (multiplier !== 1 && (from === 'characterLevel' || from === 'classLevel'))

@@ -73,7 +73,7 @@ function listPreparationItems({ character, index }: Build, casting: ClassSpellca
   const storedIds = [...(character.preparedSpellIds[classId] ?? []), ...(character.copiedSpellIds[classId] ?? [])];
   const items: OpenItem[] = uniq(storedIds)
     .filter((spellId) => !index.spells.has(spellId))
-    .map((spellId) => createMissingItem('spell', spellId, `among your ${className} spells`, { classId }));
+    .map((spellId) => createMissingItem('spell', spellId, `that you had as a ${className}`, { classId }));
 
   const openCount = preparedLimit - preparedSpellIds.length;
   if (openCount > 0) {

@@ -7,7 +7,7 @@ export const BUILDER_STEPS = [
   { id: 'class', name: 'class', title: 'Choose a class' },
   { id: 'species', name: 'species', title: 'Choose a species' },
   { id: 'background', name: 'background', title: 'Choose a background' },
-  { id: 'scores', name: 'ability scores', title: 'Set ability scores' },
+  { id: 'scores', name: 'scores', title: 'Set ability scores' },
   { id: 'summary', name: 'summary', title: 'Meet your hero' },
 ] as const;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ValueTile } from '@/components/breakdown/value-tile';
 import { formatDamageTypes, formatRollFormula } from '@/components/dice/roll-format';
 import { summarizeAttack } from '@/components/play/parts/summaries';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
+import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useOpenBreakdown, useOpenOverlay } from '@/hooks/play/use-open-overlay';
@@ -38,7 +38,7 @@ export function AttackRow({ sheet, attack, isExtraAttack }: AttackRowProps): Rea
       </View>
     </Row>
   );
-  return <WrappingRow title={attack.name} subtitle={summarizeAttack(attack)} onPress={openAttack} accessory={tiles} />;
+  return <ListRow title={attack.name} subtitle={summarizeAttack(attack)} onPress={openAttack} accessory={tiles} />;
 }
 
 const styles = StyleSheet.create({

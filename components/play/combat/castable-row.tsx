@@ -7,6 +7,7 @@ import { SpellArt } from '@/components/spells/spell-art';
 import { SpellBadges } from '@/components/spells/spell-badges';
 import { AppButton } from '@/components/ui/app-button';
 import { ListRow } from '@/components/ui/list-row';
+import { MAX_FONT_SCALE_WITH_ART } from '@/constants/theme';
 import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
@@ -17,9 +18,6 @@ import type { CastableSpell, Sheet } from '@/types/sheet';
 
 /** A longer summary would need more than two lines on a phone. */
 const MAX_EFFECT_SUMMARY_LENGTH = 44;
-
-/** Above this font scale the name needs the room. */
-const MAX_FONT_SCALE_WITH_ART = 1.5;
 
 interface CastableRowProps {
   sheet: Sheet;
@@ -59,7 +57,7 @@ export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement
         summarizeSpell(sheet, castable, effectSummary.length <= MAX_EFFECT_SUMMARY_LENGTH ? effectSummary : undefined),
       ])}
       leading={fontScale <= MAX_FONT_SCALE_WITH_ART && <SpellArt imageKey={spell.imageKey} style={styles.art} />}
-      trailing={<SpellBadges spell={spell} />}
+      badge={<SpellBadges spell={spell} />}
       onPress={() => openOverlay({ kind: 'spell', castableId })}
       accessory={
         <AppButton

@@ -57,7 +57,9 @@ function DeathSaves({ sheet }: { sheet: Sheet }): ReactElement {
         {DEATH_SAVE_COUNTERS.map(({ counter, title, name, color }) => (
           <Row key={counter}>
             <Column isFlexible>
-              <AppText variant="strong">{title}</AppText>
+              <AppText variant="strong" maxFontSizeMultiplier={1.4}>
+                {title}
+              </AppText>
             </Column>
             <PipTrack
               filledCount={deathSaves[counter]}
@@ -74,13 +76,15 @@ function DeathSaves({ sheet }: { sheet: Sheet }): ReactElement {
       </Column>
       <Grid columnCount={2} gap="sm">
         <AppButton
-          label="Natural 1"
+          label="Nat 1"
+          accessibilityLabel="Natural 1"
           variant="danger"
           isCompact
           onPress={() => executeCommand({ type: 'deathSave', outcome: 'natural1' })}
         />
         <AppButton
-          label="Natural 20"
+          label="Nat 20"
+          accessibilityLabel="Natural 20"
           variant="outlined"
           isCompact
           onPress={() => executeCommand({ type: 'deathSave', outcome: 'natural20' })}

@@ -4,7 +4,6 @@ import { joinFacts } from '@/components/breakdown/join-facts';
 import { CollapsibleGroup } from '@/components/play/parts/collapsible-group';
 import { CountControl } from '@/components/play/parts/count-control';
 import { describeRecovery } from '@/components/play/parts/summaries';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { IconAction } from '@/components/ui/icon-action';
@@ -14,6 +13,7 @@ import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { useStartAction } from '@/hooks/play/use-perform-action';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
+import { useLayout } from '@/hooks/use-layout';
 import {
   findResourceAction,
   getActionBlockReason,
@@ -24,6 +24,8 @@ import {
   type SlotRef,
 } from '@/rules';
 import type { Sheet, SheetResource } from '@/types/sheet';
+
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 function SlotRow({ sheet, slot }: { sheet: Sheet; slot: SlotRef }): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
@@ -80,7 +82,7 @@ function ResourceRow({ sheet, resource }: { sheet: Sheet; resource: SheetResourc
     </Row>
   );
   return (
-    <WrappingRow
+    <ListRow
       title={name}
       subtitle={joinFacts([
         isNameShared && resource.sourceLabel,
@@ -106,13 +108,14 @@ export function ResourceSection({ sheet }: { sheet: Sheet }): ReactElement {
   const slotLevels = usePlayState(sheet, (playState) =>
     listSlotPools(playState, sheet).flatMap(({ slot }) => (slot.kind === 'slot' ? [slot.level] : [])),
   );
+  const { contentWidth } = useLayout();
   const hasPactSlots = sheet.pactSlots.count > 0;
   const hasSlots = hasPactSlots || slotLevels.length > 0;
   const openCounterForm = (): void => openOverlay({ kind: 'newCounter' });
 
   return (
     <CollapsibleGroup
-      title={hasSlots ? 'Slots and resources' : 'Resources'}
+      title={hasSlots && contentWidth >= MIN_WIDTH_FOR_FULL_TITLE ? 'Slots and resources' : 'Resources'}
       accessory={<IconAction icon="plus" label="Add a counter" color="goldText" onPress={openCounterForm} />}
     >
       {slotLevels.map((level) => (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/stack';
+import { Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { formatStateChange, type StateChange } from '@/rules';
 
@@ -19,10 +19,8 @@ export function ChangeList({ changes, emptyMessage }: ChangeListProps): ReactEle
     <Card style={styles.card}>
       {changes.length === 0 && <AppText color="secondaryText">{emptyMessage}</AppText>}
       {changes.map((change, index) => (
-        <Row key={index} role="group" accessible aria-label={formatStateChange(change)}>
-          <Column isFlexible>
-            <AppText>{change.label}</AppText>
-          </Column>
+        <Row key={index} role="group" accessible aria-label={formatStateChange(change)} isWrapping style={styles.row}>
+          <AppText style={styles.label}>{change.label}</AppText>
           {'before' in change && <AppText color="secondaryText">{change.before} →</AppText>}
           <AppText variant="strong" color="goldText">
             {'event' in change ? upperFirst(change.event) : change.after}
@@ -35,4 +33,6 @@ export function ChangeList({ changes, emptyMessage }: ChangeListProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

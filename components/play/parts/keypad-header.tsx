@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AmountDisplay } from '@/components/play/parts/amount-display';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
-import { useLayout } from '@/hooks/use-layout';
+
+const MIN_STACKED_HEIGHT = 600;
 
 interface KeypadHeaderProps {
   amount: number;
@@ -15,7 +16,7 @@ interface KeypadHeaderProps {
 
 /** The amount above its chips, or beside them in a short window, which leaves room for the keys. */
 export function KeypadHeader({ amount, note, children }: KeypadHeaderProps): ReactElement {
-  const { isShort } = useLayout();
+  const isShort = useWindowDimensions().height < MIN_STACKED_HEIGHT;
   const Stack = isShort ? Row : Column;
   return (
     <Stack gap="md">

@@ -1,5 +1,6 @@
 import capitalize from 'lodash/capitalize';
 import uniqBy from 'lodash/uniqBy';
+import upperFirst from 'lodash/upperFirst';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { formatRollSummary } from '@/components/dice/roll-format';
@@ -40,7 +41,7 @@ export function summarizeSpell(sheet: Sheet, castable: CastableSpell, effectSumm
     formatSaveDc(sheet, spell.save, dcKey),
     summarizeAmounts(resolveSpellRolls(castable, sheet, getLowestCastLevel(sheet, castable))) || effectSummary,
   ]);
-  return [castingFacts, numberFacts].filter(Boolean).join('\n');
+  return [castingFacts, upperFirst(numberFacts)].filter(Boolean).join('\n');
 }
 
 function formatCost({ playState, sheet }: PlaySnapshot, actionName: string, cost: ActionCost): string | undefined {
@@ -88,5 +89,5 @@ export function summarizeAttack({ weapon, mastery, attackCount, formAction }: Sh
 
 export function describeRecovery({ refresh, shortRestAmount }: SheetResource): string {
   if (refresh === 'short') return 'Short Rest';
-  return shortRestAmount > 0 ? `${shortRestAmount} per Short Rest` : 'Long Rest';
+  return shortRestAmount > 0 ? `${shortRestAmount} back per Short Rest` : 'Long Rest';
 }

@@ -62,7 +62,7 @@ export function HitDicePicker({ sheet, playState, rolls, isComplete, onChange }:
         <ListRow
           key={index}
           title={`Heals ${getHitDieHealing(sheet, hitDie)}`}
-          subtitle={`The d${hitDie.size} shows`}
+          subtitle={`Your d${hitDie.size} roll`}
           accessory={
             <Row gap="xs">
               <Stepper

@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
       await tapControl(page, 'Next: background');
       await tapControl(page, 'Sage', 'radio');
       await capture('3-background');
-      await tapControl(page, 'Next: ability scores');
+      await tapControl(page, 'Next: scores');
       await capture('4-array');
       await tapControl(page, /^Change Dexterity/);
       await capture('4-swap');
@@ -56,7 +56,7 @@ export const scenes: Scene[] = [
       await capture('class-table');
       await tapControl(page, 'Numbers');
       await capture('class-numbers');
-      await tapControl(page, 'Spell slots');
+      await tapControl(page, 'Slots');
       await capture('class-slots');
       await tapControl(page, /^College of Lore/);
       await capture('subclass');

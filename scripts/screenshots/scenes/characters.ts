@@ -47,9 +47,9 @@ export const scenes: Scene[] = [
       await findControl(page, 'Cancel').waitFor();
       await capture('delete');
       await tapControl(page, 'Cancel');
-      await page.getByPlaceholder('Search by name or class').fill('zzz');
+      await page.getByPlaceholder('Search characters').fill('zzz');
       await capture('no-match');
-      await page.getByPlaceholder('Search by name or class').fill('barth');
+      await page.getByPlaceholder('Search characters').fill('barth');
       await tapControl(page, /^Bartholomew.*,/);
       await capture('long-name');
     },

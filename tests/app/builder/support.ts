@@ -30,7 +30,7 @@ export async function chooseOrigin(className: string, speciesName: string, backg
   await pressControl(speciesName, 'radio');
   await pressControl('Next: background');
   await pressControl(backgroundName, 'radio');
-  await pressControl('Next: ability scores');
+  await pressControl('Next: scores');
 }
 
 /** The characters that the next launch would load. */

@@ -117,7 +117,7 @@ test('a list of 200 mounts only some cards, and search finds the last one', asyn
   await findControl('Play Hero 0');
   expect(screen.getAllByText('Play').length).toBeLessThan(30);
 
-  await enterText('Search by name or class', 'hero 199');
+  await enterText('Search characters', 'hero 199');
 
   expect(await findControl('Play Hero 199')).toBeOnTheScreen();
 });
