@@ -10,6 +10,7 @@ import {
   isSameBonusKind,
   type ItemBonus,
 } from '@/components/equipment/item-bonuses';
+import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { IconAction } from '@/components/ui/icon-action';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -46,7 +47,7 @@ export function BonusFields(): ReactElement {
         />
       </Row>
     );
-    return <ListRow key={index} title={label} accessory={controls} />;
+    return <WrappingRow key={index} title={label} accessory={controls} />;
   }
 
   function addBonus(bonus: ItemBonus): void {

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { joinFacts } from '@/components/breakdown/join-facts';
 import { formatCost, formatItemHighlight, formatItemType } from '@/components/equipment/item-format';
 import { ItemIcon } from '@/components/equipment/item-icon';
+import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { Card } from '@/components/ui/card';
 import { IconAction } from '@/components/ui/icon-action';
 import { ListRow } from '@/components/ui/list-row';
@@ -16,13 +18,19 @@ interface CatalogRowProps {
 }
 
 export function CatalogRow({ item, ownedCount, onOpen, onAdd }: CatalogRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const ownedLabel = ownedCount > 0 && `Have ${ownedCount}`;
   return (
     <Card isFlush>
       <ListRow
         title={item.name}
-        subtitle={`${formatItemHighlight(item) ?? formatItemType(item)} · ${formatCost(item.costGp)}`}
+        subtitle={joinFacts([
+          formatItemHighlight(item) ?? formatItemType(item),
+          formatCost(item.costGp),
+          isLargeText && ownedLabel,
+        ])}
         leading={<ItemIcon item={item} isActive={ownedCount > 0} />}
-        trailing={ownedCount > 0 && <Tag label={`Have ${ownedCount}`} />}
+        trailing={!isLargeText && ownedLabel && <Tag label={ownedLabel} />}
         accessory={
           <IconAction icon="plus-circle-outline" label={`Add ${item.name}`} color="goldText" onPress={onAdd} />
         }

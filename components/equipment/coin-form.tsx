@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { formatCoinCount } from '@/components/equipment/item-format';
 import { AppButton } from '@/components/ui/app-button';
 import { Grid } from '@/components/ui/grid';
 import { TextField } from '@/components/ui/text-field';
@@ -18,8 +19,8 @@ export function CoinForm({ count, onSave }: CoinFormProps): ReactElement {
 
   function saveCount(nextCount: number): void {
     if (!/^\d+$/.test(amountText.trim())) setError('Enter a whole number, such as 25.');
-    else if (nextCount < 0) setError(`You have only ${count}.`);
-    else if (nextCount > MAX_COIN_COUNT) setError(`A purse holds at most ${MAX_COIN_COUNT.toLocaleString('en-US')}.`);
+    else if (nextCount < 0) setError(`You have only ${formatCoinCount(count)}.`);
+    else if (nextCount > MAX_COIN_COUNT) setError(`A purse holds at most ${formatCoinCount(MAX_COIN_COUNT)}.`);
     else onSave(nextCount);
   }
 

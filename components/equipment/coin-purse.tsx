@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { CoinForm } from '@/components/equipment/coin-form';
+import { formatCoinCount } from '@/components/equipment/item-format';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { ModalSheet } from '@/components/ui/modal-sheet';
@@ -16,11 +17,14 @@ import type { CoinKind } from '@/types/game';
 
 const COIN_NAMES: Record<CoinKind, string> = { cp: 'Copper', sp: 'Silver', ep: 'Electrum', gp: 'Gold', pp: 'Platinum' };
 const COIN_KINDS_BY_VALUE = [...COIN_KINDS].reverse();
+/** With a larger count, five tiles do not fit across a phone, and they form rows of three and two. */
+const MAX_SINGLE_ROW_COUNT = 999;
 
 export function CoinPurse({ view: { character, isReadOnly } }: { view: CharacterView }): ReactElement {
   const dispatch = useAppDispatch();
   const [openKind, setOpenKind] = useState<CoinKind>();
   const { coins } = character;
+  const hasLongCount = COIN_KINDS.some((kind) => coins[kind] > MAX_SINGLE_ROW_COUNT);
 
   function saveCount(kind: CoinKind, count: number): void {
     dispatch(setCoinCount(character.id, kind, count));
@@ -37,10 +41,10 @@ export function CoinPurse({ view: { character, isReadOnly } }: { view: Character
             accessible
             aria-label={`${COIN_NAMES[kind]} pieces, ${coins[kind]}`}
             onPress={isReadOnly ? undefined : () => setOpenKind(kind)}
-            style={styles.coin}
+            style={[styles.coin, hasLongCount && styles.wideCoin]}
           >
             <AppText variant="value" color={coins[kind] > 0 ? 'text' : 'secondaryText'}>
-              {coins[kind]}
+              {formatCoinCount(coins[kind])}
             </AppText>
             <AppText variant="label" color={kind === 'gp' ? 'goldText' : 'secondaryText'}>
               {kind}
@@ -51,7 +55,7 @@ export function CoinPurse({ view: { character, isReadOnly } }: { view: Character
       {openKind && (
         <ModalSheet
           title={`${COIN_NAMES[openKind]} pieces`}
-          subtitle={`You have ${coins[openKind]} ${openKind.toUpperCase()}`}
+          subtitle={`You have ${formatCoinCount(coins[openKind])} ${openKind.toUpperCase()}`}
           onClose={() => setOpenKind(undefined)}
         >
           <CoinForm count={coins[openKind]} onSave={(count) => saveCount(openKind, count)} />
@@ -63,4 +67,5 @@ export function CoinPurse({ view: { character, isReadOnly } }: { view: Character
 
 const styles = StyleSheet.create({
   coin: { flexGrow: 1, minWidth: 48, alignItems: 'center', padding: SPACING.sm },
+  wideCoin: { minWidth: '30%' },
 });

@@ -7,6 +7,7 @@ import { EquipmentSummary } from '@/components/equipment/equipment-summary';
 import { InventoryItemSheet } from '@/components/equipment/inventory-item-sheet';
 import { InventoryRow } from '@/components/equipment/inventory-row';
 import { ColumnPair } from '@/components/sheet/column-pair';
+import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { AppButton } from '@/components/ui/app-button';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -28,6 +29,7 @@ export function EquipmentPage({ view }: { view: CharacterView }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { contentWidth } = useLayout();
+  const isLargeText = useIsLargeText();
   const lines = useInventory(view);
   const [valueKey, setValueKey] = useState<string>();
   const [openId, setOpenId] = useState<string>();
@@ -55,7 +57,8 @@ export function EquipmentPage({ view }: { view: CharacterView }): ReactElement {
   const footer = (
     <Grid columnCount={2} gap="sm">
       <AppButton
-        label="Custom item"
+        label={isLargeText ? 'Custom' : 'Custom item'}
+        accessibilityLabel="Custom item"
         variant="outlined"
         isCompact
         onPress={() => navigation.navigate('CustomItem', { characterId })}

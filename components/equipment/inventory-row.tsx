@@ -5,6 +5,7 @@ import { joinFacts } from '@/components/breakdown/join-facts';
 import { describeBonuses } from '@/components/equipment/item-bonuses';
 import { formatItemHighlight, formatQuantity, formatWeight } from '@/components/equipment/item-format';
 import { ItemIcon } from '@/components/equipment/item-icon';
+import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { AppChip } from '@/components/ui/app-chip';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -46,9 +47,11 @@ export function InventoryRow({ view: { character, isReadOnly }, line, onOpen }: 
       onPress={() => dispatch(equipItem(character.id, entry.id, !entry.isEquipped))}
     />
   );
+  const ItemRow = canEquip ? WrappingRow : ListRow;
+
   return (
     <Column>
-      <ListRow
+      <ItemRow
         title={formatQuantity(name, entry.quantity)}
         subtitle={describeLine(line)}
         leading={<ItemIcon item={item} isActive={entry.isEquipped} />}

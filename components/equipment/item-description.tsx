@@ -1,5 +1,6 @@
 import capitalize from 'lodash/capitalize';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   formatArmorClass,
@@ -10,9 +11,13 @@ import {
   getPackContents,
 } from '@/components/equipment/item-format';
 import { RulesText } from '@/components/markdown/rules-text';
+import { useIsLargeText } from '@/components/sheet/use-large-text';
+import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { Grid } from '@/components/ui/grid';
+import { Column } from '@/components/ui/stack';
+import { SPACING } from '@/constants/theme';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
-import type { ContentIndex } from '@/rules';
 import type { Armor, Item, Weapon } from '@/types/item';
 import { formatDice } from '@/utils/format';
 
@@ -40,28 +45,43 @@ function listArmorFacts(armor: Armor): Fact[] {
   ];
 }
 
-function listFacts(item: Item, index: ContentIndex): Fact[] {
+function listFacts(item: Item): Fact[] {
   return [
     ...(item.kind === 'weapon' ? listWeaponFacts(item) : []),
     ...(item.kind === 'armor' ? listArmorFacts(item) : []),
-    ['Holds', formatItemList(getPackContents(item) ?? [], index)],
     ['Weight', item.weightLb > 0 ? formatWeight(item.weightLb) : undefined],
     ['Cost', formatCost(item.costGp)],
+  ];
+}
+
+function renderFact([label, markdown]: Fact): ReactElement[] {
+  if (!markdown) return [];
+  return [
+    <Column key={label}>
+      <AppText variant="label" color="secondaryText">
+        {label}
+      </AppText>
+      <RulesText markdown={markdown} />
+    </Column>,
   ];
 }
 
 /** A bundled item's numbers and rules, with its properties linked to the glossary. */
 export function ItemDescription({ item }: { item: Item }): ReactElement {
   const index = useContentIndex();
-  const factLines = listFacts(item, index)
-    .filter(([, markdown]) => markdown)
-    .map(([label, markdown]) => `- **${label}:** ${markdown}`);
+  const isLargeText = useIsLargeText();
+  const contents = formatItemList(getPackContents(item) ?? [], index).replaceAll(' ×', '\u00A0×');
   return (
     <>
-      <Card>
-        <RulesText markdown={factLines.join('\n')} />
+      <Card style={styles.card}>
+        <Grid columnCount={isLargeText ? 1 : 2}>{listFacts(item).flatMap(renderFact)}</Grid>
+        {renderFact(['Holds', contents])}
       </Card>
       {item.text ? <RulesText markdown={item.text} /> : null}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
+});

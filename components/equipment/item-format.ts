@@ -18,10 +18,15 @@ export function formatWeight(weightLb: number): string {
   return `${round(weightLb, weightLb < 10 ? 2 : 1)}\u00A0lb.`;
 }
 
+/** "12,500". */
+export function formatCoinCount(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
 /** Uses the largest coin that gives a whole number: "15 GP", "5 SP", "4 CP". */
 export function formatCost(costGp: number): string {
   const copperCount = Math.round(costGp * 1000) / 10;
-  if (copperCount % 100 === 0) return `${copperCount / 100} GP`;
+  if (copperCount % 100 === 0) return `${formatCoinCount(copperCount / 100)} GP`;
   return copperCount % 10 === 0 ? `${copperCount / 10} SP` : `${copperCount} CP`;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getItemIconName } from '@/components/equipment/item-icon-names';
+import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -12,8 +13,11 @@ interface ItemIconProps {
   isActive?: boolean;
 }
 
-export function ItemIcon({ item, isActive }: ItemIconProps): ReactElement {
+/** Renders nothing in large text, where the item's name needs the width. */
+export function ItemIcon({ item, isActive }: ItemIconProps): ReactElement | null {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
   return (
     <View style={[styles.tile, { backgroundColor: isActive ? palette.goldTint : palette.surfaceRaised }]}>
       <Icon name={getItemIconName(item)} color={isActive ? 'goldText' : 'secondaryText'} />

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { ValueTile } from '@/components/breakdown/value-tile';
-import { formatWeight } from '@/components/equipment/item-format';
+import { formatCoinCount, formatWeight } from '@/components/equipment/item-format';
+import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import type { SheetTabProps } from '@/components/sheet/tab-props';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -36,7 +37,7 @@ export function EquipmentSection({ view: { character, sheet }, onOpenValue }: Eq
       </Row>
     );
     return (
-      <ListRow
+      <WrappingRow
         key={id}
         title={name}
         subtitle={joinFacts([...damage.damageTypes, mastery].map(capitalize))}
@@ -54,7 +55,7 @@ export function EquipmentSection({ view: { character, sheet }, onOpenValue }: Eq
           subtitle={joinFacts([
             warningCount > 0 && formatCount(warningCount, 'warning'),
             formatCount(character.items.length, 'item'),
-            `${character.coins.gp} GP`,
+            `${formatCoinCount(character.coins.gp)}\u00A0GP`,
             formatWeight(sheet.carriedWeightLb),
           ])}
           trailing={warningCount > 0 && <Icon name="alert-outline" color="danger" />}
@@ -68,7 +69,7 @@ export function EquipmentSection({ view: { character, sheet }, onOpenValue }: Eq
 }
 
 const styles = StyleSheet.create({
-  tiles: { paddingVertical: SPACING.sm },
+  tiles: { paddingVertical: SPACING.xs },
   attackTile: { minWidth: 56 },
   damageTile: { minWidth: 80 },
 });

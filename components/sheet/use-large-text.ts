@@ -1,0 +1,8 @@
+import { useLayout } from '@/hooks/use-layout';
+
+const MAX_REGULAR_FONT_SCALE = 1.5;
+
+/** Whether the system text is so large that a row needs the width of its decorations for whole words. */
+export function useIsLargeText(): boolean {
+  return useLayout().fontScale > MAX_REGULAR_FONT_SCALE;
+}
