@@ -13,8 +13,10 @@ import { usePalette } from '@/hooks/use-palette';
 import type { CharacterView } from '@/store/sheet/selectors';
 import { formatClassLevels } from '@/utils/format';
 
-/** A longer name is set smaller, so that it stays within two or three lines on a phone. */
-const MAX_DISPLAY_NAME_LENGTH = 9;
+/** The average width of a letter, in points, in each text variant that sets the name. */
+const LETTER_WIDTHS = { display: 19, title: 14 };
+/** The width that the padding, the portrait and the level take from the name. */
+const RESERVED_WIDTH = 184;
 /** A longer name gets the full width, above the portrait. */
 const MAX_INLINE_NAME_LENGTH = 20;
 const ROOMY_PANE_WIDTH = 560;
@@ -33,10 +35,13 @@ export function SheetIdentity({
   const palette = usePalette();
   const isRoomy = width >= ROOMY_PANE_WIDTH;
   const { fontScale } = useLayout();
-  const isNameInline = isRoomy || character.name.length * fontScale <= MAX_INLINE_NAME_LENGTH;
+  const nameWidth = (width - RESERVED_WIDTH) / fontScale;
+  const fitsDisplaySize = character.name.length * LETTER_WIDTHS.display <= nameWidth;
+  const fitsEveryWord = character.name.split(' ').every((word) => word.length * LETTER_WIDTHS.title <= nameWidth);
+  const isNameInline = isRoomy || (fitsEveryWord && character.name.length * fontScale <= MAX_INLINE_NAME_LENGTH);
   const portrait = <CharacterPortrait character={character} size={isRoomy ? 96 : 76} />;
   const name = (
-    <AppText variant={isRoomy || character.name.length <= MAX_DISPLAY_NAME_LENGTH ? 'display' : 'title'} role="heading">
+    <AppText variant={isRoomy || fitsDisplaySize ? 'display' : 'title'} role="heading">
       {character.name}
     </AppText>
   );
@@ -61,10 +66,10 @@ export function SheetIdentity({
         )}
         <Column isFlexible>
           {isNameInline && name}
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
             {joinFacts([sheet.species?.name, sheet.background?.name])}
           </AppText>
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.4}>
             {formatClassLevels(sheet.classes)}
           </AppText>
         </Column>

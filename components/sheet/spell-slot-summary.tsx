@@ -30,7 +30,7 @@ function SlotCard({ title, slots, onPress }: SlotCardProps): ReactElement {
                 <Icon key={index} name="rhombus" size={16} />
               ))}
             </Row>
-            <AppText variant="label" color="secondaryText">{`Level ${level}`}</AppText>
+            <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.3}>{`Level ${level}`}</AppText>
           </Column>
         ))}
       </Row>

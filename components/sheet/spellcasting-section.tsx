@@ -36,8 +36,8 @@ export function SpellcastingSection({
   }: ClassSpellcasting): ReactElement {
     return (
       <Card key={classId} style={styles.card}>
-        <Row>
-          <Column isFlexible>
+        <Row isWrapping style={styles.header}>
+          <Column style={styles.className}>
             <AppText variant="strong">{className}</AppText>
             <AppText variant="caption" color="secondaryText">
               {ABILITY_NAMES[ability]}
@@ -81,4 +81,6 @@ export function SpellcastingSection({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
+  header: { justifyContent: 'flex-end' },
+  className: { flexGrow: 1 },
 });
