@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
+import { preventMeasureBreaks } from '@/components/creatures/measure-format';
+import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { AppButton } from '@/components/ui/app-button';
-import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
@@ -17,9 +18,9 @@ function CompanionRow({ companion }: { companion: ResolvedCompanion }): ReactEle
   const { id: companionId, name, hp, definition, statBlock } = companion;
   const subtitle = joinFacts([!name.startsWith(definition.name) && definition.name, `AC ${statBlock.ac}`]);
   return (
-    <ListRow
+    <WrappingRow
       title={name}
-      subtitle={subtitle}
+      subtitle={preventMeasureBreaks(subtitle)}
       aria-label={`${name} stat block, ${subtitle}`}
       hasChevron
       onPress={() => openOverlay({ kind: 'companion', companionId })}
@@ -57,5 +58,5 @@ export function CompanionSection({ sheet }: { sheet: Sheet }): ReactElement | nu
 }
 
 const styles = StyleSheet.create({
-  button: { minWidth: 108, marginRight: SPACING.xs, marginVertical: SPACING.xs },
+  button: { minWidth: 108, marginRight: SPACING.xs },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { preventMeasureBreaks } from '@/components/creatures/measure-format';
 import { AmountRoller } from '@/components/dice/amount-roller';
 import { CriticalSwitch } from '@/components/dice/critical-switch';
 import { D20ValueRoller } from '@/components/dice/d20-roller';
@@ -49,7 +50,7 @@ export function CreatureAction({ action, onRollAttack }: CreatureActionProps): R
           <AppText variant="strong">{formatActionName(action)}</AppText>
           {summary !== '' && (
             <AppText variant="caption" color="goldText">
-              {summary}
+              {preventMeasureBreaks(summary)}
             </AppText>
           )}
         </Column>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListRow } from '@/components/ui/list-row';
+import { preventMeasureBreaks } from '@/components/creatures/measure-format';
+import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { SPACING } from '@/constants/theme';
 import type { StatBlock } from '@/types/stat-block';
 
@@ -16,9 +17,9 @@ interface CreatureRowProps {
 /** A creature in a picker. Its name opens the stat block. */
 export function CreatureRow({ statBlock, subtitle, control, onPreview }: CreatureRowProps): ReactElement {
   return (
-    <ListRow
+    <WrappingRow
       title={statBlock.name}
-      subtitle={subtitle}
+      subtitle={preventMeasureBreaks(subtitle)}
       aria-label={`${statBlock.name} stat block, ${subtitle}`}
       accessory={<View style={styles.control}>{control}</View>}
       onPress={() => onPreview(statBlock)}
@@ -27,5 +28,5 @@ export function CreatureRow({ statBlock, subtitle, control, onPreview }: Creatur
 }
 
 const styles = StyleSheet.create({
-  control: { paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  control: { paddingRight: SPACING.xs },
 });

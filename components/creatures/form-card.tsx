@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
+import { WrappingRow } from '@/components/play/parts/wrapping-row';
+import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { AppButton } from '@/components/ui/app-button';
+import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
@@ -14,17 +16,18 @@ import type { Sheet } from '@/types/sheet';
 export function FormCard({ sheet: { characterId, form, flags } }: { sheet: Sheet }): ReactElement | null {
   const executeCommand = usePlayCommand(characterId);
   const openOverlay = useOpenOverlay();
+  const isLargeText = useIsLargeText();
   if (!form) return null;
   const { actionId, actionName, statBlock } = form;
-  const status = joinFacts([actionName, flags.noSpellcasting && 'No spells']);
+  const status = joinFacts([actionName, flags.noSpellcasting && 'No\u00A0spells']);
   const features = [...statBlock.actions.filter(({ attack }) => !attack), ...(statBlock.traits ?? [])];
   const featureNames = features.map(({ name }) => name).join(', ');
   return (
     <Card isFlush isHighlighted>
-      <ListRow
-        icon="paw"
+      <WrappingRow
+        icon={isLargeText ? undefined : 'paw'}
         title={statBlock.name}
-        subtitle={[status, featureNames].filter(Boolean).join('\n')}
+        subtitle={status}
         aria-label={`${actionName}: ${statBlock.name} stat block`}
         hasChevron
         onPress={() => openOverlay({ kind: 'form' })}
@@ -38,10 +41,16 @@ export function FormCard({ sheet: { characterId, form, flags } }: { sheet: Sheet
           />
         }
       />
+      {featureNames !== '' && (
+        <AppText variant="caption" color="goldText" style={styles.features}>
+          {featureNames}
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   button: { marginRight: SPACING.xs },
+  features: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AbilityTable } from '@/components/creatures/ability-table';
 import { CreatureAction, type CreatureActionProps } from '@/components/creatures/creature-action';
+import { preventMeasureBreaks } from '@/components/creatures/measure-format';
 import { RulesText } from '@/components/markdown/rules-text';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
@@ -57,7 +58,7 @@ export function StatBlockCard({ statBlock, isForm, onRollAttack }: StatBlockCard
             {facts.map(({ label, text }) => (
               <AppText key={label}>
                 <AppText variant="strong" color="goldText">{`${label} `}</AppText>
-                {text}
+                {preventMeasureBreaks(text)}
               </AppText>
             ))}
           </Column>
@@ -66,8 +67,10 @@ export function StatBlockCard({ statBlock, isForm, onRollAttack }: StatBlockCard
       {actions.length > 0 && (
         <Section title="Actions">
           <Column gap="md">
-            {actions.map((action) => (
-              <CreatureAction key={action.name} action={action} onRollAttack={onRollAttack} />
+            {actions.map((action, index) => (
+              <View key={action.name} style={index > 0 && dividedStyle}>
+                <CreatureAction action={action} onRollAttack={onRollAttack} />
+              </View>
             ))}
           </Column>
         </Section>
