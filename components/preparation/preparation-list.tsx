@@ -15,13 +15,14 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column } from '@/components/ui/stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import type { Preparation } from '@/hooks/sheet/use-preparation';
-import { useLayout } from '@/hooks/use-layout';
+import { countColumns, useLayout } from '@/hooks/use-layout';
 import { type SpellSection, useSpellResults } from '@/hooks/use-spell-results';
 import type { ClassSpellcasting } from '@/types/sheet';
 import type { Spell } from '@/types/spell';
 import { EMPTY_SPELL_FILTERS } from '@/utils/spell-filters';
 import { formatLevelAndSchool } from '@/utils/spell-format';
 
+const MIN_ROW_WIDTH = 340;
 const CLASS_LIST_MODES = [
   { value: 'available', label: 'All spells' },
   { value: 'prepared', label: 'Prepared' },
@@ -42,7 +43,9 @@ interface PreparationListProps {
 /** The Spells tab's search and filters over one class's spells, each with a checkbox. */
 export function PreparationList({ casting, preparation, onOpenSpell }: PreparationListProps): ReactElement {
   const { mode, setMode, spells, getStatus, toggleSpell } = preparation;
-  const { isShort } = useLayout();
+  const { isShort, contentWidth, fontScale } = useLayout();
+  // A low window has no detail pane, so the list has the full width.
+  const columnCount = isShort ? countColumns(contentWidth, MIN_ROW_WIDTH * fontScale, SPACING.md) : 1;
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(EMPTY_SPELL_FILTERS);
   const { sections, isSearching, suggestion, searchKey } = useSpellResults(spells, query, filters);
@@ -88,7 +91,7 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
     return (
       <SpellSectionList
         sections={sections}
-        columnCount={1}
+        columnCount={columnCount}
         scrollKey={`${mode}/${searchKey}`}
         renderSpell={renderSpell}
         footer={<CreateHomebrewButton kind="spell" classId={casting.spellListClassIds[0]} />}

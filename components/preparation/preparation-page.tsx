@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { PreparationList } from '@/components/preparation/preparation-list';
 import { PreparationStatus } from '@/components/preparation/preparation-status';
@@ -8,6 +8,7 @@ import { Column } from '@/components/ui/stack';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SplitView } from '@/components/ui/split-view';
+import { SPACING } from '@/constants/theme';
 import { usePreparation } from '@/hooks/sheet/use-preparation';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSpell } from '@/hooks/use-content';
@@ -38,7 +39,11 @@ export function PreparationPage({ view, casting }: PreparationPageProps): ReactE
   // A low window has no room for a footer, so its header holds the status.
   const header = (
     <ScreenHeader title={`${casting.className} spells`} subtitle={view.character.name}>
-      {isShort && <Column isFlexible>{status}</Column>}
+      {isShort && (
+        <Column isFlexible style={styles.headerStatus}>
+          {status}
+        </Column>
+      )}
     </ScreenHeader>
   );
   return (
@@ -52,3 +57,7 @@ export function PreparationPage({ view, casting }: PreparationPageProps): ReactE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  headerStatus: { flexGrow: 1.5, paddingRight: SPACING.sm },
+});
