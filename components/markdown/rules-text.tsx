@@ -9,7 +9,7 @@ import Markdown, {
 } from 'react-native-markdown-display';
 
 import { ContentLinkText, DiceText } from '@/components/markdown/inline-nodes';
-import { calculateColumnWeight, TableCell, TableFrame, TableRow } from '@/components/markdown/table-nodes';
+import { MarkdownTable, MarkdownTableCell, TableRow } from '@/components/markdown/table-nodes';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
 import { FONTS } from '@/constants/theme';
@@ -21,9 +21,14 @@ const DICE_PATTERN = /\b([1-9]\d?d(?:100|20|12|10|[468])(?: \+ \d{1,3})?)\b/;
 
 const markdownParser = createMarkdownParser();
 
+/** Puts word joiners around the dash of a range such as 06–13, so that it stays on one line. */
+function preventRangeBreaks(text: string): string {
+  return text.replace(/(\d)–(?=\d)/g, '$1\u2060–\u2060');
+}
+
 function renderText(node: ASTNode, _children: ReactNode[], parents: ASTNode[]): ReactNode {
   if (hasParents(parents, 'link')) return node.content;
-  return node.content
+  return preventRangeBreaks(node.content)
     .split(DICE_PATTERN)
     .map((part, index) => (index % 2 === 1 ? <DiceText key={`${node.key}-${index}`} expression={part} /> : part));
 }
@@ -74,9 +79,9 @@ const renderList: RenderFunction = (node, children) => (
   </Column>
 );
 const renderCell: RenderFunction = (node, children, [, , table]) => (
-  <TableCell key={node.key} weight={calculateColumnWeight(table, node.index)}>
+  <MarkdownTableCell key={node.key} table={table} columnIndex={node.index}>
     {children}
-  </TableCell>
+  </MarkdownTableCell>
 );
 
 const RENDER_RULES: RenderRules = {
@@ -107,7 +112,11 @@ const RENDER_RULES: RenderRules = {
   bullet_list: renderList,
   ordered_list: renderList,
   list_item: renderListItem,
-  table: (node, children) => <TableFrame key={node.key}>{children}</TableFrame>,
+  table: (node, children) => (
+    <MarkdownTable key={node.key} table={node}>
+      {children}
+    </MarkdownTable>
+  ),
   thead: renderChildren,
   tbody: renderChildren,
   tr: (node, children, [section]) => (

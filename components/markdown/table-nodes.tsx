@@ -1,28 +1,58 @@
+import sumBy from 'lodash/sumBy';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
 import { RADIUS } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
 
 const MAX_COUNTED_TEXT_LENGTH = 40;
+const MAX_COUNTED_WORD_LENGTH = 16;
+/** The average width of a letter in a cell, in points, at a font scale of 1. */
+const LETTER_WIDTH = 8;
+const CELL_PADDING = 4;
+
+interface ColumnSize {
+  /** The column's share of the table's width. */
+  flex: number;
+  minWidth: number;
+}
 
 function getNodeText(node: ASTNode): string {
   return node.type === 'text' ? node.content : node.children.map(getNodeText).join('');
 }
 
-/** A column's share of the width: room for its longest word, and more for longer cells up to a limit. */
-export function calculateColumnWeight(table: ASTNode, columnIndex: number): number {
+/** A column has room for its longest word, and more for longer cells up to a limit. */
+function calculateColumnSize(table: ASTNode, columnIndex: number, fontScale: number): ColumnSize {
   const cellTexts = table.children
     .flatMap((section) => section.children)
     .map((row) => getNodeText(row.children[columnIndex]));
   const longestWordLength = Math.max(...cellTexts.flatMap((text) => text.split(' ')).map((word) => word.length));
   const longestCellLength = Math.max(...cellTexts.map((text) => text.length));
-  return 2 + longestWordLength + Math.min(longestCellLength, MAX_COUNTED_TEXT_LENGTH) / 3;
+  return {
+    flex: 2 + longestWordLength + Math.min(longestCellLength, MAX_COUNTED_TEXT_LENGTH) / 3,
+    minWidth: (Math.min(longestWordLength, MAX_COUNTED_WORD_LENGTH) * LETTER_WIDTH + 2 * CELL_PADDING) * fontScale,
+  };
 }
 
 export function TableFrame({ children }: { children: ReactNode }): ReactElement {
   return <View style={[styles.table, { borderColor: usePalette().outline }]}>{children}</View>;
+}
+
+/** Scrolls sideways when the columns' minimum widths exceed the available width. */
+export function MarkdownTable({ table, children }: { table: ASTNode; children: ReactNode }): ReactElement {
+  const { fontScale } = useLayout();
+  const [headerRow] = table.children[0].children;
+  const columnSizes = headerRow.children.map((_, index) => calculateColumnSize(table, index, fontScale));
+  const minWidth = sumBy(columnSizes, 'minWidth') + 2 * CELL_PADDING;
+  return (
+    <TableFrame>
+      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={[styles.rows, { minWidth }]}>
+        {children}
+      </ScrollView>
+    </TableFrame>
+  );
 }
 
 export function TableRow({ isHeader, children }: { isHeader: boolean; children: ReactNode }): ReactElement {
@@ -39,12 +69,20 @@ export function TableRow({ isHeader, children }: { isHeader: boolean; children: 
   );
 }
 
-export function TableCell({ weight, children }: { weight: number; children: ReactNode }): ReactElement {
-  return <View style={[styles.cell, { flex: weight }]}>{children}</View>;
+interface MarkdownTableCellProps {
+  table: ASTNode;
+  columnIndex: number;
+  children: ReactNode;
+}
+
+export function MarkdownTableCell({ table, columnIndex, children }: MarkdownTableCellProps): ReactElement {
+  const { fontScale } = useLayout();
+  return <View style={[styles.cell, calculateColumnSize(table, columnIndex, fontScale)]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   table: { borderWidth: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
-  row: { flexDirection: 'row', paddingHorizontal: 4 },
-  cell: { minWidth: 0, paddingHorizontal: 5, paddingVertical: 7 },
+  rows: { flexDirection: 'column', width: '100%' },
+  row: { flexDirection: 'row', paddingHorizontal: CELL_PADDING },
+  cell: { paddingHorizontal: CELL_PADDING, paddingVertical: 7 },
 });
