@@ -15,7 +15,7 @@ export function GlossaryCategoryScreen({ route }: ScreenProps<'GlossaryCategory'
       isScrollable={false}
       header={<ScreenHeader title={category} subtitle={formatCount(entries.length, 'rule')} />}
     >
-      <RuleCardList entries={entries} />
+      <RuleCardList entries={entries} hidesCategory />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -19,6 +20,7 @@ interface CategoryListProps {
 
 export function CategoryList({ selectedCategory, onSelect }: CategoryListProps): ReactElement {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <ScrollColumn>
       <Column gap="sm">
@@ -32,9 +34,11 @@ export function CategoryList({ selectedCategory, onSelect }: CategoryListProps):
               onPress={() => onSelect(name)}
             >
               <Row gap="md">
-                <View style={[styles.iconTile, { backgroundColor: palette.goldTint }]}>
-                  <Icon name={icon as IconName} size={24} />
-                </View>
+                {!isLargeText && (
+                  <View style={[styles.iconTile, { backgroundColor: palette.goldTint }]}>
+                    <Icon name={icon as IconName} size={24} />
+                  </View>
+                )}
                 <Column isFlexible>
                   <AppText variant="strong">{name}</AppText>
                   <AppText variant="caption" color="secondaryText" numberOfLines={1}>

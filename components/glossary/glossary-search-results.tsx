@@ -10,17 +10,21 @@ import { ScrollColumn } from '@/components/ui/screen';
 import { NO_SCROLL_ANCHORING } from '@/constants/lists';
 import { SPACING } from '@/constants/theme';
 import type { GlossaryResults } from '@/hooks/use-glossary';
-import { useAppDispatch } from '@/hooks/use-store';
-import { openRule } from '@/store/overlays';
 import { convertToPlainText } from '@/utils/markdown';
 
 interface GlossarySearchResultsProps {
   results: GlossaryResults;
+  selectedId?: string;
+  onSelect: (entryId: string) => void;
   onSearch: (query: string) => void;
 }
 
-export function GlossarySearchResults({ results, onSearch }: GlossarySearchResultsProps): ReactElement {
-  const dispatch = useAppDispatch();
+export function GlossarySearchResults({
+  results,
+  selectedId,
+  onSelect,
+  onSearch,
+}: GlossarySearchResultsProps): ReactElement {
   const { nameMatches, textMatches, query, suggestion } = results;
   const entries = [...nameMatches, ...textMatches];
 
@@ -48,7 +52,11 @@ export function GlossarySearchResults({ results, onSearch }: GlossarySearchResul
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       renderItem={({ item, index }) => (
         <View style={styles.item}>
-          <Card aria-label={`${item.title}, ${item.category}`} onPress={() => dispatch(openRule(item.id))}>
+          <Card
+            aria-label={`${item.title}, ${item.category}`}
+            isHighlighted={item.id === selectedId}
+            onPress={() => onSelect(item.id)}
+          >
             <AppText variant="label" color="goldText">
               {item.category}
             </AppText>

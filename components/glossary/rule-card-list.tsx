@@ -8,9 +8,10 @@ import type { GlossaryEntry } from '@/types/glossary';
 
 interface RuleCardListProps {
   entries: GlossaryEntry[];
+  hidesCategory?: boolean;
 }
 
-export function RuleCardList({ entries }: RuleCardListProps): ReactElement {
+export function RuleCardList({ entries, hidesCategory }: RuleCardListProps): ReactElement {
   return (
     <FlashList
       data={entries}
@@ -19,7 +20,7 @@ export function RuleCardList({ entries }: RuleCardListProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       renderItem={({ item }) => (
         <View style={styles.item}>
-          <RuleCard entryId={item.id} />
+          <RuleCard entryId={item.id} hidesCategory={hidesCategory} />
         </View>
       )}
     />

@@ -11,19 +11,23 @@ import { useGlossaryEntry } from '@/hooks/use-content';
 
 interface RuleCardProps {
   entryId: string;
+  /** For a list of one category, which its screen already names. */
+  hidesCategory?: boolean;
 }
 
-export function RuleCard({ entryId }: RuleCardProps): ReactElement | null {
+export function RuleCard({ entryId, hidesCategory }: RuleCardProps): ReactElement | null {
   const entry = useGlossaryEntry(entryId);
   if (!entry) return null;
   return (
     <Card style={styles.card}>
       <Row style={styles.header}>
         <Column isFlexible>
-          <AppText variant="label" color="goldText">
-            Rule · {entry.category}
-          </AppText>
-          <AppText variant="heading" role="heading" style={styles.title}>
+          {!hidesCategory && (
+            <AppText variant="label" color="goldText" maxFontSizeMultiplier={1.5}>
+              Rule · {entry.category}
+            </AppText>
+          )}
+          <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
             {entry.title}
           </AppText>
         </Column>
