@@ -19,6 +19,20 @@ export const scenes: Scene[] = [
       await tapControl(page, 'Show everything');
       await page.getByPlaceholder('Search the rules').fill('cover');
       await capture('search');
+      await page.getByPlaceholder('Search the rules').fill('grapled');
+      await capture('no-match');
+    },
+  },
+  {
+    name: 'glossary-rule',
+    async run({ page, capture }) {
+      await tapControl(page, 'Glossary', 'tab');
+      await page.getByPlaceholder('Search the rules').fill('ability score');
+      await tapControl(page, /^Ability Score and/);
+      await page.getByText('Modifier', { exact: true }).first().scrollIntoViewIfNeeded();
+      await capture('table');
+      await page.getByRole('link').last().click();
+      await capture('linked');
     },
   },
 ];

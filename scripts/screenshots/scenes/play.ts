@@ -148,6 +148,15 @@ export const scenes: Scene[] = [
       await capture('05-upcast');
     },
   ),
+  createPlayScene('monk', { name: 'Ilyra', classLevels: { monk: 17, bard: 3 } }, async ({ page, capture }) => {
+    await tapControls(page, 'Bonus');
+    await scrollToControl(page, 'Bonus');
+    await capture('01-bonus-actions');
+    await tapControls(page, /^Flurry of Blows/);
+    await capture('02-action');
+    await tapControls(page, 'Close', /^Hit Points \d/, '8', /^Temp HP:/, /^Hit Points \d/);
+    await capture('03-temporary');
+  }),
   {
     name: 'play-locked',
     data: {

@@ -1,5 +1,5 @@
 import { createSampleCharacters } from '@/dev/sample-characters';
-import { tapControl } from '@/scripts/browser/device';
+import { findControl, tapControl } from '@/scripts/browser/device';
 import { openSheet, scrollToHeading } from '@/scripts/screenshots/character-steps';
 import type { Scene } from '@/scripts/screenshots/scene';
 
@@ -87,6 +87,7 @@ export const scenes: Scene[] = [
       await capture('catalog-item');
       await tapControl(page, 'Add to equipment');
       await tapControl(page, 'Done');
+      await page.getByText('Added Plate Armor.').waitFor({ state: 'hidden' });
       await tapControl(page, 'Equip Plate Armor');
       await tapControl(page, 'Custom item');
       await tapControl(page, /^Based on/);
@@ -110,6 +111,48 @@ export const scenes: Scene[] = [
       await page.getByLabel('Amount').fill('900');
       await tapControl(page, 'Spend');
       await capture('coins');
+    },
+  },
+  {
+    name: 'sheet-empty',
+    data: { characters: [{ ...maelis, name: 'Wilhelmina', items: [], preparedSpellIds: {} }] },
+    async run({ page, capture }) {
+      await openSheet(page, 'Wilhelmina');
+      await capture('identity');
+      await tapControl(page, 'Prepare Wizard spells');
+      await tapControl(page, 'Prepared');
+      await capture('prepared');
+      await tapControl(page, 'Done');
+      await tapControl(page, /^Equipment/);
+      await scrollToHeading(page, 'Your pack is empty', 'center');
+      await capture('equipment');
+      await tapControl(page, 'Add items');
+      await page.getByPlaceholder('Search equipment').fill('vorpal');
+      await capture('catalog');
+      await tapControl(page, 'Create a custom item');
+      await tapControl(page, 'Save item');
+      await capture('item-error');
+    },
+  },
+  {
+    name: 'sheet-inventory',
+    data: { characters: [{ ...maelis, coins: { ...maelis.coins, gp: 12_500, sp: 340 } }] },
+    async run({ page, capture }) {
+      await openSheet(page, maelis.name);
+      await scrollToHeading(page, 'Gear and attacks');
+      await capture('attacks');
+      await tapControl(page, /^Equipment/);
+      await capture('overloaded');
+      await scrollToHeading(page, 'Weapons');
+      await capture('weapons');
+      await tapControl(page, /^Dagger/);
+      await findControl(page, 'Remove').scrollIntoViewIfNeeded();
+      await capture('weapon');
+      await tapControl(page, 'Close');
+      await tapControl(page, /^Scholar's Pack/);
+      await capture('pack');
+      await tapControl(page, 'Remove');
+      await capture('remove');
     },
   },
 ];
