@@ -77,9 +77,6 @@ export const TEXT_STYLES = {
   largeValue: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, fontVariant: ['tabular-nums'] },
 } satisfies Record<string, TextStyle>;
 
-/** Above this font scale a row drops its picture, because the name needs the room. */
-export const MAX_FONT_SCALE_WITH_ART = 1.5;
-
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { card: 12, control: 10, pill: 999 } as const;
 

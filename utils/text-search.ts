@@ -146,8 +146,10 @@ export function createSnippet(markdown: string, query: string): SnippetWord[] {
     0,
     words.findIndex((word) => hasWordStart(word, wordStarts[0])) - SNIPPET_LEAD_WORD_COUNT,
   );
-  return words.slice(startIndex, startIndex + SNIPPET_WORD_COUNT).map((word, index) => ({
-    text: index === 0 && startIndex > 0 ? `…${word}` : word,
+  const shownWords = words.slice(startIndex, startIndex + SNIPPET_WORD_COUNT);
+  const isCutAtEnd = startIndex + SNIPPET_WORD_COUNT < words.length;
+  return shownWords.map((word, index) => ({
+    text: `${index === 0 && startIndex > 0 ? '…' : ''}${word}${index === shownWords.length - 1 && isCutAtEnd ? '…' : ''}`,
     isMatch: wordStarts.some((wordStart) => hasWordStart(word, wordStart)),
   }));
 }

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { CharacterPortrait } from '@/components/characters/character-portrait';
 import { SwipeToDelete } from '@/components/characters/swipe-to-delete';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column } from '@/components/ui/stack';
-import { MAX_FONT_SCALE_WITH_ART, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import type { Character } from '@/types/character';
 
@@ -45,7 +46,7 @@ export function RosterCard({
   children,
 }: RosterCardProps): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const requestDeletion = (): void => onDelete(character);
   return (
     <SwipeToDelete onDelete={requestDeletion}>
@@ -63,9 +64,7 @@ export function RosterCard({
             onPress={() => !isSwiping && onOpen(character)}
             style={({ pressed }) => [styles.content, pressed && !isSwiping && { backgroundColor: palette.pressed }]}
           >
-            {fontScale <= MAX_FONT_SCALE_WITH_ART && (
-              <CharacterPortrait character={character} size={isCompact ? 60 : 72} />
-            )}
+            {!isLargeText && <CharacterPortrait character={character} size={isCompact ? 60 : 72} />}
             <Column isFlexible style={styles.details}>
               <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
                 {title}

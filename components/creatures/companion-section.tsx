@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { preventMeasureBreaks } from '@/components/creatures/measure-format';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { AppButton } from '@/components/ui/app-button';
+import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SPACING } from '@/constants/theme';
@@ -18,7 +18,7 @@ function CompanionRow({ companion }: { companion: ResolvedCompanion }): ReactEle
   const { id: companionId, name, hp, definition, statBlock } = companion;
   const subtitle = joinFacts([!name.startsWith(definition.name) && definition.name, `AC ${statBlock.ac}`]);
   return (
-    <WrappingRow
+    <ListRow
       title={name}
       subtitle={preventMeasureBreaks(subtitle)}
       aria-label={`${name} stat block, ${subtitle}`}

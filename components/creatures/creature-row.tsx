@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { preventMeasureBreaks } from '@/components/creatures/measure-format';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
+import { ListRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/theme';
 import type { StatBlock } from '@/types/stat-block';
 
@@ -17,7 +17,7 @@ interface CreatureRowProps {
 /** A creature in a picker. Its name opens the stat block. */
 export function CreatureRow({ statBlock, subtitle, control, onPreview }: CreatureRowProps): ReactElement {
   return (
-    <WrappingRow
+    <ListRow
       title={statBlock.name}
       subtitle={preventMeasureBreaks(subtitle)}
       aria-label={`${statBlock.name} stat block, ${subtitle}`}

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { joinFacts } from '@/components/breakdown/join-facts';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
-import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import type { Sheet } from '@/types/sheet';
 
 /** Says which Beast the numbers below belong to, and reverts in one tap. Renders nothing outside a form. */
@@ -24,7 +24,7 @@ export function FormCard({ sheet: { characterId, form, flags } }: { sheet: Sheet
   const featureNames = features.map(({ name }) => name).join(', ');
   return (
     <Card isFlush isHighlighted>
-      <WrappingRow
+      <ListRow
         icon={isLargeText ? undefined : 'paw'}
         title={statBlock.name}
         subtitle={status}

@@ -7,7 +7,6 @@ import type { CustomItemValues } from '@/components/equipment/custom-item-schema
 import { type ItemBonus, isSameBonusKind } from '@/components/equipment/item-bonuses';
 import { formatItemType } from '@/components/equipment/item-format';
 import { ItemIcon } from '@/components/equipment/item-icon';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { AppChip } from '@/components/ui/app-chip';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -79,7 +78,7 @@ export function BaseItemField(): ReactElement {
           hasChevron
           onPress={() => setIsPicking(true)}
         />
-        {targets.length > 0 && <WrappingRow title="Magic bonus" accessory={<Row gap="xs">{magicChips}</Row>} />}
+        {targets.length > 0 && <ListRow title="Magic bonus" accessory={<Row gap="xs">{magicChips}</Row>} />}
       </RowGroup>
       {isPicking && (
         <ChipPickerSheet<Item | undefined>

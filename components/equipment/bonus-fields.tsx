@@ -10,7 +10,6 @@ import {
   isSameBonusKind,
   type ItemBonus,
 } from '@/components/equipment/item-bonuses';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { IconAction } from '@/components/ui/icon-action';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -47,7 +46,7 @@ export function BonusFields(): ReactElement {
         />
       </Row>
     );
-    return <WrappingRow key={index} title={label} accessory={controls} />;
+    return <ListRow key={index} title={label} accessory={controls} />;
   }
 
   function addBonus(bonus: ItemBonus): void {

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { formatCost, formatItemHighlight, formatItemType } from '@/components/equipment/item-format';
 import { ItemIcon } from '@/components/equipment/item-icon';
-import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { Card } from '@/components/ui/card';
 import { IconAction } from '@/components/ui/icon-action';
 import { ListRow } from '@/components/ui/list-row';
 import { Tag } from '@/components/ui/tag';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import type { Item } from '@/types/item';
 
 interface CatalogRowProps {

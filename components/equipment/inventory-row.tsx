@@ -5,7 +5,6 @@ import { joinFacts } from '@/components/breakdown/join-facts';
 import { describeBonuses } from '@/components/equipment/item-bonuses';
 import { formatItemHighlight, formatQuantity, formatWeight } from '@/components/equipment/item-format';
 import { ItemIcon } from '@/components/equipment/item-icon';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { AppChip } from '@/components/ui/app-chip';
 import { AppText } from '@/components/ui/app-text';
 import { Icon } from '@/components/ui/icon';
@@ -47,7 +46,7 @@ export function InventoryRow({ view: { character, isReadOnly }, line, onOpen }: 
       onPress={() => dispatch(equipItem(character.id, entry.id, !entry.isEquipped))}
     />
   );
-  const ItemRow = canEquip ? WrappingRow : ListRow;
+  const ItemRow = canEquip ? ListRow : ListRow;
 
   return (
     <Column>

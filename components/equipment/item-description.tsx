@@ -11,13 +11,13 @@ import {
   getPackContents,
 } from '@/components/equipment/item-format';
 import { RulesText } from '@/components/markdown/rules-text';
-import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Grid } from '@/components/ui/grid';
 import { Column } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import type { Armor, Item, Weapon } from '@/types/item';
 import { formatDice } from '@/utils/format';
 

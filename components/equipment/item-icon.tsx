@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getItemIconName } from '@/components/equipment/item-icon-names';
-import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import type { Item } from '@/types/item';
 

@@ -2,8 +2,8 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import { IconAction } from '@/components/ui/icon-action';
+import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
 import { MIN_TOUCH_SIZE, RADIUS, TEXT_STYLES } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
@@ -59,7 +59,7 @@ export function QuantityRow({ quantity, onChange }: QuantityRowProps): ReactElem
       />
     </Row>
   );
-  return <WrappingRow title="Quantity" accessory={controls} />;
+  return <ListRow title="Quantity" accessory={controls} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { type CustomItemValues, MAX_ITEM_CHARGES } from '@/components/equipment/custom-item-schema';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
+import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { SegmentedControl } from '@/components/ui/segmented-control';
@@ -32,7 +32,7 @@ export function UsageFields(): ReactElement {
         />
         <SwitchRow title="Requires attunement" isOn={requirement.value} onChange={requirement.onChange} />
         {requirement.value && <SwitchRow title="Attuned" isOn={attuned.value} onChange={attuned.onChange} />}
-        <WrappingRow
+        <ListRow
           title="Charges"
           subtitle={charges.value > 0 ? 'Refilled by the rest below' : 'Adds a counter to Play'}
           accessory={

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '@/components/sheet/use-large-text';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -10,6 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/theme';
 import { GLOSSARY_CATEGORIES } from '@/data/content/glossary/categories';
 import { listCategoryEntries } from '@/hooks/use-glossary';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import { formatCount } from '@/utils/format';
 

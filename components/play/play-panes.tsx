@@ -22,6 +22,7 @@ import { Staggered } from '@/components/ui/staggered';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { useOpenBreakdown } from '@/hooks/play/use-open-overlay';
 import { usePlayState } from '@/hooks/play/use-play-state';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
 import type { TurnFilter } from '@/rules';
 import type { Sheet } from '@/types/sheet';
@@ -56,8 +57,9 @@ function Pane({ view, combat, overview }: PaneProps): ReactElement {
 
 /** Combat or Overview under the Hit Points, which never scroll away. A wide window has two panes. */
 export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
-  const { isWide, contentWidth, fontScale, isShort: isShortWindow } = useLayout();
-  const isShort = isShortWindow || fontScale > 1.5;
+  const { isWide, isShort, contentWidth } = useLayout();
+  const isLargeText = useIsLargeText();
+  const pinsViewControl = !isShort && !isLargeText;
   const [view, setView] = useState<PlayView>('combat');
   const [filter, setFilter] = useState<TurnFilter>('all');
   const lifeStatus = usePlayState(sheet, (playState) => playState.lifeStatus);
@@ -69,7 +71,7 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
   const skills = <SkillSection {...valueSource} />;
   const renderSummary = (chips?: ReactNode): ReactElement => (
     <Column gap="md" style={styles.summary}>
-      {isShort && viewControl}
+      {!pinsViewControl && viewControl}
       <LifeStatusCard sheet={sheet} />
       <FormCard sheet={sheet} />
       <KeyNumbers sheet={sheet} />
@@ -102,7 +104,7 @@ export function PlayPanes({ sheet }: { sheet: Sheet }): ReactElement {
       detail={isWide && <Pane key={formId} view={view} combat={turnOptions} overview={skills} />}
     >
       <Column gap="sm" style={[styles.pinned, isWide && styles.widePinned]}>
-        {!isShort && viewControl}
+        {pinsViewControl && viewControl}
         <HitPointBar sheet={sheet} />
       </Column>
       {/* A change of life status or form returns to the top, where its card is. */}

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { joinFacts } from '@/components/breakdown/join-facts';
 import { ValueTile } from '@/components/breakdown/value-tile';
 import { formatCoinCount, formatWeight } from '@/components/equipment/item-format';
-import { WrappingRow } from '@/components/play/parts/wrapping-row';
 import type { SheetTabProps } from '@/components/sheet/tab-props';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -37,7 +36,7 @@ export function EquipmentSection({ view: { character, sheet }, onOpenValue }: Eq
       </Row>
     );
     return (
-      <WrappingRow
+      <ListRow
         key={id}
         title={name}
         subtitle={joinFacts([...damage.damageTypes, mastery].map(capitalize))}

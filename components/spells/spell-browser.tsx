@@ -10,6 +10,7 @@ import { SpellSectionList } from '@/components/spells/spell-section-list';
 import { IconAction } from '@/components/ui/icon-action';
 import { SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { countColumns, useLayout } from '@/hooks/use-layout';
 import { type SpellSection, useSpellResults } from '@/hooks/use-spell-results';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -30,13 +31,14 @@ interface SpellBrowserProps {
 export function SpellBrowser({ width, selectedSpellId, onSelect, onFirstResult }: SpellBrowserProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { fontScale, isShort } = useLayout();
+  const { isShort } = useLayout();
+  const isLargeText = useIsLargeText();
   const [query, setQuery] = useState('');
   const { filters, isFavoritesOnly } = useAppSelector((state) => state.spellFilters);
   const spells = useAppSelector(selectBrowsedSpells);
   const { sections, isSearching, suggestion, searchKey } = useSpellResults(spells, query, filters);
   const cardColumnCount = Math.max(2, countColumns(width - 2 * SPACING.lg, MIN_CARD_WIDTH, SPACING.md));
-  const showsRows = isSearching || isShort || fontScale > 1.5;
+  const showsRows = isSearching || isShort || isLargeText;
 
   const firstSpellId = sections.at(0)?.spells[0].id;
   useEffect(() => {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { MatchSnippet } from '@/components/search/match-snippet';
 import { SpellArt } from '@/components/spells/spell-art';
@@ -8,7 +8,8 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
-import { MAX_FONT_SCALE_WITH_ART, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import type { Spell } from '@/types/spell';
 import { describeSpell, formatLevelAndSchool } from '@/utils/spell-format';
@@ -35,7 +36,7 @@ export function SpellListItem({
   onPress,
 }: SpellListItemProps): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <Card isFlush isHighlighted={isSelected} style={styles.card}>
       <Pressable
@@ -45,7 +46,7 @@ export function SpellListItem({
         onPress={() => onPress(spell.id)}
         style={({ pressed }) => [styles.content, pressed && { backgroundColor: palette.pressed }]}
       >
-        {fontScale <= MAX_FONT_SCALE_WITH_ART && <SpellArt imageKey={spell.imageKey} style={styles.art} />}
+        {!isLargeText && <SpellArt imageKey={spell.imageKey} style={styles.art} />}
         <Column isFlexible>
           <Row gap="xs" isWrapping>
             <AppText variant="strong" style={styles.name}>

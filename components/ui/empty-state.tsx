@@ -6,6 +6,7 @@ import { AppButton, type ButtonAction } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -20,8 +21,9 @@ interface EmptyStateProps {
 /** The empty, error, locked or not-found state of a screen, with the next step. */
 export function EmptyState({ icon, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
   const palette = usePalette();
-  const { isShort, fontScale } = useLayout();
-  const isCramped = isShort || fontScale > 1.5;
+  const { isShort } = useLayout();
+  const isLargeText = useIsLargeText();
+  const isCramped = isShort || isLargeText;
   return (
     <View style={[styles.container, isCramped && styles.cramped]}>
       {!isCramped && (

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
 import { SPACING, type Tone, TONE_COLORS } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 
 const MIN_WIDTH_FOR_INLINE_ACTION = 360;
@@ -27,12 +28,13 @@ export function Notice({ icon, title, message, tone = 'gold', action, onPress }:
   const { foreground, background } = TONE_COLORS[tone];
   const borderColor = tone === 'gold' ? palette.gold : palette[foreground];
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_ACTION;
   const button = action && <AppButton {...action} variant="text" isCompact style={isNarrow && styles.buttonBelow} />;
   return (
     <Card onPress={onPress} aria-live="polite" style={{ backgroundColor: palette[background], borderColor }}>
       <Row gap="md">
-        {fontScale <= 1.5 && <Icon name={icon} color={foreground} />}
+        {!isLargeText && <Icon name={icon} color={foreground} />}
         <Column isFlexible>
           <AppText variant="strong">{title}</AppText>
           {message ? <AppText variant="caption">{message}</AppText> : null}

@@ -7,12 +7,11 @@ import { SpellArt } from '@/components/spells/spell-art';
 import { SpellBadges } from '@/components/spells/spell-badges';
 import { AppButton } from '@/components/ui/app-button';
 import { ListRow } from '@/components/ui/list-row';
-import { MAX_FONT_SCALE_WITH_ART } from '@/constants/theme';
 import { useEffectSummary } from '@/hooks/play/use-effect-summary';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
-import { useLayout } from '@/hooks/use-layout';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { isCastOnSelfOnly, listCastOptions, needsCastInput } from '@/rules';
 import type { CastableSpell, Sheet } from '@/types/sheet';
 
@@ -28,7 +27,7 @@ interface CastableRowProps {
 export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
   const openOverlay = useOpenOverlay();
-  const { fontScale } = useLayout();
+  const isLargeText = useIsLargeText();
   const { id: castableId, spell } = castable;
   const { isAvailable, needsInput } = usePlayState(sheet, (playState) => ({
     isAvailable: listCastOptions(playState, sheet, castable).some(({ disabledReason }) => !disabledReason),
@@ -56,7 +55,7 @@ export function CastableRow({ sheet, castable }: CastableRowProps): ReactElement
         hasSeveralSources && castable.sourceLabel,
         summarizeSpell(sheet, castable, effectSummary.length <= MAX_EFFECT_SUMMARY_LENGTH ? effectSummary : undefined),
       ])}
-      leading={fontScale <= MAX_FONT_SCALE_WITH_ART && <SpellArt imageKey={spell.imageKey} style={styles.art} />}
+      leading={!isLargeText && <SpellArt imageKey={spell.imageKey} style={styles.art} />}
       badge={<SpellBadges spell={spell} />}
       onPress={() => openOverlay({ kind: 'spell', castableId })}
       accessory={

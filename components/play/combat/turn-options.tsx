@@ -75,6 +75,7 @@ export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps)
   const { attacks, actions, spells } = filterTurnOptions(sheet, filter);
   const [riders, otherActions] = partition(actions, ({ definition }) => definition.isRider);
   const [combatActions, supportActions] = partition(otherActions, ({ definition }) => isCombatAction(definition));
+  const attacksComeFirst = filter === 'all' || filter === 'action';
   const isEmpty = attacks.length + actions.length + spells.length === 0;
 
   const renderActions = (title: string, entries: Sheet['actions']): ReactElement | false =>
@@ -101,8 +102,9 @@ export function TurnOptions({ sheet, filter, onFilterChange }: TurnOptionsProps)
           ))}
         </CollapsibleGroup>
       )}
-      {renderActions('On a hit', riders)}
+      {attacksComeFirst && renderActions('On a hit', riders)}
       {renderActions('Features', combatActions)}
+      {!attacksComeFirst && renderActions('On a hit', riders)}
       {renderSpellGroups(sheet, spells)}
       {filter === 'all' && <PrepareNotices sheet={sheet} />}
       {renderActions('More features', supportActions)}

@@ -22,6 +22,10 @@ test.each<[string, Effect]>([
     'Hit Point maximum + 2 per character level',
     { op: 'add', target: 'hp.max', value: { from: 'characterLevel', multiplier: 2 } },
   ],
+  [
+    'Hit Point maximum + 5 per slot level above 1',
+    { op: 'add', target: 'hp.max', value: { from: 'slotLevel', multiplier: 5, offset: -5 } },
+  ],
 ])('an effect reads "%s"', (description, effect) => {
   expect(describeEffect(effect, index)).toBe(description);
 });
