@@ -5,7 +5,7 @@ interface StaggeredProps {
 }
 
 /**
- * Mounts `children` from the top, one in each interruptible render, so that a long page neither delays its first part
+ * Mounts `children` from the top, twice as many with each interruptible render, so that a long page neither delays its first part
  * nor holds up a tap. Once all are mounted, later changes to `children` render at once.
  */
 export function Staggered({ children }: StaggeredProps): ReactNode {
@@ -13,7 +13,7 @@ export function Staggered({ children }: StaggeredProps): ReactNode {
   const items = Children.toArray(children);
   const itemCount = items.length;
   useEffect(() => {
-    startTransition(() => setShownCount(shownCount + 1 < itemCount ? shownCount + 1 : Infinity));
+    startTransition(() => setShownCount(shownCount * 2 < itemCount ? shownCount * 2 : Infinity));
   }, [shownCount, itemCount]);
   return items.slice(0, shownCount);
 }
