@@ -13,6 +13,7 @@ import { INITIAL_SYNC_STATE, type SyncState } from '@/store/sync/slice';
 
 const EMAIL = 'player@example.com';
 const ACCOUNT_ID = 'sample-account';
+const EXPIRY_TIME = '2026-03-14T19:05:00.000Z';
 const REPLACED_WIZARD = createSampleCharacter({ id: 'wizard', name: 'Maelis', classLevels: { wizard: 4 } });
 const WIZARD = createSampleCharacter({ id: 'wizard', name: 'Maelis the Gray', classLevels: { wizard: 3 } });
 
@@ -132,6 +133,23 @@ export const scenes: Scene[] = [
       await tapControl(page, /^Discard Maelis/);
       await tapControl(page, 'Discard');
       await capture('no-versions');
+    },
+  },
+  {
+    name: 'account-expired',
+    data: {
+      characters: [WIZARD],
+      slices: {
+        account: { session: { accountId: ACCOUNT_ID, email: EMAIL, isExpired: true } },
+        entitlement: { plan: 'yearly', expiresAt: EXPIRY_TIME, lastVerifiedAt: EXPIRY_TIME, isExpired: true },
+      },
+    },
+    storageEntries: [createSettingsEntry({ isOffline: true })],
+    async run({ page, capture }) {
+      await tapControl(page, 'Settings');
+      await capture('settings');
+      await tapControl(page, 'Sign out');
+      await capture('sign-out');
     },
   },
   {

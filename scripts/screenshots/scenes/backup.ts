@@ -5,6 +5,7 @@ import type { Page } from 'playwright-core';
 import { createSampleCharacter, createSampleCharacters } from '@/dev/sample-characters';
 import { createSampleHomebrew } from '@/dev/sample-homebrew';
 import { tapControl } from '@/scripts/browser/device';
+import { scrollToHeading } from '@/scripts/screenshots/character-steps';
 import type { Scene } from '@/scripts/screenshots/scene';
 import type { HomebrewRecord } from '@/types/record';
 
@@ -61,6 +62,8 @@ export const scenes: Scene[] = [
       await capture('confirm');
       await tapControl(page, 'Replace');
       await capture('imported');
+      await chooseFile(page, BACKUP_BYTES);
+      await capture('second-import');
     },
   },
   {
@@ -83,6 +86,8 @@ export const scenes: Scene[] = [
       await capture('sheet');
       await tapControl(page, 'Spell cards');
       await capture('cards');
+      await scrollToHeading(page, 'Paper');
+      await capture('options');
     },
   },
   {

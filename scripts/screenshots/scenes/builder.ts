@@ -37,12 +37,16 @@ export const scenes: Scene[] = [
       await tapControl(page, 'Point buy');
       await tapControl(page, 'Decrease Wisdom');
       await capture('4-point-buy');
+      await tapControl(page, 'Manual');
+      await capture('4-manual');
       await tapControl(page, 'Next: summary');
       await tapControl(page, 'Save character');
       await capture('5-no-name');
       await page.getByLabel('Name', { exact: true }).fill('Thalia Mossbrook');
       await scrollToHeading(page, 'Your numbers');
       await capture('5-summary');
+      await scrollToHeading(page, 'Druid equipment');
+      await capture('5-equipment');
     },
   },
   {
@@ -150,6 +154,8 @@ export const scenes: Scene[] = [
       await tapControl(page, 'More actions');
       await tapControl(page, /^Edit build/);
       await capture('overview');
+      await scrollToHeading(page, 'Level 1');
+      await capture('history');
       await tapControl(page, /^Level down/);
       await capture('level-down');
       await tapControl(page, 'Close');

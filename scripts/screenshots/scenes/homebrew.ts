@@ -1,5 +1,7 @@
+import kebabCase from 'lodash/kebabCase';
 import type { Page } from 'playwright-core';
 
+import { BENEFIT_LABELS } from '@/components/homebrew/benefits/benefit-menu';
 import { createSampleCharacter } from '@/dev/sample-characters';
 import { createSampleHomebrew } from '@/dev/sample-homebrew';
 import { findControl, tapControl } from '@/scripts/browser/device';
@@ -111,6 +113,8 @@ export const scenes: Scene[] = [
       await openEntry(page, 'Banner Duelist');
       await tapControl(page, 'Edit');
       await capture('subclass');
+      await scrollToText(page, 'Features');
+      await capture('list');
       await tapControl(page, 'One-third spellcasting', 'switch');
       await scrollToText(page, 'One-third spellcasting');
       await capture('casting');
@@ -127,6 +131,27 @@ export const scenes: Scene[] = [
       await tapControl(page, /^Action/);
       await scrollToText(page, 'Benefits');
       await capture('action');
+    },
+  },
+  {
+    name: 'homebrew-benefits',
+    data: { isPaid: true },
+    async run({ page, capture }) {
+      await tapControl(page, 'Homebrew', 'tab');
+      await tapControl(page, /^Create a feat/);
+      for (const { title, subtitle } of Object.values(BENEFIT_LABELS)) {
+        await tapControl(page, 'Add a benefit');
+        await page.getByRole('dialog').getByText(subtitle, { exact: true }).click();
+        await page.getByRole('button', { expanded: true }).evaluate((element) => element.scrollIntoView());
+        await capture(kebabCase(title));
+        await tapControl(page, /^Remove /);
+      }
+      await scrollToText(page, 'Prerequisites');
+      await tapControl(page, /^A high score in one of/);
+      await tapControl(page, 'Strength', 'checkbox');
+      await capture('dropdown');
+      await tapControl(page, 'Done');
+      await capture('prerequisites');
     },
   },
   {
