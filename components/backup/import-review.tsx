@@ -63,7 +63,7 @@ export function ImportReview({ backup, fileName, onImported, onCancel }: ImportR
     <AppButton label="Done" onPress={onCancel} />
   ) : (
     <Column gap="sm">
-      {failure && <FailureNotice {...IMPORT_FAILURE_TEXTS[failure]} />}
+      {failure && <FailureNotice {...IMPORT_FAILURE_TEXTS[failure]} isPinned />}
       <AppButton
         label={needsSubscription ? 'Subscribe and import' : 'Import'}
         icon={needsSubscription ? 'lock-outline' : 'tray-arrow-down'}
