@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { listCardSpells } from '@/components/backup/print/card-layout';
 import { createPrintDocument, type PrintOptions } from '@/components/backup/print/create-document';
@@ -55,6 +55,8 @@ interface PrintFormProps {
 export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
   const services = useServices();
   const { isWide } = useLayout();
+  const { width, height } = useWindowDimensions();
+  const hasTwoColumns = isWide && width > height;
   const content = useAppSelector(selectContent);
   const [options, setOptions] = useState(createDefaultOptions);
   const { activeOutput, sendPdf } = usePdfOutput(() =>
@@ -62,6 +64,7 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
   );
   const cardCount = listCardSpells(sheet).length;
   const isSheet = options.kind === 'sheet';
+  const isEmpty = !isSheet && cardCount === 0;
   const isDisabled = activeOutput !== undefined;
   const updateOptions = (changes: Partial<PrintOptions>): void => setOptions({ ...options, ...changes });
 
@@ -86,64 +89,78 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
     </Grid>
   );
 
-  const header = <ScreenHeader title="Print" subtitle={character.name} />;
   const kindControl = (
     <SegmentedControl options={KIND_OPTIONS} value={options.kind} onChange={(kind) => updateOptions({ kind })} />
   );
 
-  if (!isSheet && cardCount === 0) {
-    return (
-      <Screen header={header} isFullWidth={isWide}>
-        {kindControl}
-        <EmptyState
-          icon="cards-outline"
-          title="No spells to print"
-          message="Each cantrip and prepared spell gets a card. This character has none yet."
-          action={{ label: 'Print the sheet instead', onPress: () => updateOptions({ kind: 'sheet' }) }}
+  const preview = isEmpty ? (
+    <EmptyState
+      icon="cards-outline"
+      title="No spells to print"
+      message="Each cantrip and prepared spell gets a card. This character has none yet."
+      action={{ label: 'Print the sheet instead', onPress: () => updateOptions({ kind: 'sheet' }) }}
+    />
+  ) : (
+    <Card style={styles.previewCard}>
+      <PrintPreview character={character} sheet={sheet} options={options} isBesideOptions={hasTwoColumns} />
+      <AppText variant="caption" color="secondaryText" isCentered>
+        {describeDocument(options, cardCount)}
+      </AppText>
+    </Card>
+  );
+
+  const optionSections = (
+    <>
+      <Section title="Paper">
+        <SegmentedControl
+          options={PAPER_OPTIONS}
+          value={options.paperSize}
+          onChange={(paperSize) => updateOptions({ paperSize })}
         />
-      </Screen>
-    );
-  }
+      </Section>
+      <Section title="Include">
+        <RowGroup>
+          <SwitchRow
+            title={isSheet ? 'Portrait' : 'Illustrations'}
+            subtitle="Turn off to save ink"
+            icon="image-outline"
+            isOn={options.includesPictures}
+            onChange={(includesPictures) => updateOptions({ includesPictures })}
+          />
+          {isSheet && (
+            <SwitchRow
+              title="Biography and notes"
+              icon="feather"
+              isOn={options.includesStory}
+              onChange={(includesStory) => updateOptions({ includesStory })}
+            />
+          )}
+        </RowGroup>
+      </Section>
+    </>
+  );
 
   return (
-    <Screen header={header} footer={footer} isFullWidth={isWide}>
-      {kindControl}
-      <Grid columnCount={isWide ? 2 : 1} gap="lg">
-        <Card style={styles.previewCard}>
-          <PrintPreview character={character} sheet={sheet} options={options} />
-          <AppText variant="caption" color="secondaryText" isCentered>
-            {describeDocument(options, cardCount)}
-          </AppText>
-        </Card>
-        <Column gap="lg">
-          <Section title="Paper">
-            <SegmentedControl
-              options={PAPER_OPTIONS}
-              value={options.paperSize}
-              onChange={(paperSize) => updateOptions({ paperSize })}
-            />
-          </Section>
-          <Section title="Include">
-            <RowGroup>
-              <SwitchRow
-                title={isSheet ? 'Portrait' : 'Illustrations'}
-                subtitle="Turn off to save ink"
-                icon="image-outline"
-                isOn={options.includesPictures}
-                onChange={(includesPictures) => updateOptions({ includesPictures })}
-              />
-              {isSheet && (
-                <SwitchRow
-                  title="Biography and notes"
-                  icon="feather"
-                  isOn={options.includesStory}
-                  onChange={(includesStory) => updateOptions({ includesStory })}
-                />
-              )}
-            </RowGroup>
-          </Section>
-        </Column>
-      </Grid>
+    <Screen
+      header={<ScreenHeader title="Print" subtitle={character.name} />}
+      footer={!isEmpty && footer}
+      isFullWidth={hasTwoColumns}
+    >
+      {hasTwoColumns ? (
+        <Grid columnCount={2} gap="lg">
+          {isEmpty ? <Card isFlush>{preview}</Card> : preview}
+          <Column gap="lg">
+            {kindControl}
+            {optionSections}
+          </Column>
+        </Grid>
+      ) : (
+        <>
+          {kindControl}
+          {preview}
+          {!isEmpty && optionSections}
+        </>
+      )}
     </Screen>
   );
 }

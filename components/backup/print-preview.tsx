@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { listCardSpells } from '@/components/backup/print/card-layout';
 import type { PrintOptions } from '@/components/backup/print/create-document';
@@ -18,9 +18,11 @@ import { PAGE_LAYOUTS } from '@/utils/print/paper';
 /** Paper is white in both themes. */
 const PAPER_COLORS = PALETTES.light;
 const PAGE_WIDTH = 210;
-const MAX_SCALE = 1.8;
+const MAX_SCALE = 2;
+/** The window height that the rest of the screen needs, when the options are beside the preview and when below it. */
+const RESERVED_HEIGHTS = { beside: 230, below: 560 };
 
-interface PrintPreviewProps {
+interface MiniatureProps {
   character: Character;
   sheet: Sheet;
   options: PrintOptions;
@@ -44,7 +46,7 @@ function RuledLines({ lineCount, flex = 1 }: { lineCount: number; flex?: number 
   );
 }
 
-function SheetMiniature({ character, sheet, options }: PrintPreviewProps): ReactElement {
+function SheetMiniature({ character, sheet, options }: MiniatureProps): ReactElement {
   return (
     <>
       <View style={[styles.row, styles.header]}>
@@ -70,7 +72,7 @@ function SheetMiniature({ character, sheet, options }: PrintPreviewProps): React
   );
 }
 
-function CardsMiniature({ sheet, options }: PrintPreviewProps): ReactElement[] {
+function CardsMiniature({ sheet, options }: MiniatureProps): ReactElement[] {
   const spells = listCardSpells(sheet).map(({ spell }) => spell);
   const slots = times(9, (index) => spells.at(index));
   return chunk(slots, 3).map((rowSpells, rowIndex) => (
@@ -90,12 +92,22 @@ function CardsMiniature({ sheet, options }: PrintPreviewProps): ReactElement[] {
   ));
 }
 
+interface PrintPreviewProps extends MiniatureProps {
+  /** Whether the form's options are beside the preview instead of below it. */
+  isBesideOptions: boolean;
+}
+
 /** A simplified drawing of the first page, which follows the options. */
-export function PrintPreview(props: PrintPreviewProps): ReactElement {
+export function PrintPreview({ isBesideOptions, ...props }: PrintPreviewProps): ReactElement {
   const { width, height } = PAGE_LAYOUTS[props.options.paperSize];
-  const { isWide, isShort, contentWidth } = useLayout();
+  const { contentWidth } = useLayout();
+  const { height: windowHeight } = useWindowDimensions();
   const pageHeight = (PAGE_WIDTH * height) / width;
-  const scale = isWide && !isShort ? Math.min(MAX_SCALE, (contentWidth * 0.4) / PAGE_WIDTH) : 1;
+  const maxHeight = isBesideOptions
+    ? windowHeight - RESERVED_HEIGHTS.beside
+    : Math.max(pageHeight, windowHeight - RESERVED_HEIGHTS.below);
+  const maxWidth = contentWidth * (isBesideOptions ? 0.4 : 0.8);
+  const scale = Math.min(MAX_SCALE, maxHeight / pageHeight, maxWidth / PAGE_WIDTH);
   return (
     <View aria-hidden style={[styles.frame, { height: pageHeight * scale }]}>
       <View style={[styles.page, { height: pageHeight, transform: [{ scale }] }]}>
