@@ -76,7 +76,7 @@ export function ImportItemCard({
         </AppText>
       )}
       {actions.length > 1 && (
-        <Row isWrapping>
+        <Row isWrapping gap="xs" style={styles.actions}>
           {actions.map((action) => (
             <AppChip
               key={action}
@@ -100,4 +100,5 @@ export function ImportItemCard({
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   subtitle: { flexShrink: 1 },
+  actions: { rowGap: SPACING.sm },
 });
