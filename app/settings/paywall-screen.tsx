@@ -38,10 +38,16 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
   return (
     <Screen isScrollable={false}>
       <View style={styles.panes}>
-        {isLandscape && <PaywallHero headline={HEADLINES[reason]} style={styles.pane} />}
+        {isLandscape && <PaywallHero headline={HEADLINES[reason]} style={styles.pane} textColumnStyle={styles.inset} />}
         <ScrollView style={styles.pane} contentContainerStyle={styles.scrollContent}>
-          {!isLandscape && <PaywallHero headline={HEADLINES[reason]} style={styles.topHero} />}
-          <Column gap="lg" style={styles.body}>
+          {!isLandscape && (
+            <PaywallHero
+              headline={HEADLINES[reason]}
+              style={styles.topHero}
+              textColumnStyle={[styles.column, styles.inset]}
+            />
+          )}
+          <Column gap="lg" style={[styles.column, styles.inset, styles.body]}>
             <BenefitList reason={reason} />
             <Column>
               <PlanOffer checkout={checkout} />
@@ -59,7 +65,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
             </Column>
           </Column>
         </ScrollView>
-        <View style={styles.closeAction}>
+        <View style={[styles.closeAction, isLandscape ? styles.atLeft : styles.atRight]}>
           <IconAction icon="close" label="Close" isOnArt onPress={() => navigation.goBack()} />
         </View>
       </View>
@@ -72,13 +78,16 @@ const styles = StyleSheet.create({
   pane: { flex: 1 },
   scrollContent: { flexGrow: 1, justifyContent: 'center' },
   topHero: { flexGrow: 1, minHeight: 190 },
-  body: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: SPACING.lg, paddingBottom: SPACING.xs },
-  // Opaque, because text scrolls under it on a small phone.
+  column: { width: '100%', maxWidth: 520, alignSelf: 'center' },
+  inset: { paddingHorizontal: SPACING.lg },
+  body: { paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
+  // Text scrolls under it in portrait, so it is opaque and sits at the right, where the lines end.
   closeAction: {
     position: 'absolute',
     top: SPACING.md,
-    left: SPACING.md,
     borderRadius: RADIUS.pill,
     backgroundColor: ART_COLORS.shade,
   },
+  atLeft: { left: SPACING.md },
+  atRight: { right: SPACING.md },
 });

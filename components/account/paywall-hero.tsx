@@ -11,22 +11,26 @@ interface PaywallHeroProps {
   headline: string;
   /** Gives the picture its size. */
   style: StyleProp<ViewStyle>;
+  /** Aligns the text with the content below the picture. */
+  textColumnStyle?: StyleProp<ViewStyle>;
 }
 
-export function PaywallHero({ headline, style }: PaywallHeroProps): ReactElement {
+export function PaywallHero({ headline, style, textColumnStyle }: PaywallHeroProps): ReactElement {
   return (
     <View style={[styles.hero, style]}>
       <Emblem id="paywall" style={StyleSheet.absoluteFill} />
       <View style={styles.titleArea}>
         <GradientFill colors={[ART_COLORS.shade, ART_COLORS.shade]} opacities={[0, 0.95]} />
-        <View style={styles.tierBadge}>
-          <AppText variant="label" style={styles.tierName}>
-            {TIER_NAME}
+        <View style={[styles.textColumn, textColumnStyle]}>
+          <View style={styles.tierBadge}>
+            <AppText variant="label" maxFontSizeMultiplier={1.4} style={styles.tierName}>
+              {TIER_NAME}
+            </AppText>
+          </View>
+          <AppText variant="display" role="heading" style={styles.headline}>
+            {headline}
           </AppText>
         </View>
-        <AppText variant="display" role="heading" style={styles.headline}>
-          {headline}
-        </AppText>
       </View>
     </View>
   );
@@ -34,7 +38,8 @@ export function PaywallHero({ headline, style }: PaywallHeroProps): ReactElement
 
 const styles = StyleSheet.create({
   hero: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: ART_COLORS.shade },
-  titleArea: { paddingHorizontal: SPACING.lg, paddingTop: 64, paddingBottom: SPACING.md },
+  titleArea: { paddingTop: 64, paddingBottom: SPACING.md },
+  textColumn: { paddingHorizontal: SPACING.md },
   tierBadge: {
     alignSelf: 'flex-start',
     marginBottom: SPACING.xs,

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
+import { useLayout } from '@/hooks/use-layout';
 import { CheckoutNotice } from '@/components/account/checkout-notice';
 import { PLAN_LABELS, STORES } from '@/components/account/labels';
 import { PlanPicker } from '@/components/account/plan-picker';
@@ -16,6 +17,9 @@ import { usePlans } from '@/hooks/account/use-plans';
 import { useServices } from '@/hooks/use-services';
 import type { PlanId } from '@/services/billing/types';
 
+/** Above this text scale the button would truncate the price, which the renewal terms below it also state. */
+const MAX_FONT_SCALE_WITH_PRICE = 1.2;
+
 interface PlanOfferProps {
   checkout: Checkout;
 }
@@ -23,6 +27,7 @@ interface PlanOfferProps {
 /** The plans, the button that buys one, and its renewal terms. */
 export function PlanOffer({ checkout }: PlanOfferProps): ReactElement {
   const storeName = STORES[useServices().billing.platform].name;
+  const { fontScale } = useLayout();
   const { state, reload } = usePlans();
   const [selectedId, setSelectedId] = useState<PlanId>();
 
@@ -51,12 +56,15 @@ export function PlanOffer({ checkout }: PlanOfferProps): ReactElement {
   const plan = state.plans.find(({ id }) => id === selectedId) ?? state.plans[0];
   const { period } = PLAN_LABELS[plan.id];
   const isCharged = checkout.status === 'unverified' || checkout.status === 'verifying';
+  const fullLabel = `Subscribe for ${plan.displayPrice} a ${period}`;
+  const visibleLabel = fontScale > MAX_FONT_SCALE_WITH_PRICE ? 'Subscribe' : fullLabel;
   return (
     <Column gap="md">
       <PlanPicker plans={state.plans} selectedId={plan.id} onSelect={setSelectedId} />
       <CheckoutNotice status={checkout.status} />
       <AppButton
-        label={isCharged ? 'Retry' : `Subscribe for ${plan.displayPrice} a ${period}`}
+        label={isCharged ? 'Retry' : visibleLabel}
+        accessibilityLabel={isCharged ? 'Retry' : fullLabel}
         isLoading={checkout.isBusy}
         onPress={() => void (isCharged ? checkout.retryVerification() : checkout.purchase(plan.id))}
       />
