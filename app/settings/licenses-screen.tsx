@@ -45,7 +45,7 @@ export function LicensesScreen(): ReactElement {
           <RowGroup>
             <Column gap="md" style={styles.text}>
               {paragraphs.map((paragraph) => (
-                <AppText key={paragraph} selectable>
+                <AppText key={paragraph} variant="caption" selectable>
                   {paragraph}
                 </AppText>
               ))}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { AppButton } from '@/components/ui/app-button';
+import { IconAction } from '@/components/ui/icon-action';
 import { AppText } from '@/components/ui/app-text';
 import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
@@ -52,7 +52,14 @@ export function UnreadableDataScreen(): ReactElement {
             icon="file-alert-outline"
             title={getValueLabel(value)}
             subtitle={REASON_LABELS[value.reason]}
-            accessory={<AppButton label="Share" variant="text" isCompact onPress={() => shareValue(value)} />}
+            accessory={
+              <IconAction
+                icon="share-variant-outline"
+                label="Share"
+                color="goldText"
+                onPress={() => shareValue(value)}
+              />
+            }
           />
         ))}
       </RowGroup>

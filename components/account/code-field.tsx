@@ -25,7 +25,7 @@ export function CodeField({ code, error, onChange }: CodeFieldProps): ReactEleme
       <View>
         <Row aria-hidden>
           {times(CODE_LENGTH, (index) => {
-            const borderColor = index === code.length && !error ? palette.gold : idleBorderColor;
+            const borderColor = index === code.length && !error ? palette.goldText : idleBorderColor;
             return (
               <View key={index} style={[styles.box, { backgroundColor: palette.surface, borderColor }]}>
                 <AppText variant="largeValue">{code[index]}</AppText>

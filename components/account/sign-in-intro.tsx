@@ -7,6 +7,9 @@ import type { IconName } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { useLayout } from '@/hooks/use-layout';
 
+/** Above this text scale the icon would push the field under the keyboard. */
+const MAX_FONT_SCALE_WITH_ICON = 1.3;
+
 interface SignInIntroProps {
   icon: IconName;
   title: string;
@@ -14,10 +17,10 @@ interface SignInIntroProps {
 }
 
 export function SignInIntro({ icon, title, text }: SignInIntroProps): ReactElement {
-  const { isShort } = useLayout();
+  const { isShort, fontScale } = useLayout();
   return (
     <Column gap="sm" style={styles.intro}>
-      {!isShort && <IconTile icon={icon} size={56} />}
+      {!isShort && fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile icon={icon} size={56} />}
       <AppText variant="display" role="heading" isCentered>
         {title}
       </AppText>
