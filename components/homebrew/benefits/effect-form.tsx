@@ -67,7 +67,7 @@ function ConditionFields({ path, item, onChange }: ItemFormProps<Effect>): React
         path={joinPath(path, 'circumstance')}
         label="Only in this situation"
         limit="sentence"
-        placeholder="against being Charmed"
+        placeholder="in dim light…"
         autoCapitalize="none"
         hint="Optional. Play then shows it as a reminder and leaves it out of the total."
       />

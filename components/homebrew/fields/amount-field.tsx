@@ -2,6 +2,7 @@ import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { DropdownField } from '@/components/homebrew/fields/dropdown-fields';
 import { LevelStepsField } from '@/components/homebrew/fields/level-steps-field';
 import { createOptions, MODIFIER_OPTIONS } from '@/components/homebrew/fields/options';
@@ -16,6 +17,8 @@ import type { Amount, Formula } from '@/types/effect';
 
 type AmountSource = 'fixed' | Formula['from'];
 type ScaleName = keyof typeof VALUE_SCALES;
+
+const MIN_SOURCE_WIDTH = 90;
 
 const DEFAULT_VALUES: Record<ScaleName, number> = {
   bonus: 1,
@@ -108,6 +111,7 @@ interface AmountFieldProps {
 /** A number, or the rule that gives it. A rule without a form here is shown in words until another replaces it. */
 export function AmountField({ label, amount, scale, onChange }: AmountFieldProps): ReactElement {
   const classId = useEditedClassId();
+  const { fontScale } = useLayout();
   const isFixed = typeof amount === 'number';
   const source = isFixed ? 'fixed' : amount.from;
   const sourceLabels = getSourceLabels(scale, classId);
@@ -128,8 +132,8 @@ export function AmountField({ label, amount, scale, onChange }: AmountFieldProps
 
   return (
     <Column gap="sm">
-      <Row gap="xs" style={styles.sourceRow}>
-        <Column isFlexible>
+      <Row gap="xs" isWrapping style={styles.sourceRow}>
+        <Column style={[styles.source, { flexBasis: MIN_SOURCE_WIDTH * fontScale }]}>
           <DropdownField
             label={label}
             options={createOptions(sourceLabels)}
@@ -146,5 +150,6 @@ export function AmountField({ label, amount, scale, onChange }: AmountFieldProps
 }
 
 const styles = StyleSheet.create({
-  sourceRow: { alignItems: 'flex-end' },
+  sourceRow: { alignItems: 'flex-end', justifyContent: 'flex-end' },
+  source: { flexGrow: 1 },
 });

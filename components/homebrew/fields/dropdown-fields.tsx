@@ -42,7 +42,12 @@ function Dropdown<Value>({
   return (
     <FieldFrame {...frameProps}>
       <Card aria-label={`${frameProps.label}: ${summary}`} onPress={() => setIsOpen(true)} style={styles.button}>
-        <AppText color={labels.length > 0 ? 'text' : 'secondaryText'} numberOfLines={3} style={styles.summary}>
+        <AppText
+          color={labels.length > 0 ? 'text' : 'secondaryText'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.6}
+          style={styles.summary}
+        >
           {summary}
         </AppText>
         <Icon name="chevron-down" />

@@ -1,15 +1,31 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/stack';
 import { Stepper } from '@/components/ui/stepper';
 
-/** A stepper with its label beside it. */
-export function StepperRow(stepperProps: ComponentProps<typeof Stepper>): ReactElement {
+const MIN_TITLE_WIDTH = 68;
+/** The same limit as the stepper's value. */
+const MAX_FONT_SCALE = 1.6;
+
+interface StepperRowProps extends ComponentProps<typeof Stepper> {
+  /** The visible text. Default: `label`. */
+  title?: string;
+}
+
+/** A stepper with its title beside it, or above it when the row is too narrow for both. */
+export function StepperRow({ title, ...stepperProps }: StepperRowProps): ReactElement {
+  const { fontScale } = useLayout();
   return (
-    <Row>
-      <AppText style={styles.label}>{stepperProps.label}</AppText>
+    <Row gap="xs" isWrapping style={styles.row}>
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }]}
+      >
+        {title ?? stepperProps.label}
+      </AppText>
       <Stepper {...stepperProps} />
     </Row>
   );
@@ -24,5 +40,6 @@ export function formatCountOrNone(count: number): string {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  row: { justifyContent: 'flex-end', rowGap: 0 },
+  title: { flexGrow: 1 },
 });

@@ -69,7 +69,7 @@ export function AlwaysPreparedList(): ReactElement {
         })}
         renderForm={(props) => <SpellGroupForm {...props} />}
       />
-      <AppButton label="Add always-prepared spells" icon="plus" variant="outlined" onPress={addGroup} />
+      <AppButton label="Add subclass spells" icon="plus" variant="outlined" onPress={addGroup} />
     </Column>
   );
 }

@@ -37,7 +37,8 @@ function RequirementFields(): ReactElement {
         onChange={(level) => applyChanges({ minLevel: level > 1 ? level : undefined })}
       />
       <MultiDropdownField
-        label="A high score in one of"
+        label="Ability"
+        hint="With several, a high score in one is enough."
         placeholder="No ability needed"
         options={ABILITY_OPTIONS}
         values={ability?.abilities ?? []}
