@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { FormPreview } from '@/components/homebrew/editor/form-preview';
 import { DiscardDialog } from '@/components/ui/discard-dialog';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHeader } from '@/components/ui/screen-header';
+import { SectionHeading } from '@/components/ui/section';
+import { SPACING } from '@/constants/theme';
 import { SplitView } from '@/components/ui/split-view';
 import { EditorSessionContext } from '@/hooks/homebrew/use-editor-session';
 import { useEntryForm } from '@/hooks/homebrew/use-entry-form';
@@ -30,7 +32,13 @@ export function EntryEditor({ kind, initialEntry, isNew, children }: EntryEditor
   const { form, save, discardPrompt } = useEntryForm(kind, initialEntry);
   const session = { kind, isNew, save, createScopedId: () => `${initialEntry.id}/${createId()}` };
   const preview = isWide && (
-    <Screen header={<ScreenHeader leading="none" subtitle="Live preview" />}>
+    <Screen
+      header={
+        <View style={styles.previewHeader}>
+          <SectionHeading title="Live preview" />
+        </View>
+      }
+    >
       <FormPreview kind={kind} control={form.control} />
     </Screen>
   );
@@ -46,3 +54,7 @@ export function EntryEditor({ kind, initialEntry, isNew, children }: EntryEditor
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  previewHeader: { minHeight: 56, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+});

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useLayout } from '@/hooks/use-layout';
 import { SpellArt } from '@/components/spells/spell-art';
 import { AppButton } from '@/components/ui/app-button';
 import { Card } from '@/components/ui/card';
@@ -13,6 +14,9 @@ import { Section } from '@/components/ui/section';
 import { ART_COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { HOMEBREW_BACKGROUNDS, HOMEBREW_MOTIFS } from '@/data/illustrations/homebrew-art';
 import { usePalette } from '@/hooks/use-palette';
+
+/** The narrowest screen, for each unit of text scale, whose sheet header also fits a Done button. */
+const MIN_WIDTH_WITH_DONE = 190;
 
 interface ArtTileProps {
   label: string;
@@ -46,13 +50,16 @@ interface ArtSheetProps {
 
 export function ArtSheet({ imageKey, onChange, onClose }: ArtSheetProps): ReactElement {
   const palette = usePalette();
+  const { contentWidth, fontScale } = useLayout();
   // A duplicated spell starts with its original's picture, which has neither part.
   const [backgroundId, motifId] = imageKey.includes('/') ? imageKey.split('/') : [];
   return (
     <ModalSheet
       title="Picture"
       leading={<SpellArt imageKey={imageKey} style={styles.preview} />}
-      trailing={<AppButton label="Done" isCompact onPress={onClose} />}
+      trailing={
+        contentWidth >= MIN_WIDTH_WITH_DONE * fontScale && <AppButton label="Done" isCompact onPress={onClose} />
+      }
       onClose={onClose}
     >
       <Section title="Scene">

@@ -87,7 +87,7 @@ export const scenes: Scene[] = [
       await tapControl(page, 'Change picture');
       await tapControl(page, 'Stormy sea', 'radio');
       await capture('picture');
-      await tapControl(page, 'Done');
+      await tapControl(page, 'Close');
       await fillField(page, 'Name', 'Gull Squall');
       await tapControl(page, 'Classes: Druid');
       await fillField(page, 'What it does', 'Gulls dive for **2d6** damage and knock the target ');
@@ -147,7 +147,7 @@ export const scenes: Scene[] = [
         await tapControl(page, /^Remove /);
       }
       await scrollToText(page, 'Prerequisites');
-      await tapControl(page, /^A high score in one of/);
+      await tapControl(page, 'Ability: No ability needed');
       await tapControl(page, 'Strength', 'checkbox');
       await capture('dropdown');
       await tapControl(page, 'Done');
