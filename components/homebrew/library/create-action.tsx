@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { KIND_LABELS } from '@/components/homebrew/kind-labels';
-import { AppButton } from '@/components/ui/app-button';
+import { FilledAction } from '@/components/characters/filled-action';
+import { Icon } from '@/components/ui/icon';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { SPACING } from '@/constants/theme';
 import { useOpenEditor } from '@/hooks/homebrew/use-open-editor';
@@ -19,14 +20,9 @@ export function CreateAction(): ReactElement {
 
   return (
     <>
-      <AppButton
-        label="New"
-        accessibilityLabel="New homebrew"
-        icon="plus"
-        isCompact
-        style={styles.button}
-        onPress={() => setIsOpen(true)}
-      />
+      <FilledAction label="New homebrew" onPress={() => setIsOpen(true)} style={styles.button}>
+        <Icon name="plus" size={26} color="onGold" />
+      </FilledAction>
       {isOpen && <MenuSheet title="New homebrew" items={items} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '@/hooks/use-layout';
 import { formatEntryKind } from '@/components/homebrew/kind-labels';
 import { EntryArt } from '@/components/homebrew/library/entry-art';
 import { AppText } from '@/components/ui/app-text';
@@ -11,6 +12,9 @@ import { SPACING } from '@/constants/theme';
 import type { HomebrewRecord } from '@/types/record';
 import { formatSpellClasses } from '@/utils/spell-format';
 
+/** The narrowest screen, for each unit of text scale, on which the picture leaves room for a name. */
+const MIN_WIDTH_WITH_ART = 190;
+
 interface EntryRowProps {
   record: HomebrewRecord;
   isSelected: boolean;
@@ -18,6 +22,7 @@ interface EntryRowProps {
 }
 
 export function EntryRow({ record, isSelected, onPress }: EntryRowProps): ReactElement {
+  const { contentWidth, fontScale } = useLayout();
   const kindLabel = formatEntryKind(record);
   const detail = record.kind === 'spell' ? formatSpellClasses(record.entry) : record.entry.summary;
   return (
@@ -27,14 +32,14 @@ export function EntryRow({ record, isSelected, onPress }: EntryRowProps): ReactE
       onPress={() => onPress(record.id)}
       style={styles.card}
     >
-      <EntryArt taggedEntry={record} style={styles.art} />
+      {contentWidth >= MIN_WIDTH_WITH_ART * fontScale && <EntryArt taggedEntry={record} style={styles.art} />}
       <Column isFlexible>
         <AppText variant="strong">{record.entry.name}</AppText>
         <AppText variant="caption" color="goldText">
           {kindLabel}
         </AppText>
         {detail ? (
-          <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          <AppText variant="caption" color="secondaryText" numberOfLines={2}>
             {detail}
           </AppText>
         ) : null}

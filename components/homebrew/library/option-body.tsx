@@ -26,8 +26,8 @@ export function OptionBody({ taggedEntry }: { taggedEntry: Exclude<TaggedEntry, 
   const facts = listEntryFacts(taggedEntry, index).filter(([, value]) => value);
   return (
     <Column gap="md">
-      <Row>
-        <AppText variant="strong" style={styles.flexible}>
+      <Row isWrapping>
+        <AppText variant="strong" style={styles.wrappingTitle}>
           {formatEntryKind(taggedEntry)}
         </AppText>
         <Tag label="Homebrew" />
@@ -49,14 +49,16 @@ export function OptionBody({ taggedEntry }: { taggedEntry: Exclude<TaggedEntry, 
       {kind === 'feat' && <BenefitLines benefits={entry} context={context} />}
       {sortBy(listFeatures(taggedEntry), 'level').map((feature) => (
         <Card key={feature.id} style={styles.card}>
-          <Row>
-            <AppText variant="heading" color="goldText" role="heading" style={styles.flexible}>
+          <Row isWrapping>
+            <AppText variant="heading" color="goldText" role="heading" style={styles.wrappingTitle}>
               {feature.name || 'Unnamed'}
             </AppText>
-            <AppText variant="label" color="secondaryText">
-              Level
-            </AppText>
-            <HexagonBadge text={String(feature.level)} width={40} />
+            <Row>
+              <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.4}>
+                Level
+              </AppText>
+              <HexagonBadge text={String(feature.level)} width={40} />
+            </Row>
           </Row>
           {feature.text ? <RulesText markdown={feature.text} /> : null}
           <BenefitLines benefits={feature} context={context} />
@@ -67,6 +69,6 @@ export function OptionBody({ taggedEntry }: { taggedEntry: Exclude<TaggedEntry, 
 }
 
 const styles = StyleSheet.create({
-  flexible: { flex: 1 },
+  wrappingTitle: { flexGrow: 1, flexShrink: 1 },
   card: { gap: SPACING.md },
 });
