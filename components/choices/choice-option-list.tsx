@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 import type { ChoiceEditorProps } from '@/components/builder/editor-props';
 import { ChoiceOptionRow } from '@/components/choices/choice-option-row';
 import { CreateHomebrewButton } from '@/components/homebrew/homebrew-entry-button';
-import { RulesText } from '@/components/markdown/rules-text';
+import { OptionRulesBody } from '@/components/choices/option-rules-body';
 import { PickButton } from '@/components/options/pick-button';
 import { Deferred } from '@/components/ui/deferred';
 import { ModalSheet } from '@/components/ui/modal-sheet';
@@ -75,7 +75,7 @@ export function ChoiceOptionList(props: ChoiceEditorProps): ReactElement {
       )}
       {openOption && (
         <ModalSheet title={openOption.name} onClose={() => setOpenOption(undefined)}>
-          <RulesText markdown={openOption.text ?? ''} />
+          <OptionRulesBody definition={choice.definition} option={openOption} />
           <PickButton
             name={openOption.name}
             {...getPickStatus(openOption)}
