@@ -81,7 +81,13 @@ export function ChoiceStep(props: ChoiceStepProps): ReactElement {
   return (
     <Screen isScrollable={false} header={header} footer={footer}>
       {choice && explanation ? (
-        <AppText variant="caption" color="danger" numberOfLines={4} style={styles.explanation}>
+        <AppText
+          variant="caption"
+          color="danger"
+          numberOfLines={4}
+          maxFontSizeMultiplier={1.4}
+          style={styles.explanation}
+        >
           {explanation}
         </AppText>
       ) : null}

@@ -14,7 +14,7 @@ const MARKS = {
   checkbox: { on: 'checkbox-marked', off: 'checkbox-blank-outline' },
 } as const;
 const MARK_SIZE = 24;
-/** In a narrower window the tag moves under the text. */
+/** In a narrower column the tag moves under the text. */
 const MIN_INLINE_TAG_WIDTH = 480;
 
 interface SelectableRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'accessory' | 'isDisabled' | 'onPress'> {
@@ -33,10 +33,11 @@ export function SelectableRow({
   onOpenDetail,
   ...rowProps
 }: SelectableRowProps): ReactElement {
-  const { contentWidth, fontScale } = useLayout();
+  const { isWide, contentWidth, fontScale } = useLayout();
   const { title, subtitle, isDisabled } = rowProps;
   const mark = isDisabled ? 'lock-outline' : MARKS[role][isSelected ? 'on' : 'off'];
-  const isTagInline = contentWidth >= MIN_INLINE_TAG_WIDTH * fontScale;
+  const columnWidth = isWide ? contentWidth / 2 : contentWidth;
+  const isTagInline = columnWidth >= MIN_INLINE_TAG_WIDTH * fontScale;
   return (
     <Column>
       <ListRow

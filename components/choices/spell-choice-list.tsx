@@ -86,7 +86,7 @@ export function SpellChoiceList(props: ChoiceEditorProps): ReactElement {
       {sections.length > 0 ? (
         <SpellSectionList
           sections={sections}
-          columnCount={1}
+          columnCount={isWide && !hasPane ? 2 : 1}
           scrollKey={`${isChosenOnly}/${query}`}
           renderSpell={renderSpell}
           footer={<CreateHomebrewButton kind="spell" classId={classId} />}
