@@ -98,7 +98,7 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
       icon="cards-outline"
       title="No spells to print"
       message="Each cantrip and prepared spell gets a card. This character has none yet."
-      action={{ label: 'Print the sheet instead', onPress: () => updateOptions({ kind: 'sheet' }) }}
+      action={{ label: 'Print the sheet', onPress: () => updateOptions({ kind: 'sheet' }) }}
     />
   ) : (
     <Card style={styles.previewCard}>
