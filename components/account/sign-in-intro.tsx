@@ -5,10 +5,8 @@ import { IconTile } from '@/components/account/icon-tile';
 import { AppText } from '@/components/ui/app-text';
 import type { IconName } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
-
-/** Above this text scale the icon would push the field under the keyboard. */
-const MAX_FONT_SCALE_WITH_ICON = 1.3;
 
 interface SignInIntroProps {
   icon: IconName;
@@ -17,10 +15,11 @@ interface SignInIntroProps {
 }
 
 export function SignInIntro({ icon, title, text }: SignInIntroProps): ReactElement {
-  const { isShort, fontScale } = useLayout();
+  const { isShort } = useLayout();
+  const isLargeText = useIsLargeText();
   return (
     <Column gap="sm" style={styles.intro}>
-      {!isShort && fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconTile icon={icon} size={56} />}
+      {!isShort && !isLargeText && <IconTile icon={icon} size={56} />}
       <AppText variant="display" role="heading" isCentered>
         {title}
       </AppText>

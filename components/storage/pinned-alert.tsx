@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
-import { useLayout } from '@/hooks/use-layout';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 
 const MAX_FONT_SCALE = 1.3;
@@ -20,11 +20,11 @@ interface PinnedAlertProps {
 /** An error outside any scroll view. Unlike a `Notice` it limits its text size, so that the screen stays usable. */
 export function PinnedAlert({ icon, title, message, action }: PinnedAlertProps): ReactElement {
   const palette = usePalette();
-  const { fontScale } = useLayout();
+  const isLargeText = useIsLargeText();
   return (
     <Card aria-live="polite" style={{ backgroundColor: palette.dangerTint, borderColor: palette.danger }}>
       <Row gap="md">
-        {fontScale <= MAX_FONT_SCALE && <Icon name={icon} color="danger" />}
+        {!isLargeText && <Icon name={icon} color="danger" />}
         <Column isFlexible>
           <AppText variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
