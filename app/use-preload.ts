@@ -1,13 +1,12 @@
-import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect } from 'react';
-import { GestureDetector } from 'react-native-gesture-handler';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Markdown from 'react-native-markdown-display';
-import Animated from 'react-native-reanimated';
-import Svg from 'react-native-svg';
 import { useStore } from 'react-redux';
 
+import { SwipeToDelete } from '@/components/characters/swipe-to-delete';
 import { RulesText } from '@/components/markdown/rules-text';
+import { AppButton } from '@/components/ui/app-button';
+import { GradientFill } from '@/components/ui/gradient-fill';
+import { ModalSheet } from '@/components/ui/modal-sheet';
+import { SheetPanel } from '@/components/ui/sheet-panel';
 import type { RootState } from '@/store';
 import { selectCharacters } from '@/store/characters';
 import { selectPlaySheet } from '@/store/play/selectors';
@@ -16,16 +15,17 @@ const START_DELAY_MS = 1000;
 /** Leaves room for input between two steps. */
 const STEP_DELAY_MS = 50;
 
-/** In the order that a player needs them. With inline requires, reading an export is what evaluates its module. */
+/**
+ * In the order that a player needs them. With inline requires, reading a named import evaluates its module and the
+ * library behind it. A default import would be evaluated with this file, during start-up.
+ */
 const PRELOAD_STEPS: ((state: RootState) => unknown)[] = [
-  () => Svg,
+  () => [GradientFill, AppButton],
   () => RulesText,
-  () => Markdown,
-  () => Animated,
-  () => GestureDetector,
-  () => ReanimatedSwipeable,
+  () => ModalSheet,
+  () => SwipeToDelete,
   (state) => selectPlaySheet(state, selectCharacters(state)[0]?.id ?? ''),
-  () => BottomSheet,
+  () => SheetPanel,
 ];
 
 /** Loads the large libraries and the first character's sheet after start-up, so that no first tap waits for them. */
