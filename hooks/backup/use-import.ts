@@ -28,17 +28,19 @@ export function useImport(backup: Backup): ImportFlow {
   const dispatch = useAppDispatch();
   const openPaywall = usePaywall();
   const [choices, setChoices] = useState<ImportChoices>({});
-  const [isImporting, setIsImporting] = useState(false);
+  // Kept during the import, which would otherwise compare the file with the records that it has just saved.
+  const [confirmedPreview, setConfirmedPreview] = useState<ImportPreview>();
+  const isImporting = confirmedPreview !== undefined;
   const [failure, setFailure] = useState<ImportFailure>();
-  const preview = useAppSelector((state) => selectImportPreview(state, backup));
-  const needsSubscription = useAppSelector((state) => selectNeedsSubscription(state, backup, choices));
+  const preview = useAppSelector((state) => confirmedPreview ?? selectImportPreview(state, backup));
+  const needsSubscription = useAppSelector((state) => !isImporting && selectNeedsSubscription(state, backup, choices));
 
   async function runImport(onImported: () => void, onUnlocked?: () => void): Promise<void> {
-    setIsImporting(true);
+    setConfirmedPreview(preview);
     setFailure(undefined);
     const outcome = await dispatch(importBackup(backup, choices));
     if (outcome === 'imported') return onImported();
-    setIsImporting(false);
+    setConfirmedPreview(undefined);
     if (outcome === 'needsSubscription') openPaywall('characters', onUnlocked);
     else setFailure(outcome);
   }
