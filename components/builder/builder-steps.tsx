@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Fragment, type ReactElement, useDeferredValue, useState } from 'react';
+import { Fragment, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { formatPointsLeft } from '@/components/builder/scores-editor';
@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import { useSaveDraft } from '@/hooks/builder/use-save-draft';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectDraftName, selectDraftStepIndex, storeDraftAnswers } from '@/store/builder/drafts';
@@ -32,12 +33,13 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
   const dispatch = useAppDispatch();
   const { Pager } = useServices();
   const content = useAppSelector(selectContent);
+  const isLargeText = useIsLargeText();
   const saveDraft = useSaveDraft(draft);
   const [hasTriedSave, setHasTriedSave] = useState(false);
   const stepIndex = useAppSelector((state) => Math.min(selectDraftStepIndex(state, draft.id), LAST_STEP_INDEX));
   // The two pages that a swipe can reveal mount and update in a later render, which keeps each tap cheap.
   const deferredDraft = useDeferredValue(draft);
-  const problems = listStepProblems(draft, content);
+  const problems = useMemo(() => listStepProblems(draft, content), [draft, content]);
   const nameProblem = useAppSelector((state) => findNameProblem(selectDraftName(state, draft.id)));
   const nameError = hasTriedSave ? nameProblem : undefined;
   const storeDraft = (next: Character): void => dispatch(storeDraftAnswers(next));
@@ -50,8 +52,13 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
 
   function getAction(): AppButtonProps {
     if (stepIndex < LAST_STEP_INDEX) {
-      const label = `Next: ${BUILDER_STEPS[stepIndex + 1].name}`;
-      return { label, isDisabled: problems[stepIndex] !== undefined, onPress: () => openStep(stepIndex + 1) };
+      const accessibilityLabel = `Next: ${BUILDER_STEPS[stepIndex + 1].name}`;
+      return {
+        label: isLargeText ? 'Next' : accessibilityLabel,
+        accessibilityLabel,
+        isDisabled: problems[stepIndex] !== undefined,
+        onPress: () => openStep(stepIndex + 1),
+      };
     }
     // A swipe can pass a step that is not complete.
     const openIndex = problems.findIndex(Boolean);
@@ -60,7 +67,7 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
   }
 
   function getStatus(): string | undefined {
-    if (stepIndex === LAST_STEP_INDEX) return problems.find(Boolean) ?? nameError;
+    if (stepIndex === LAST_STEP_INDEX) return problems.find(Boolean) ?? (nameError && 'Check the name above.');
     return BUILDER_STEPS[stepIndex].id === 'scores' ? (problems[stepIndex] ?? formatPointsLeft(draft)) : undefined;
   }
 
