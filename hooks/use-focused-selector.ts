@@ -1,4 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useStore } from 'react-redux';
 
 import { useAppSelector } from '@/hooks/use-store';
 import { useTrailingValue } from '@/hooks/use-trailing-value';
@@ -14,5 +16,11 @@ export function useFocusedSelector<Result>(
 ): Result {
   const isFocused = useIsFocused();
   const isPaused = !useTrailingValue(isFocused) || !isFocused;
-  return useAppSelector(selector, (previous, next) => isPaused || isEqual(previous, next));
+  const store = useStore<RootState>();
+  // Reading the state as it was lets a memoized selector skip its work, such as deriving a sheet that nobody sees.
+  const pausedState = useMemo(() => (isPaused ? store.getState() : undefined), [isPaused, store]);
+  return useAppSelector(
+    (state) => selector(pausedState ?? state),
+    (previous, next) => isPaused || isEqual(previous, next),
+  );
 }

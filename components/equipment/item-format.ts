@@ -20,7 +20,8 @@ export function formatWeight(weightLb: number): string {
 
 /** "12,500". */
 export function formatCoinCount(count: number): string {
-  return count.toLocaleString('en-US');
+  // The first call of `toLocaleString` loads locale data, which takes several frames.
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** Uses the largest coin that gives a whole number: "15 GP", "5 SP", "4 CP". */

@@ -11,6 +11,7 @@ import { SpellsTab } from '@/components/sheet/spells-tab';
 import { StatsTab } from '@/components/sheet/stats-tab';
 import { StoryTab } from '@/components/sheet/story-tab';
 import type { SheetTabProps } from '@/components/sheet/tab-props';
+import { Deferred } from '@/components/ui/deferred';
 import { IconAction } from '@/components/ui/icon-action';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { CharacterView } from '@/store/sheet/selectors';
@@ -56,20 +57,22 @@ export function SheetPage({ view, width, onBack }: SheetPageProps): ReactElement
         <IconAction icon="dots-horizontal" label="More actions" onPress={() => setOverlay('menu')} />
       </ScreenHeader>
       {onBack && <SyncBanner />}
-      <SheetScrollView
-        header={
-          <>
-            <SheetIdentity view={view} width={width} onEditPortrait={() => setOverlay('portrait')} />
-            <SheetActions view={view} />
-          </>
-        }
-        tabNames={tabNames}
-        selectedTab={tab}
-        onSelectTab={setSelectedTab}
-        onScroll={(offset) => setIsNameHidden(offset > NAME_OFFSET)}
-      >
-        <TabContent view={view} width={width} onOpenValue={setValueKey} />
-      </SheetScrollView>
+      <Deferred>
+        <SheetScrollView
+          header={
+            <>
+              <SheetIdentity view={view} width={width} onEditPortrait={() => setOverlay('portrait')} />
+              <SheetActions view={view} />
+            </>
+          }
+          tabNames={tabNames}
+          selectedTab={tab}
+          onSelectTab={setSelectedTab}
+          onScroll={(offset) => setIsNameHidden(offset > NAME_OFFSET)}
+        >
+          <TabContent view={view} width={width} onOpenValue={setValueKey} />
+        </SheetScrollView>
+      </Deferred>
       <SheetOverlays view={view} overlay={overlay} onChange={setOverlay} onDeleted={onBack} />
       {valueKey && (
         <BreakdownSheet characterId={character.id} valueKey={valueKey} onClose={() => setValueKey(undefined)} />
