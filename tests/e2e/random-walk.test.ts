@@ -50,6 +50,8 @@ async function walkRandomly(page: Page, seed: number, errors: string[]) {
   const getRandom = createRandom(seed);
   const tappedNames: string[] = [];
   while (tappedNames.length < TAPS_PER_WALK && errors.length === 0) {
+    // A sheet shows its scrim a render before its controls.
+    await page.waitForFunction(() => !document.querySelector('[role=dialog]:not(:has(button))'));
     const { name, isField } = await page.evaluate(tapRandomControl, [getRandom(), getRandom()]);
     if (isField) await page.keyboard.insertText(TYPED_TEXTS[Math.floor(getRandom() * TYPED_TEXTS.length)]);
     tappedNames.push(name);
