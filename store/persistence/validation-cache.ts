@@ -15,6 +15,8 @@ interface ValidationCache {
   markValid: () => void;
 }
 
+const DISABLED_CACHE: ValidationCache = { isKnownValid: false, markValid: noop };
+
 /**
  * Validation is most of the start-up of a large library, which rarely changes between launches. So the digest of each
  * kind's valid records is stored, and a launch that finds the same digest does not validate them again.
@@ -25,10 +27,12 @@ export async function openValidationCache(
   storedValues: Map<string, string>,
   { storage, calculateDigest }: CacheServices,
 ): Promise<ValidationCache> {
-  if (rawValues.length < MIN_CACHED_RECORD_COUNT) return { isKnownValid: false, markValid: noop };
-  const key = `validated/${kind}`;
+  if (rawValues.length < MIN_CACHED_RECORD_COUNT) return DISABLED_CACHE;
   // Storage lists its keys in no fixed order.
-  const digest = `${SCHEMA_VERSION}/${await calculateDigest([...rawValues].sort().join('\n'))}`;
+  const hash = await calculateDigest([...rawValues].sort().join('\n')).catch(() => undefined);
+  if (hash === undefined) return DISABLED_CACHE;
+  const key = `validated/${kind}`;
+  const digest = `${SCHEMA_VERSION}/${hash}`;
   return {
     isKnownValid: storedValues.get(key) === digest,
     // A failed write costs only another validation.

@@ -65,3 +65,14 @@ test('the records load when the digest cannot be written', async () => {
 
   expect(selectCharacters(store.getState())).toHaveLength(characters.length);
 });
+
+test('the records load when the digest cannot be calculated', async () => {
+  const services = createTestServices(
+    { characters },
+    { calculateDigest: () => Promise.reject(new Error('No memory')) },
+  );
+
+  const store = await openStore(services);
+
+  expect(selectCharacters(store.getState())).toHaveLength(characters.length);
+});
