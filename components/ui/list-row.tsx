@@ -100,8 +100,9 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   content: {
+    // No `flexShrink`: Yoga ignores the `flexBasis` of a sole flexible child that grows and shrinks, and never wraps.
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
