@@ -7,6 +7,7 @@ import { AppButton } from '@/components/ui/app-button';
 import { GradientFill } from '@/components/ui/gradient-fill';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { SheetPanel } from '@/components/ui/sheet-panel';
+import { useServices } from '@/hooks/use-services';
 import type { RootState } from '@/store';
 import { selectCharacters } from '@/store/characters';
 import { selectPlaySheet } from '@/store/play/selectors';
@@ -31,12 +32,18 @@ const PRELOAD_STEPS: ((state: RootState) => unknown)[] = [
 /** Loads the large libraries and the first character's sheet after start-up, so that no first tap waits for them. */
 export function usePreload(): void {
   const store = useStore<RootState>();
+  const { crashReporter } = useServices();
   useEffect(() => {
     function runStep(index: number): void {
-      PRELOAD_STEPS[index](store.getState());
+      try {
+        PRELOAD_STEPS[index](store.getState());
+      } catch (error) {
+        // No error boundary catches an error in a timer, so it would end the app after every launch.
+        crashReporter.reportError(error);
+      }
       if (index + 1 < PRELOAD_STEPS.length) timeoutId = setTimeout(runStep, STEP_DELAY_MS, index + 1);
     }
     let timeoutId = setTimeout(runStep, START_DELAY_MS, 0);
     return () => clearTimeout(timeoutId);
-  }, [store]);
+  }, [store, crashReporter]);
 }
