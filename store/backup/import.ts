@@ -9,7 +9,7 @@ import { flushStorage } from '@/store/persistence/thunks';
 import { type EntryUpdate, eraseEntries, putEntries } from '@/store/records/slice';
 import { saveRecords } from '@/store/records/thunks';
 import { parseRecord, SCHEMA_VERSION } from '@/store/schemas/record';
-import { selectUsedPortraitIds } from '@/store/sync/portraits';
+import { selectIsPortraitReferenced, selectUsedPortraitIds } from '@/store/sync/portraits';
 import type { TaggedRecord } from '@/types/record';
 
 export type ImportFailure = 'copyFailed' | 'writeFailed';
@@ -56,7 +56,7 @@ export function importBackup(backup: Backup, choices: ImportChoices): AppThunk<P
       return 'writeFailed';
     } finally {
       // A file that cannot be deleted only wastes space, so the failure is not shown.
-      for (const portraitId of difference(prunableIds, selectUsedPortraitIds(getState()))) {
+      for (const portraitId of prunableIds.filter((id) => !selectIsPortraitReferenced(getState(), id))) {
         await portraits.remove(portraitId).catch(() => undefined);
       }
     }

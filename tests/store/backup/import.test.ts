@@ -9,7 +9,7 @@ import { removeCharacter, selectCharacter, selectCharacters, selectSheet } from 
 import { selectAccess } from '@/store/entitlement/access';
 import { selectRecord } from '@/store/records/selectors';
 import { listHomebrewNames, openStoreWithBackup, parseValidBackup } from '@/tests/store/backup/support';
-import { openTestStore } from '@/tests/support/test-services';
+import { createTestServices, openTestStore } from '@/tests/support/test-services';
 import type { HomebrewRecord } from '@/types/record';
 
 const backup = await parseValidBackup();
@@ -286,4 +286,16 @@ describe('a failed write', () => {
 
     expect([...recordCounts]).toEqual([0, 14]);
   });
+});
+
+test('replacing a character keeps its portrait while an unreadable value refers to it', async () => {
+  const portraitId = '7d0f3c1e-5b7a-4c55-9d39-0a1f6f3b2c44';
+  const services = createTestServices({ isPaid: true, characters: [{ ...maelis, portraitId }] });
+  services.storage.values.set('record/character/damaged', `{"data":{"portraitId":"${portraitId}"`);
+  await services.portraits.write(portraitId, '/9j/');
+  const store = await openStore(services);
+
+  await store.dispatch(importBackup(backup, { [MAELIS_KEY]: 'replace' }));
+
+  expect(await services.portraits.listIds()).toContain(portraitId);
 });
