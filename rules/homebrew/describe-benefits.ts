@@ -93,11 +93,17 @@ export function describeGain(gain: ActionGain, context: DescriptionContext): str
   }
 }
 
+function describeRollAmount(dice: FeatureRoll['dice'], bonus: FeatureRoll['bonus'] = 0): string {
+  if (!dice) return describeFormula(bonus);
+  const diceText = describeDiceFormula(dice);
+  if (bonus === 0) return diceText;
+  return typeof bonus === 'number' && bonus < 0 ? `${diceText} − ${-bonus}` : `${diceText} + ${describeFormula(bonus)}`;
+}
+
 export function describeFeatureRoll({ kind, label, dice, bonus, damageTypes = [] }: FeatureRoll): string {
-  const parts = [dice && describeDiceFormula(dice), bonus && describeFormula(bonus)].filter(Boolean);
   const damageName = damageTypes.length > 0 && `${joinNames(damageTypes.map(capitalize), 'or')} damage`;
   const name = label ?? (damageName || (kind === 'other' ? 'Roll' : ROLL_KIND_NAMES[kind]));
-  return `${name}: ${parts.join(' + ') || 0}`;
+  return `${name}: ${describeRollAmount(dice, bonus)}`;
 }
 
 export function describeActiveEffect(activeEffect: ActiveEffectDef, index: ContentIndex): string {

@@ -28,7 +28,7 @@ function describeScaling(
 /** Returns a title such as "3d8 + modifier Fire", and the kind and scaling as the detail. */
 export function describeSpellRoll(roll: SpellRoll, isCantrip: boolean): BenefitDescription {
   const { kind, label, dice, bonus, addsSpellcastingModifier, damageTypes = [], repeatCount = 1 } = roll;
-  const terms = [dice && formatDice(dice), bonus, addsSpellcastingModifier && 'modifier'].filter(Boolean);
+  const terms = [dice ? formatDice(dice, bonus) : bonus, addsSpellcastingModifier && 'modifier'].filter(Boolean);
   const words = [
     repeatCount > 1 && `${repeatCount} ×`,
     terms.join(' + ') || '0',

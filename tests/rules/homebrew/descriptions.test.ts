@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { officialContent } from '@/data/content';
 import { getContentIndex } from '@/rules';
-import { describeActiveEffect, describeBenefits } from '@/rules/homebrew/describe-benefits';
+import { describeActiveEffect, describeBenefits, describeFeatureRoll } from '@/rules/homebrew/describe-benefits';
 import { describeEffect } from '@/rules/homebrew/describe-effect';
 import { describeSpellRoll } from '@/rules/homebrew/describe-spell-roll';
 import { HOMEBREW_KINDS, listEntries, tagEntry } from '@/rules/homebrew/kinds';
@@ -34,6 +34,16 @@ test("a spell's roll names its dice and its scaling", () => {
   const [roll] = index.spells.get('fireball')?.rolls ?? [];
 
   expect(describeSpellRoll(roll, false)).toEqual({ title: '8d6 Fire', detail: 'Damage · +1d6 per higher slot level' });
+});
+
+test("a spell's roll subtracts a negative bonus", () => {
+  const { title } = describeSpellRoll({ kind: 'healing', dice: { count: 2, size: 8 }, bonus: -1 }, false);
+
+  expect(title).toBe('2d8 − 1');
+});
+
+test("a feature's roll subtracts a negative bonus", () => {
+  expect(describeFeatureRoll({ kind: 'healing', dice: { count: 2, size: 8 }, bonus: -1 })).toBe('Healing: 2d8 − 1');
 });
 
 test('every official mechanic is described without an id or a gap', () => {
