@@ -40,7 +40,13 @@ export function SheetPanel({ header, scrollKey, onClose, children }: SheetPanelP
 
   return (
     <HeaderContext value={header}>
-      <Pressable aria-hidden tabIndex={-1} onPress={handleOutsidePress} style={StyleSheet.absoluteFill} />
+      <Pressable
+        testID="sheet-backdrop"
+        aria-hidden
+        tabIndex={-1}
+        onPress={handleOutsidePress}
+        style={StyleSheet.absoluteFill}
+      />
       <BottomSheet
         onChange={() => (hasOpenedRef.current = true)}
         onClose={onClose}
