@@ -6,6 +6,12 @@ import { useAppSelector } from '@/hooks/use-store';
 import { useTrailingValue } from '@/hooks/use-trailing-value';
 import type { RootState } from '@/store';
 
+/** Whether `useFocusedSelector` still returns what it returned before the screen was covered. */
+export function useIsSelectorPaused(): boolean {
+  const isFocused = useIsFocused();
+  return !useTrailingValue(isFocused) || !isFocused;
+}
+
 /**
  * Like `useAppSelector`, but keeps its last result while the screen is covered, so that the screen does not re-render.
  * It catches up once the return to the screen has been painted.
@@ -14,8 +20,7 @@ export function useFocusedSelector<Result>(
   selector: (state: RootState) => Result,
   isEqual: (previous: Result, next: Result) => boolean = Object.is,
 ): Result {
-  const isFocused = useIsFocused();
-  const isPaused = !useTrailingValue(isFocused) || !isFocused;
+  const isPaused = useIsSelectorPaused();
   const store = useStore<RootState>();
   // Reading the state as it was lets a memoized selector skip its work, such as deriving a sheet that nobody sees.
   const pausedState = useMemo(() => (isPaused ? store.getState() : undefined), [isPaused, store]);
