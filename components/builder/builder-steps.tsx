@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -12,7 +11,8 @@ import { Deferred } from '@/components/ui/deferred';
 import { Screen } from '@/components/ui/screen';
 import { SPACING } from '@/constants/theme';
 import { useSaveDraft } from '@/hooks/builder/use-save-draft';
-import { useBackButton } from '@/hooks/use-back-button';
+import { useStepBack } from '@/hooks/builder/use-step-back';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useIsLargeText } from '@/hooks/use-large-text';
 import { useServices } from '@/hooks/use-services';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -31,6 +31,7 @@ interface BuilderStepsProps {
 
 export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const { Pager } = useServices();
   const content = useAppSelector(selectContent);
   const isLargeText = useIsLargeText();
@@ -48,7 +49,12 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
     Keyboard.dismiss();
     if (nextIndex !== stepIndex) dispatch(storeDraftAnswers(draft, nextIndex));
   }
-  useBackButton(() => openStep(stepIndex - 1), useIsFocused() && stepIndex > 0);
+  useStepBack(() => openStep(stepIndex - 1), stepIndex > 0);
+
+  /** `useStepBack` would turn `goBack` into one step back. */
+  function closeBuilder(): void {
+    navigation.popToTop();
+  }
 
   function getAction(): AppButtonProps {
     if (stepIndex < LAST_STEP_INDEX) {
@@ -72,7 +78,12 @@ export function BuilderSteps({ draft, isStored }: BuilderStepsProps): ReactEleme
   }
 
   const header = (
-    <StepHeader stepIndex={stepIndex} stepCount={BUILDER_STEPS.length} title={BUILDER_STEPS[stepIndex].title}>
+    <StepHeader
+      stepIndex={stepIndex}
+      stepCount={BUILDER_STEPS.length}
+      title={BUILDER_STEPS[stepIndex].title}
+      onClose={closeBuilder}
+    >
       {isStored && (
         <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2} style={styles.saved}>
           Draft saved

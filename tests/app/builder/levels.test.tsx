@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
-import { ScreenStackItem } from 'react-native-screens';
+import { screen } from '@testing-library/react-native';
 
-import { createHero, expectChange, loadCharacters } from '@/tests/app/builder/support';
+import { createHero, expectChange, loadCharacters, swipeBack } from '@/tests/app/builder/support';
 import { openSheet } from '@/tests/app/sheet/support';
 import { findControl, pressControl } from '@/tests/support/render-app';
 import type { Character } from '@/types/character';
@@ -17,13 +16,6 @@ async function openEditBuild(character: Character) {
   await pressControl('More actions');
   await pressControl(/^Edit build/);
   return services;
-}
-
-/** Sends what iOS sends for a swipe back on the top screen, which differs if that screen prevents its removal. */
-async function swipeBack() {
-  const { props } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!;
-  const handleSwipe = props.preventNativeDismiss ? props.onNativeDismissCancelled : props.onDismissed;
-  await act(async () => handleSwipe({ nativeEvent: { dismissCount: 1 } }));
 }
 
 describe('Level up', () => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
 import { createSampleCharacter, type SampleCharacterOptions } from '@/dev/sample-characters';
 import type { StoredData } from '@/dev/stored-data';
@@ -41,4 +42,11 @@ export async function loadCharacters(services: Services) {
 
 export function expectChange(label: string, before: string, after: string) {
   expect(screen.getByLabelText(`${label}: from ${before} to ${after}`)).toBeOnTheScreen();
+}
+
+/** Sends what iOS sends for a swipe back on the top screen, which differs if that screen prevents its removal. */
+export async function swipeBack() {
+  const { props } = screen.UNSAFE_getAllByType(ScreenStackItem).at(-1)!;
+  const handleSwipe = props.preventNativeDismiss ? props.onNativeDismissCancelled : props.onDismissed;
+  await act(async () => handleSwipe({ nativeEvent: { dismissCount: 1 } }));
 }
