@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui/notice';
 import { usePaywall } from '@/hooks/use-paywall';
+import { useAppSelector } from '@/hooks/use-store';
 
 interface ReadOnlyNoticeProps {
   title?: string;
@@ -9,12 +10,16 @@ interface ReadOnlyNoticeProps {
 
 export function ReadOnlyNotice({ title = 'Read-only character' }: ReadOnlyNoticeProps): ReactElement {
   const openPaywall = usePaywall();
+  const isExpired = useAppSelector((state) => state.entitlement.isExpired);
+  const explanation = isExpired
+    ? "By this device's date, your subscription has ended. Go online to check, or subscribe again."
+    : 'Subscribe to edit and play more than your first character.';
   return (
     <Notice
       icon="lock-outline"
       tone="info"
       title={title}
-      message="Nothing is deleted. Subscribe to edit and play more than your first character."
+      message={`Nothing is deleted. ${explanation}`}
       onPress={() => openPaywall('characters')}
     />
   );

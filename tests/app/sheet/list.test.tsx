@@ -8,12 +8,14 @@ import { buildCharacter } from '@/tests/support/build-character';
 import {
   enterText,
   findControl,
+  launchApp,
   listControlNames,
   openTab,
   pressControl,
   resizeWindow,
   restartApp,
 } from '@/tests/support/render-app';
+import { createTestServices } from '@/tests/support/test-services';
 
 const fighter = {
   ...buildCharacter({ classLevels: { fighter: 1 }, abilities: { str: 15, con: 14 }, equippedItemIds: ['chain-mail'] }),
@@ -105,6 +107,19 @@ test('after a lapse only the first character can be played', async () => {
 
   expect(await findControl(/^Maelis,.*Read-only$/)).toBeOnTheScreen();
   expect(listControlNames().filter((name) => name.startsWith('Play '))).toEqual(['Play Brakka']);
+});
+
+test("a read-only Sheet says when only the device's date has ended the subscription", async () => {
+  const expiresAt = '2020-01-01T00:00:00.000Z';
+  const entitlement = { plan: 'yearly', expiresAt, lastVerifiedAt: expiresAt, isExpired: true } as const;
+  const services = createTestServices({ characters: [fighter, wizard], slices: { entitlement } });
+  services.billing.getEntitlement = () => Promise.reject(new Error('Network request failed'));
+  await launchApp(services);
+  await openTab('Characters');
+
+  await pressControl(/^Maelis,/);
+
+  expect(await findControl(/^Read-only character .*By this device's date/)).toBeOnTheScreen();
 });
 
 test('a list of 200 mounts only some cards, and search finds the last one', async () => {
