@@ -25,7 +25,7 @@ export const HUES = {
 } as const satisfies Record<string, Shades>;
 
 /** Colors of the surroundings: zenith, middle sky and horizon haze. */
-export const AMBIENCES = {
+const AMBIENCES = {
   navy: ['#050A20', '#142A5C', '#3F6BA8'],
   teal: ['#03141A', '#0C3D48', '#32868A'],
   violet: ['#0C0724', '#2C1C63', '#6D55B0'],
@@ -40,7 +40,7 @@ export const AMBIENCES = {
 } as const satisfies Record<string, Shades>;
 
 export const SPECTRUM = ['#FF3B3B', '#FF9226', '#FFE640', '#3FE06A', '#35A7FF', '#5B57FF', '#C94DFF'];
-export const RAMP_LENGTH = 256;
+const RAMP_LENGTH = 256;
 
 export type HueName = keyof typeof HUES;
 export type AmbienceName = keyof typeof AMBIENCES;

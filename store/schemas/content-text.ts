@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_LENGTHS } from '@/rules/homebrew/limits';
 
-export function createTextSchema(maxLength: number): z.ZodString {
+function createTextSchema(maxLength: number): z.ZodString {
   return z.string().max(maxLength, `Use at most ${maxLength} characters.`);
 }
 
