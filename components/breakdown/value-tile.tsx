@@ -21,6 +21,12 @@ interface ValueTileProps extends ValueSourceProps {
   isProficient?: boolean;
 }
 
+/** Voice control finds a tile by its visible `label`, so `description` must contain each of its words. */
+function prependMissingLabel(label: string, description: string): string {
+  const isContained = label.split(' ').every((word) => description.toLowerCase().includes(word.toLowerCase()));
+  return isContained ? description : `${label}: ${description}`;
+}
+
 /** A number that opens its breakdown. */
 export function ValueTile({
   sheet,
@@ -36,7 +42,7 @@ export function ValueTile({
     <Card
       isFlush
       isHighlighted={isProficient}
-      aria-label={text ? `${value.label} ${text}` : describeValue(value)}
+      aria-label={prependMissingLabel(label, text ? `${value.label} ${text}` : describeValue(value))}
       onPress={() => onOpenValue(valueKey)}
       style={[styles.tile, isCompact && styles.compactTile]}
     >

@@ -39,7 +39,7 @@ export function CoinPurse({ view: { character, isReadOnly } }: { view: Character
             key={kind}
             isFlush
             accessible
-            aria-label={`${COIN_NAMES[kind]} pieces, ${coins[kind]}`}
+            aria-label={`${COIN_NAMES[kind]} pieces, ${coins[kind]} ${kind.toUpperCase()}`}
             onPress={isReadOnly ? undefined : () => setOpenKind(kind)}
             style={[styles.coin, hasLongCount && styles.wideCoin]}
           >

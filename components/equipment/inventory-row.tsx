@@ -41,7 +41,7 @@ export function InventoryRow({ view: { character, isReadOnly }, line, onOpen }: 
   const equipChip = (
     <AppChip
       label={entry.isEquipped ? 'Equipped' : 'Equip'}
-      accessibilityLabel={`${entry.isEquipped ? 'Unequip' : 'Equip'} ${name}`}
+      accessibilityLabel={entry.isEquipped ? `Equipped: ${name}` : `Equip ${name}`}
       isSelected={entry.isEquipped}
       onPress={() => dispatch(equipItem(character.id, entry.id, !entry.isEquipped))}
     />

@@ -77,14 +77,14 @@ function DeathSaves({ sheet }: { sheet: Sheet }): ReactElement {
       <Grid columnCount={2} gap="sm">
         <AppButton
           label="Nat 1"
-          accessibilityLabel="Natural 1"
+          accessibilityLabel="Nat 1 on a death save"
           variant="danger"
           isCompact
           onPress={() => executeCommand({ type: 'deathSave', outcome: 'natural1' })}
         />
         <AppButton
           label="Nat 20"
-          accessibilityLabel="Natural 20"
+          accessibilityLabel="Nat 20 on a death save"
           variant="outlined"
           isCompact
           onPress={() => executeCommand({ type: 'deathSave', outcome: 'natural20' })}

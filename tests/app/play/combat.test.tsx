@@ -27,7 +27,7 @@ test('one more tap on the damage type applies Resistance', async () => {
 test('three failed death saves kill, and Undo takes the last one back', async () => {
   await openPlay(FIGHTER);
   await takeDamage(10);
-  await pressControls(/^Mark a failure/, 'Natural 1');
+  await pressControls(/^Mark a failure/, 'Nat 1 on a death save');
   expect(screen.getByRole('heading', { name: 'Dead' })).toBeOnTheScreen();
   await pressControl('Undo');
   expect(listControlNames()).toContain('Mark a failure, 1 so far');
@@ -50,7 +50,7 @@ test('a Short Rest previews the healing of a rolled Hit Die', async () => {
 test('a condition marks Disadvantage with its source', async () => {
   await openPlay(FIGHTER);
   await pressControls('Change conditions', 'Poisoned', 'Done');
-  expect(listControlNames()).toContain('Longsword attack +2, Disadvantage (Poisoned)');
+  expect(listControlNames()).toContain('To hit: Longsword attack +2, Disadvantage (Poisoned)');
 });
 
 test('a natural 20 doubles the damage dice', async () => {

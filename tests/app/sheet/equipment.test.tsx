@@ -88,7 +88,7 @@ test('an item is removed after a confirmation', async () => {
 describe('coins', () => {
   async function spendGold(amount: string) {
     await openEquipment({ ...fighter, coins: { ...fighter.coins, gp: 30 } });
-    await pressControl('Gold pieces, 30');
+    await pressControl('Gold pieces, 30 GP');
     await enterText('Amount', amount);
     await pressControl('Spend');
   }
@@ -96,7 +96,7 @@ describe('coins', () => {
   test('spending subtracts from the purse', async () => {
     await spendGold('12');
 
-    expect(await findControl('Gold pieces, 18')).toBeOnTheScreen();
+    expect(await findControl('Gold pieces, 18 GP')).toBeOnTheScreen();
   });
 
   test.each([
@@ -119,7 +119,7 @@ describe('custom items', () => {
     await pressControl('Make it +1');
     await pressControl('Save item');
     await pressControl('Back');
-    await pressControl(/^\+1 Longsword attack,? \+6/);
+    await pressControl(/^To hit: \+1 Longsword attack,? \+6/);
 
     expect(await screen.findByText('Item')).toBeOnTheScreen();
   });
