@@ -37,6 +37,13 @@ def test_a_short_secret_prevents_startup(environment):
     assert "ACCOUNT_HMAC_KEY must have at least 50 characters" in result.stderr
 
 
+def test_an_smtp_password_may_start_with_a_dollar_sign(environment):
+    environment |= {"EMAIL_HOST_PASSWORD": "$test-password"}
+    script = "from config.settings import production; print(production.EMAIL_HOST_PASSWORD)"
+
+    assert run_python(["-c", script], environment).stdout == "$test-password\n"
+
+
 def test_s3_variables_select_the_s3_backend(environment, refusing_port):
     environment |= {
         "S3_BUCKET": "portraits",
