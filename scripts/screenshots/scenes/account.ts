@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { type FakeStoreState, PLATFORM_STORE_KEY } from '@/dev/fakes/platform-store';
 import { TOKEN_KEY } from '@/dev/fakes/token-store';
 import { createSampleCharacter } from '@/dev/sample-characters';
-import { createDevSettingsEntry, type DevSettings } from '@/dev/settings';
+import { createDevSettingsEntry, DEV_SETTINGS_KEY, type DevSettings } from '@/dev/settings';
 import type { StoredData } from '@/dev/stored-data';
 import { findControl, tapControl } from '@/scripts/browser/device';
 import type { Scene } from '@/scripts/screenshots/scene';
@@ -38,6 +38,16 @@ async function writeStorageEntry(page: Page, entry: [string, string]): Promise<v
 
 function setStoreBehavior(page: Page, behavior: FakeStoreState['behavior']): Promise<void> {
   return writeStorageEntry(page, [PLATFORM_STORE_KEY, JSON.stringify({ behavior })]);
+}
+
+/** The fake store and the dev API read `key` before they answer, so their calls stay pending. */
+async function stallStorageRead(page: Page, key: string): Promise<void> {
+  await page.evaluate(`{
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      return key === ${JSON.stringify(key)} ? new Promise(() => {}) : getItem.call(this, key);
+    };
+  }; undefined`);
 }
 
 export const scenes: Scene[] = [
@@ -197,6 +207,41 @@ export const scenes: Scene[] = [
       await tapControl(page, 'Back');
       await tapControl(page, 'Characters', 'tab');
       await capture('lapsed');
+    },
+  },
+  {
+    name: 'account-loading-paywall',
+    storageEntries: [createSettingsEntry()],
+    async run({ page, capture }) {
+      await tapControl(page, 'Settings');
+      await stallStorageRead(page, PLATFORM_STORE_KEY);
+      await tapControl(page, 'Get Castquill Plus');
+      await page.getByText('Loading prices…').scrollIntoViewIfNeeded();
+      await capture('prices');
+    },
+  },
+  {
+    name: 'account-loading-purchase',
+    storageEntries: [createSettingsEntry()],
+    async run({ page, capture }) {
+      await tapControl(page, 'Settings');
+      await tapControl(page, 'Get Castquill Plus');
+      await stallStorageRead(page, DEV_SETTINGS_KEY);
+      await tapControl(page, /^Subscribe/);
+      await capture('verifying');
+    },
+  },
+  {
+    name: 'account-loading-sign-in',
+    data: { isPaid: true },
+    storageEntries: [createSettingsEntry()],
+    async run({ page, capture }) {
+      await tapControl(page, 'Settings');
+      await tapControl(page, /^Sync across/, 'switch');
+      await page.getByLabel('Email', { exact: true }).fill(EMAIL);
+      await stallStorageRead(page, DEV_SETTINGS_KEY);
+      await tapControl(page, 'Send code');
+      await capture('sending');
     },
   },
 ];

@@ -11,6 +11,8 @@ import type { HomebrewRecord } from '@/types/record';
 
 const BACKUP_BYTES = readFileSync('tests/fixtures/backup-v1.castquill.json');
 const FAIL_STORAGE_WRITES_SCRIPT = `void (Storage.prototype.setItem = () => { throw new Error('Storage is full'); })`;
+const STALL_FILE_READS_SCRIPT = 'void (Blob.prototype.arrayBuffer = () => new Promise(() => {}))';
+const STALL_FETCH_SCRIPT = 'void (window.fetch = () => new Promise(() => {}))';
 
 const [maelis] = createSampleCharacters();
 const [spell, identicalSpell] = createSampleHomebrew();
@@ -97,6 +99,22 @@ export const scenes: Scene[] = [
       await openPrint(page, fighter.name);
       await tapControl(page, 'Spell cards');
       await capture('cards');
+    },
+  },
+  {
+    name: 'backup-loading',
+    data: { characters: [maelis] },
+    async run({ page, capture }) {
+      await openBackup(page);
+      await page.evaluate(STALL_FILE_READS_SCRIPT);
+      await chooseFile(page, BACKUP_BYTES);
+      await capture('file');
+      await tapControl(page, 'Back');
+      await tapControl(page, 'Back');
+      await openPrint(page, maelis.name);
+      await page.evaluate(STALL_FETCH_SCRIPT);
+      await tapControl(page, 'Share PDF');
+      await capture('pdf');
     },
   },
 ];

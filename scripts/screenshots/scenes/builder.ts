@@ -1,7 +1,9 @@
 import { createSampleCharacter, createSampleCharacters } from '@/dev/sample-characters';
-import { tapControl } from '@/scripts/browser/device';
+import { findControl, tapControl } from '@/scripts/browser/device';
 import { openSheet, scrollToHeading } from '@/scripts/screenshots/character-steps';
 import type { Scene } from '@/scripts/screenshots/scene';
+import { connectSyncServer } from '@/scripts/screenshots/sync-server';
+import { createSampleHomebrew } from '@/dev/sample-homebrew';
 import type { Character } from '@/types/character';
 
 const [maelis] = createSampleCharacters();
@@ -167,6 +169,25 @@ export const scenes: Scene[] = [
       await tapControl(page, 'Close');
       await tapControl(page, 'Back');
       await capture('discard');
+    },
+  },
+  {
+    name: 'builder-not-found',
+    data: { isPaid: true, characters: [maelis], homebrew: createSampleHomebrew() },
+    async run({ page, capture }) {
+      const server = await connectSyncServer(page);
+      await openSheet(page, 'Maelis');
+      await tapControl(page, 'More actions');
+      await tapControl(page, /^Edit build/);
+      await tapControl(page, /^Species/);
+      await tapControl(page, 'About Mothkin');
+      server.deleteRecord('homebrew', 'mothkin');
+      await page.getByText('Not in your library').waitFor();
+      await capture('option');
+      await tapControl(page, 'Go back');
+      server.deleteRecord('character', maelis.id);
+      await findControl(page, 'Back to characters').waitFor();
+      await capture('character');
     },
   },
 ];

@@ -6,6 +6,7 @@ import { createSampleCharacter } from '@/dev/sample-characters';
 import { createSampleHomebrew } from '@/dev/sample-homebrew';
 import { findControl, tapControl } from '@/scripts/browser/device';
 import type { Scene } from '@/scripts/screenshots/scene';
+import { connectSyncServer } from '@/scripts/screenshots/sync-server';
 
 const homebrew = createSampleHomebrew();
 const keeper = {
@@ -185,6 +186,18 @@ export const scenes: Scene[] = [
       if (isWide) return;
       await tapControl(page, 'Preview the species');
       await capture('preview');
+    },
+  },
+  {
+    name: 'homebrew-not-found',
+    data: { homebrew, isPaid: true },
+    async run({ page, isWide, capture }) {
+      const server = await connectSyncServer(page);
+      await tapControl(page, 'Homebrew', 'tab');
+      await openEntry(page, 'Mothkin');
+      server.deleteRecord('homebrew', 'mothkin');
+      await page.getByText(isWide ? 'No homebrew matches' : 'Homebrew not found').waitFor();
+      await capture('entry');
     },
   },
 ];
