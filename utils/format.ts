@@ -22,3 +22,8 @@ export function formatDice(dice: Dice | undefined, bonus = 0): string {
 export function formatClassLevels(classes: { name: string; level: number }[]): string {
   return classes.map(({ name, level }) => `${name} ${level}`).join(' · ');
 }
+
+/** Replaces each space before a digit with a no-break space, so that "Ranger 3" wraps as one word. */
+export function preventBreakBeforeNumbers(text: string): string {
+  return text.replace(/ (?=\d)/g, '\u00A0');
+}

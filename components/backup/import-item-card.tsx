@@ -10,6 +10,7 @@ import { Tag } from '@/components/ui/tag';
 import { SPACING, type Tone } from '@/constants/theme';
 import type { ImportAction, ImportItem, ImportStatus } from '@/store/backup/preview';
 import type { UserRecord } from '@/types/record';
+import { preventBreakBeforeNumbers } from '@/utils/format';
 
 const STATUS_TAGS: Record<ImportStatus, { label: string; tone: Tone }> = {
   new: { label: 'New', tone: 'success' },
@@ -72,7 +73,7 @@ export function ImportItemCard({
       {isCollision && item.existing && (
         <AppText variant="caption" color="secondaryText">
           {`In the file: edited ${formatDate(item.record.updatedAt)}\n`}
-          {`Yours: ${existingSummary}, edited ${formatDate(item.existing.updatedAt)}`}
+          {preventBreakBeforeNumbers(`Yours: ${existingSummary}, edited ${formatDate(item.existing.updatedAt)}`)}
         </AppText>
       )}
       {actions.length > 1 && (

@@ -15,7 +15,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { getMaxHp } from '@/rules';
 import { selectPlaySheet, selectPlayState } from '@/store/play/selectors';
 import { selectIsReadOnly } from '@/store/sheet/selectors';
-import { formatClassLevels, formatCount } from '@/utils/format';
+import { formatClassLevels, formatCount, preventBreakBeforeNumbers } from '@/utils/format';
 
 function renderStat(icon: IconName, color: ColorName, text: string): ReactElement {
   return (
@@ -60,7 +60,7 @@ export function CharacterCard(props: RosterEntryProps): ReactElement | null {
     <RosterCard
       {...props}
       title={name}
-      subtitle={classLevels.replace(/ (?=\d)/g, '\u00A0')}
+      subtitle={preventBreakBeforeNumbers(classLevels)}
       label={label}
       accessory={isReadOnly ? <Icon name="lock-outline" color="secondaryText" /> : playButton}
     >

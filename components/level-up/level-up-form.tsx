@@ -21,7 +21,7 @@ import { storeCharacter } from '@/store/characters';
 import { selectContent } from '@/store/content';
 import { showToast } from '@/store/overlays';
 import type { Character, LevelEntry } from '@/types/character';
-import { formatClassLevels } from '@/utils/format';
+import { formatClassLevels, preventBreakBeforeNumbers } from '@/utils/format';
 
 export function LevelUpForm({ storedCharacter }: { storedCharacter: Character }): ReactElement {
   const dispatch = useAppDispatch();
@@ -67,7 +67,7 @@ export function LevelUpForm({ storedCharacter }: { storedCharacter: Character })
         <Emblem id={entry.classId} style={styles.emblem} />
         <Column isFlexible>
           <AppText variant="display">Level {nextLevel}</AppText>
-          <AppText color="secondaryText">{formatClassLevels(nextSheet.classes)}</AppText>
+          <AppText color="secondaryText">{preventBreakBeforeNumbers(formatClassLevels(nextSheet.classes))}</AppText>
         </Column>
       </Row>
       <LevelFields character={character} entry={entry} onChange={setEntry} />
