@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -10,15 +10,22 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useLayout } from '@/hooks/use-layout';
 
+/** The lowest window, for each unit of text scale, that fits the main button below the picture. */
+const MIN_HEIGHT_WITH_SCENE = 400;
+
 export function FirstCharacterPrompt({ onCreate }: { onCreate: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { isShort } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const hasScene = isShort || height >= MIN_HEIGHT_WITH_SCENE * fontScale;
   return (
     <ScrollColumn>
       <Column gap="lg" style={[styles.container, isShort && styles.shortContainer]}>
-        <Column isFlexible={isShort}>
-          <Emblem id="first-character" style={styles.scene} />
-        </Column>
+        {hasScene && (
+          <Column isFlexible={isShort}>
+            <Emblem id="first-character" style={styles.scene} />
+          </Column>
+        )}
         <Column gap="sm" isFlexible={isShort}>
           <AppText variant="title" role="heading" isCentered>
             Your story starts here
