@@ -19,6 +19,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { SPACING } from '@/constants/theme';
 import { useChoiceOptions } from '@/hooks/builder/use-choice-options';
 import { useContentIndex } from '@/hooks/builder/use-content-index';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
 import { type SpellSection, useSpellResults } from '@/hooks/use-spell-results';
 import type { Spell } from '@/types/spell';
@@ -29,6 +30,7 @@ export function SpellChoiceList(props: ChoiceEditorProps): ReactElement {
   const { definition, selectedIds } = props.choice;
   const index = useContentIndex();
   const { isWide, isShort, contentWidth } = useLayout();
+  const isLargeText = useIsLargeText();
   const { options, getPickStatus, addOption, toggleOption } = useChoiceOptions(props);
   const [query, setQuery] = useState('');
   const [isChosenOnly, setIsChosenOnly] = useState(false);
@@ -79,7 +81,7 @@ export function SpellChoiceList(props: ChoiceEditorProps): ReactElement {
     >
       <Row style={styles.controls}>
         <Column isFlexible>
-          <SearchField placeholder="Search spells" query={query} onChange={setQuery} />
+          <SearchField placeholder={isLargeText ? 'Search' : 'Search spells'} query={query} onChange={setQuery} />
         </Column>
         <AppChip label="Chosen" isSelected={isChosenOnly} onPress={() => setIsChosenOnly(!isChosenOnly)} />
       </Row>

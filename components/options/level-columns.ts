@@ -20,7 +20,7 @@ export interface ColumnGroup {
   columns: LevelColumn[];
 }
 
-export const EMPTY_CELL = '—';
+export const EMPTY_CELL = '–';
 export const TABLE_LEVELS = range(1, MAX_CHARACTER_LEVEL + 1);
 
 function createCountColumn(name: string, getCount: (level: number) => number): LevelColumn {

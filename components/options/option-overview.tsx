@@ -16,6 +16,8 @@ import { useLayout } from '@/hooks/use-layout';
 
 const HERO_HEIGHT = 236;
 const SHORT_HERO_HEIGHT = 150;
+/** A larger caption would push the name out of the shade and over the emblem. */
+const MAX_CAPTION_FONT_SCALE = 1.3;
 
 /** An option's emblem, name, summary and key facts. */
 export function OptionOverview({ option }: { option: TaggedOption }): ReactElement {
@@ -35,7 +37,7 @@ export function OptionOverview({ option }: { option: TaggedOption }): ReactEleme
             {name}
           </AppText>
           <Row isWrapping>
-            <AppText variant="strong" style={styles.caption}>
+            <AppText variant="strong" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE} style={styles.caption}>
               {formatOptionCaption(option, index)}
             </AppText>
             {source === 'homebrew' && <Tag label="Homebrew" />}

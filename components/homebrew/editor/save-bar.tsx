@@ -14,7 +14,9 @@ export function SaveBar(): ReactElement {
   const summary = messages.length === 1 ? messages[0] : `Fix the ${messages.length} marked fields.`;
   return (
     <>
-      {isSubmitted && messages.length > 0 && <FieldError message={`Not saved yet. ${summary}`} />}
+      {isSubmitted && messages.length > 0 && (
+        <FieldError message={`Not saved yet. ${summary}`} maxFontSizeMultiplier={1.4} />
+      )}
       <AppButton label={`Save ${kind}`} onPress={save} />
     </>
   );

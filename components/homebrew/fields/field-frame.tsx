@@ -5,12 +5,17 @@ import { AppText } from '@/components/ui/app-text';
 import { Column } from '@/components/ui/stack';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-export function FieldError({ message }: { message?: string }): ReactElement | null {
+interface FieldErrorProps {
+  message?: string;
+  maxFontSizeMultiplier?: number;
+}
+
+export function FieldError({ message, maxFontSizeMultiplier = 2 }: FieldErrorProps): ReactElement | null {
   useAnnouncement(message);
   if (!message) return null;
   return (
     <View aria-live="polite">
-      <AppText variant="caption" color="danger" role="alert">
+      <AppText variant="caption" color="danger" role="alert" maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {message}
       </AppText>
     </View>
