@@ -18,6 +18,7 @@ import { Column } from '@/components/ui/stack';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { SPACING } from '@/constants/theme';
 import { usePdfOutput } from '@/hooks/backup/use-pdf-output';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
@@ -55,6 +56,7 @@ interface PrintFormProps {
 export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
   const services = useServices();
   const { isWide } = useLayout();
+  const isLargeText = useIsLargeText();
   const { width, height } = useWindowDimensions();
   const hasTwoColumns = isWide && width > height;
   const content = useAppSelector(selectContent);
@@ -71,7 +73,8 @@ export function PrintForm({ character, sheet }: PrintFormProps): ReactElement {
   const footer = (
     <Grid columnCount={2} gap="sm">
       <AppButton
-        label="Share PDF"
+        label={isLargeText ? 'Share' : 'Share PDF'}
+        accessibilityLabel="Share PDF"
         variant="outlined"
         isCompact
         isDisabled={isDisabled}

@@ -8,6 +8,7 @@ import { ScrollColumn } from '@/components/ui/screen';
 import { Column } from '@/components/ui/stack';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
 
 /** The lowest window, for each unit of text scale, that fits the main button below the picture. */
@@ -16,6 +17,7 @@ const MIN_HEIGHT_WITH_SCENE = 400;
 export function FirstCharacterPrompt({ onCreate }: { onCreate: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { isShort } = useLayout();
+  const isLargeText = useIsLargeText();
   const { height, fontScale } = useWindowDimensions();
   const hasScene = isShort || height >= MIN_HEIGHT_WITH_SCENE * fontScale;
   return (
@@ -33,7 +35,11 @@ export function FirstCharacterPrompt({ onCreate }: { onCreate: () => void }): Re
           <AppText color="secondaryText" isCentered style={styles.message}>
             Five short steps, no book needed. Castquill does the math.
           </AppText>
-          <AppButton label="Create your first character" isCompact onPress={onCreate} />
+          <AppButton
+            label={isLargeText ? 'Create a character' : 'Create your first character'}
+            isCompact
+            onPress={onCreate}
+          />
           <AppButton
             label="Import from a file"
             variant="text"
