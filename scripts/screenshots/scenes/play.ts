@@ -157,6 +157,16 @@ export const scenes: Scene[] = [
     await tapControls(page, 'Close', /^Hit Points \d/, '8', /^Temp HP:/, /^Hit Points \d/);
     await capture('03-temporary');
   }),
+  createPlayScene('sorcerer', { name: 'Corvin', classLevels: { sorcerer: 5 } }, async ({ page, capture }) => {
+    await tapControls(page, /^Use Create.* 1 [Ss]lot/, 'Use Convert Slot to Points');
+    await capture('01-action-input');
+  }),
+  createPlayScene('active-spell', { name: 'Sister Odette', classLevels: { cleric: 5 } }, async ({ page, capture }) => {
+    await tapControls(page, 'Cast Spirit Guardians', /^Level 3 slot,/, 'Concentrating on Spirit Guardians');
+    await capture('01-own');
+    await tapControls(page, 'Close', 'Add an effect', /^Haste/, 'Haste');
+    await capture('02-from-ally');
+  }),
   {
     name: 'play-locked',
     data: {

@@ -57,6 +57,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'sheet-read-only',
+    // Without a subscription, only the first character can be edited.
+    data: { characters: [maelis, odette] },
+    async run({ page, capture }) {
+      await openSheet(page, odette.name);
+      await capture('stats');
+      await tapControl(page, 'Spells');
+      await capture('spells');
+      await tapControl(page, 'Features');
+      await scrollToHeading(page, 'Build', 'center');
+      await capture('build');
+      await tapControl(page, 'Story');
+      await capture('story');
+      await tapControl(page, 'More actions');
+      await capture('menu');
+    },
+  },
+  {
     name: 'sheet-prepare',
     data: { isPaid: true, characters: [maelis, odette] },
     async run({ page, isWide, capture }) {
