@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Button } from 'react-native-paper';
+import { ActivityIndicator, Button } from 'react-native-paper';
 
 import type { IconName } from '@/components/ui/icon';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TEXT_STYLES } from '@/constants/theme';
@@ -23,6 +23,11 @@ export interface AppButtonProps extends ButtonAction {
 }
 
 const PAPER_MODES = { primary: 'contained', outlined: 'outlined', text: 'text', danger: 'outlined' } as const;
+
+/** Replaces the spinner of Paper's `loading` prop, which has no accessible name. */
+function renderSpinner({ size, color }: { size: number; color: string }): ReactElement {
+  return <ActivityIndicator aria-label="Loading" size={size} color={color} />;
+}
 
 export function AppButton({
   label,
@@ -47,10 +52,9 @@ export function AppButton({
   return (
     <Button
       mode={PAPER_MODES[variant]}
-      icon={icon}
+      icon={isLoading ? renderSpinner : icon}
       onPress={onPress}
       disabled={isDisabled || isLoading}
-      loading={isLoading}
       compact={isCompact}
       buttonColor={variant === 'primary' ? palette.gold : undefined}
       textColor={textColors[variant]}
