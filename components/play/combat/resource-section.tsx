@@ -13,6 +13,7 @@ import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { useStartAction } from '@/hooks/play/use-perform-action';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
 import {
   findResourceAction,
@@ -26,6 +27,7 @@ import {
 import type { Sheet, SheetResource } from '@/types/sheet';
 
 const MIN_WIDTH_FOR_FULL_TITLE = 360;
+const SLOT_LEVEL_TITLE_WIDTH = 70;
 
 function SlotRow({ sheet, slot }: { sheet: Sheet; slot: SlotRef }): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
@@ -36,6 +38,7 @@ function SlotRow({ sheet, slot }: { sheet: Sheet; slot: SlotRef }): ReactElement
     <ListRow
       title={isPact ? 'Pact slots' : `Level ${pool.level}`}
       subtitle={isPact ? `Level ${pool.level} · Short Rest` : undefined}
+      minTextWidth={isPact ? undefined : SLOT_LEVEL_TITLE_WIDTH}
       onPress={() => openOverlay({ kind: 'breakdown', valueKey: isPact ? 'slots.pact' : 'slots.casterLevel' })}
       accessory={
         <CountControl
@@ -109,13 +112,15 @@ export function ResourceSection({ sheet }: { sheet: Sheet }): ReactElement {
     listSlotPools(playState, sheet).flatMap(({ slot }) => (slot.kind === 'slot' ? [slot.level] : [])),
   );
   const { contentWidth } = useLayout();
+  const isLargeText = useIsLargeText();
+  const fitsFullTitle = contentWidth >= MIN_WIDTH_FOR_FULL_TITLE && !isLargeText;
   const hasPactSlots = sheet.pactSlots.count > 0;
   const hasSlots = hasPactSlots || slotLevels.length > 0;
   const openCounterForm = (): void => openOverlay({ kind: 'newCounter' });
 
   return (
     <CollapsibleGroup
-      title={hasSlots && contentWidth >= MIN_WIDTH_FOR_FULL_TITLE ? 'Slots and resources' : 'Resources'}
+      title={hasSlots && fitsFullTitle ? 'Slots and resources' : 'Resources'}
       accessory={<IconAction icon="plus" label="Add a counter" color="goldText" onPress={openCounterForm} />}
     >
       {slotLevels.map((level) => (
