@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MatchSnippet } from '@/components/search/match-snippet';
+import { SuggestionButton } from '@/components/search/suggestion-button';
 import { AppText } from '@/components/ui/app-text';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -29,9 +30,7 @@ export function GlossarySearchResults({
   const entries = [...nameMatches, ...textMatches];
 
   if (entries.length === 0) {
-    const action = suggestion
-      ? { label: `Did you mean ${suggestion.title}?`, onPress: () => onSearch(suggestion.title) }
-      : { label: 'Clear search', onPress: () => onSearch('') };
+    const action = suggestion ? undefined : { label: 'Clear search', onPress: () => onSearch('') };
     return (
       <ScrollColumn>
         <EmptyState
@@ -39,7 +38,9 @@ export function GlossarySearchResults({
           title="No rules match"
           message="Try another word, or browse the categories."
           action={action}
-        />
+        >
+          {suggestion && <SuggestionButton suggestedQuery={suggestion.title} onSearch={onSearch} />}
+        </EmptyState>
       </ScrollColumn>
     );
   }

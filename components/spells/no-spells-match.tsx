@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SuggestionButton } from '@/components/search/suggestion-button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollColumn } from '@/components/ui/screen';
 import type { Spell } from '@/types/spell';
@@ -18,15 +19,12 @@ export function NoSpellsMatch({
   onClear,
 }: NoSpellsMatchProps): ReactElement {
   const clearAction = { label: 'Clear Filters', onPress: onClear };
-  const actions = suggestion
-    ? {
-        action: { label: `Did you mean ${suggestion.name}?`, onPress: () => onSearch(suggestion.name) },
-        secondaryAction: clearAction,
-      }
-    : { action: clearAction };
+  const actions = suggestion ? { secondaryAction: clearAction } : { action: clearAction };
   return (
     <ScrollColumn>
-      <EmptyState icon="book-search-outline" title="No spells match" message={message} {...actions} />
+      <EmptyState icon="book-search-outline" title="No spells match" message={message} {...actions}>
+        {suggestion && <SuggestionButton suggestedQuery={suggestion.name} onSearch={onSearch} />}
+      </EmptyState>
     </ScrollColumn>
   );
 }

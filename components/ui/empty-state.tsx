@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
@@ -10,22 +10,26 @@ import { useIsLargeText } from '@/hooks/use-large-text';
 import { useLayout } from '@/hooks/use-layout';
 import { usePalette } from '@/hooks/use-palette';
 
+const MAX_WIDTH = 400;
+
 interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;
   action?: ButtonAction;
   secondaryAction?: ButtonAction;
+  /** Shown between the message and the actions. */
+  children?: ReactNode;
 }
 
 /** The empty, error, locked or not-found state of a screen, with the next step. */
-export function EmptyState({ icon, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
+export function EmptyState({ icon, title, message, action, secondaryAction, children }: EmptyStateProps): ReactElement {
   const palette = usePalette();
-  const { isShort } = useLayout();
+  const { isShort, fontScale } = useLayout();
   const isLargeText = useIsLargeText();
   const isCramped = isShort || isLargeText;
   return (
-    <View style={[styles.container, isCramped && styles.cramped]}>
+    <View style={[styles.container, { maxWidth: MAX_WIDTH * fontScale }, isCramped && styles.cramped]}>
       {!isCramped && (
         <View style={styles.emblem}>
           <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
@@ -45,6 +49,7 @@ export function EmptyState({ icon, title, message, action, secondaryAction }: Em
       <AppText color="secondaryText" isCentered>
         {message}
       </AppText>
+      {children}
       {action && <AppButton {...action} style={styles.action} />}
       {secondaryAction && <AppButton {...secondaryAction} variant="text" />}
     </View>
@@ -59,7 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.sm,
     width: '100%',
-    maxWidth: 400,
     padding: SPACING.xl,
   },
   cramped: { padding: SPACING.md },
