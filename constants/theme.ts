@@ -86,6 +86,8 @@ export const WIDE_WINDOW_WIDTH = 768;
 export const RAIL_WIDTH = 88;
 /** The widest that a single column of text or a form grows. */
 export const MAX_COLUMN_WIDTH = 720;
+/** Play's two bottom bars share a line when each can be this wide. */
+export const MIN_PLAY_BAR_WIDTH = 320;
 
 export const TONE_COLORS = {
   gold: { foreground: 'goldText', background: 'goldTint' },

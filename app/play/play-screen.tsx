@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SyncBanner } from '@/components/account/sync-banner';
 import { CharacterGate } from '@/components/characters/character-gate';
@@ -26,8 +27,10 @@ function ActivePlay({ character }: { character: Character }): ReactElement | nul
       <DoubleTapGuard>
         <PlayPanes sheet={sheet} />
         <ConcentrationCheck sheet={sheet} />
-        <TurnEffectBar sheet={sheet} />
-        <LastActionBar sheet={sheet} />
+        <View style={styles.bars}>
+          <TurnEffectBar sheet={sheet} />
+          <LastActionBar sheet={sheet} />
+        </View>
       </DoubleTapGuard>
       <PlayOverlays characterId={character.id} />
     </Screen>
@@ -41,3 +44,7 @@ export function PlayScreen({ route }: ScreenProps<'Play'>): ReactElement {
     </CharacterGate>
   );
 }
+
+const styles = StyleSheet.create({
+  bars: { flexDirection: 'row', flexWrap: 'wrap' },
+});

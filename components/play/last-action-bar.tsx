@@ -5,7 +5,7 @@ import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { IconAction } from '@/components/ui/icon-action';
 import { Row } from '@/components/ui/stack';
-import { SPACING } from '@/constants/theme';
+import { MIN_PLAY_BAR_WIDTH, SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { useUndo } from '@/hooks/play/use-play-command';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -75,6 +75,6 @@ export function LastActionBar({ sheet }: { sheet: Sheet }): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, paddingRight: SPACING.sm },
+  bar: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_PLAY_BAR_WIDTH, borderTopWidth: 1, paddingRight: SPACING.sm },
   text: { flex: 1, minHeight: 50, justifyContent: 'center', paddingLeft: SPACING.lg },
 });

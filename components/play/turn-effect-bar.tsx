@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
 import { Column, Row } from '@/components/ui/stack';
-import { SPACING } from '@/constants/theme';
+import { MIN_PLAY_BAR_WIDTH, SPACING } from '@/constants/theme';
 import { usePlayCommand } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
 import { usePalette } from '@/hooks/use-palette';
@@ -36,5 +36,12 @@ export function TurnEffectBar({ sheet }: { sheet: Sheet }): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
+  bar: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_PLAY_BAR_WIDTH,
+    borderTopWidth: 1,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
 });
