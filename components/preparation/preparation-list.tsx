@@ -15,6 +15,7 @@ import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column } from '@/components/ui/stack';
 import { MIN_TOUCH_SIZE, SPACING } from '@/constants/theme';
 import type { Preparation } from '@/hooks/sheet/use-preparation';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { countColumns, useLayout } from '@/hooks/use-layout';
 import { type SpellSection, useSpellResults } from '@/hooks/use-spell-results';
 import type { ClassSpellcasting } from '@/types/sheet';
@@ -44,6 +45,7 @@ interface PreparationListProps {
 export function PreparationList({ casting, preparation, onOpenSpell }: PreparationListProps): ReactElement {
   const { mode, setMode, spells, getStatus, toggleSpell } = preparation;
   const { isShort, contentWidth, fontScale } = useLayout();
+  const isLargeText = useIsLargeText();
   // A low window has no detail pane, so the list has the full width.
   const columnCount = isShort ? countColumns(contentWidth, MIN_ROW_WIDTH * fontScale, SPACING.md) : 1;
   const [query, setQuery] = useState('');
@@ -54,6 +56,8 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
     const { isChecked, alwaysPreparedSource } = getStatus(spell.id);
     // Outside a search, the section heading gives the level.
     const category = isSearching ? formatLevelAndSchool(spell) : capitalize(spell.school);
+    // In large text both facts take two lines, and the detail page has the school.
+    const facts = isLargeText && !isSearching ? spell.castingTime : `${category} · ${spell.castingTime}`;
     const accessory = alwaysPreparedSource ? (
       <Column style={styles.lock}>
         <Icon name="lock-check" />
@@ -68,9 +72,7 @@ export function PreparationList({ casting, preparation, onOpenSpell }: Preparati
     return (
       <SpellListItem
         spell={spell}
-        subtitle={
-          alwaysPreparedSource ? `Always prepared · ${alwaysPreparedSource}` : `${category} · ${spell.castingTime}`
-        }
+        subtitle={alwaysPreparedSource ? `Always prepared · ${alwaysPreparedSource}` : facts}
         snippetQuery={snippetQuery}
         isSelected={isChecked}
         accessory={accessory}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AppButton } from '@/components/ui/app-button';
 import { AppText } from '@/components/ui/app-text';
@@ -8,6 +9,9 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { ClassSpellcasting } from '@/types/sheet';
 import { formatCount } from '@/utils/format';
+
+/** The window height, divided by the font scale, below which the list would show a single row above the hint. */
+const MIN_HEIGHT_FOR_HINT = 300;
 
 interface PreparationStatusProps {
   casting: ClassSpellcasting;
@@ -40,6 +44,10 @@ export function PreparationStatus({
 }: PreparationStatusProps): ReactElement {
   const navigation = useAppNavigation();
   const [title, hint] = mode === 'copy' ? describeSpellbook(casting) : describePreparedCount(casting);
+  const { height, fontScale } = useWindowDimensions();
+  const isCramped = height / fontScale < MIN_HEIGHT_FOR_HINT;
+  // The cost of copying stays, because no other text gives it.
+  const message = refusalReason ?? (isCramped && mode !== 'copy' ? undefined : hint);
   useAnnouncement(refusalReason);
   return (
     <Row gap="md">
@@ -47,16 +55,18 @@ export function PreparationStatus({
         <AppText variant="strong" color={refusalReason ? 'danger' : 'text'} maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        <AppText
-          variant="caption"
-          color={refusalReason ? 'danger' : 'secondaryText'}
-          role={refusalReason ? 'alert' : undefined}
-          maxFontSizeMultiplier={1.4}
-        >
-          {refusalReason ?? hint}
-        </AppText>
+        {message !== undefined && (
+          <AppText
+            variant="caption"
+            color={refusalReason ? 'danger' : 'secondaryText'}
+            role={refusalReason ? 'alert' : undefined}
+            maxFontSizeMultiplier={1.2}
+          >
+            {message}
+          </AppText>
+        )}
       </Column>
-      <AppButton label="Done" onPress={() => navigation.goBack()} />
+      <AppButton label="Done" isCompact={isCramped} onPress={() => navigation.goBack()} />
     </Row>
   );
 }
