@@ -23,7 +23,7 @@ export function FeatureSection({ title, features = [], otherNames = [] }: Featur
           <FeatureRow key={feature.id} feature={feature} subtitle={feature.sourceLabel} />
         ))}
         {otherNames.length > 0 && (
-          <ListRow title={otherNames.join(', ')} subtitle="Proficiencies, defenses or spells" />
+          <ListRow title={otherNames.join(', ')} subtitle="Other benefits" />
         )}
       </RowGroup>
     </Section>
