@@ -14,14 +14,14 @@ import { formatClassLevels } from '@/utils/format';
 const MIN_WIDTH_FOR_ICON = 360;
 
 export function PlayHeader({ name, sheet }: { name: string; sheet: Sheet }): ReactElement {
-  const { contentWidth } = useLayout();
+  const { contentWidth, fontScale } = useLayout();
   const openOverlay = useOpenOverlay();
   return (
     <ScreenHeader title={name} subtitle={formatClassLevels(sheet.classes)}>
       <IconAction icon="history" label="Log" onPress={() => openOverlay({ kind: 'log' })} />
       <AppButton
         label="Rest"
-        icon={contentWidth >= MIN_WIDTH_FOR_ICON ? 'campfire' : undefined}
+        icon={contentWidth >= MIN_WIDTH_FOR_ICON * fontScale ? 'campfire' : undefined}
         variant="outlined"
         isCompact
         onPress={() => openOverlay({ kind: 'rest' })}

@@ -14,6 +14,7 @@ import { SPACING } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/play/use-open-overlay';
 import { usePlayCommand, useUndo } from '@/hooks/play/use-play-command';
 import { usePlayState } from '@/hooks/play/use-play-state';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 import { useAppSelector } from '@/hooks/use-store';
 import { DEATH_SAVE_LIMIT, listSelfRescueActions } from '@/rules';
@@ -26,9 +27,10 @@ const DEATH_SAVE_COUNTERS = [
 ] as const;
 
 function StatusHeading({ icon, title, message }: { icon: IconName; title: string; message: string }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row gap="md">
-      <Icon name={icon} size={28} color="danger" />
+      {!isLargeText && <Icon name={icon} size={28} color="danger" />}
       <Column isFlexible>
         <AppText variant="heading" role="heading">
           {title}

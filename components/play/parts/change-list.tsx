@@ -21,10 +21,12 @@ export function ChangeList({ changes, emptyMessage }: ChangeListProps): ReactEle
       {changes.map((change, index) => (
         <Row key={index} role="group" accessible aria-label={formatStateChange(change)} isWrapping style={styles.row}>
           <AppText style={styles.label}>{change.label}</AppText>
-          {'before' in change && <AppText color="secondaryText">{change.before} →</AppText>}
-          <AppText variant="strong" color="goldText">
-            {'event' in change ? upperFirst(change.event) : change.after}
-          </AppText>
+          <Row>
+            {'before' in change && <AppText color="secondaryText">{change.before} →</AppText>}
+            <AppText variant="strong" color="goldText">
+              {'event' in change ? upperFirst(change.event) : change.after}
+            </AppText>
+          </Row>
         </Row>
       ))}
     </Card>

@@ -8,12 +8,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { ModalSheet } from '@/components/ui/modal-sheet';
 import { RowGroup } from '@/components/ui/row-group';
 import { useUndo } from '@/hooks/play/use-play-command';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectCanUndo, selectPlayLog } from '@/store/play/log';
 
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
 
 export function LogSheet({ sheet: { characterId }, onClose }: OverlayProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const undo = useUndo(characterId);
   const { entries } = useAppSelector((state) => selectPlayLog(state, characterId));
   const canUndo = useAppSelector((state) => selectCanUndo(state, characterId));
@@ -24,7 +26,14 @@ export function LogSheet({ sheet: { characterId }, onClose }: OverlayProps): Rea
       subtitle="Since you opened the app"
       trailing={
         entries.length > 0 && (
-          <AppButton label="Undo" icon="undo" variant="outlined" isCompact isDisabled={!canUndo} onPress={undo} />
+          <AppButton
+            label="Undo"
+            icon={isLargeText ? undefined : 'undo'}
+            variant="outlined"
+            isCompact
+            isDisabled={!canUndo}
+            onPress={undo}
+          />
         )
       }
       onClose={onClose}
@@ -46,11 +55,13 @@ export function LogSheet({ sheet: { characterId }, onClose }: OverlayProps): Rea
             <ListRow
               key={id}
               title={title}
-              subtitle={changes.join('\n')}
+              subtitle={(isLargeText ? [...changes, TIME_FORMAT.format(time)] : changes).join('\n')}
               trailing={
-                <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
-                  {TIME_FORMAT.format(time)}
-                </AppText>
+                !isLargeText && (
+                  <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1.2}>
+                    {TIME_FORMAT.format(time)}
+                  </AppText>
+                )
               }
             />
           ))}
