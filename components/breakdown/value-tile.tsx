@@ -64,7 +64,7 @@ export function ValueTile({
           </AppText>
         )}
       </Row>
-      <AppText variant="label" color="secondaryText" isCentered maxFontSizeMultiplier={1.2} style={styles.label}>
+      <AppText variant="label" color="secondaryText" isCentered maxFontSizeMultiplier={1.1} style={styles.label}>
         {label}
       </AppText>
     </Card>

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ValueTile } from '@/components/breakdown/value-tile';
 import { formatWeight } from '@/components/equipment/item-format';
 import { AppText } from '@/components/ui/app-text';
-import { Grid } from '@/components/ui/grid';
 import { Notice } from '@/components/ui/notice';
-import { Column } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { RADIUS } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import type { CharacterView } from '@/store/sheet/selectors';
@@ -29,7 +28,8 @@ export function EquipmentSummary({ view: { character, sheet }, onOpenValue }: Eq
 
   return (
     <Column gap="sm">
-      <Grid columnCount={3} gap="sm">
+      {/* Each tile grows from the width of its text, because the capacity is wider than a third in large text. */}
+      <Row>
         <ValueTile {...source} valueKey="ac" label="Armor" />
         <ValueTile
           {...source}
@@ -38,7 +38,7 @@ export function EquipmentSummary({ view: { character, sheet }, onOpenValue }: Eq
           text={`${attunedCount} / ${attunementLimit.total}`}
         />
         <ValueTile {...source} valueKey="carry.capacity" label="Capacity" text={formatWeight(capacity.total)} />
-      </Grid>
+      </Row>
       <View style={[styles.track, { backgroundColor: palette.surfaceRaised }]}>
         <View
           style={[

@@ -64,7 +64,7 @@ export function SpellPage({ spell, onBack }: SpellPageProps): ReactElement {
       </ScrollView>
       <Row style={[styles.bar, isPastArt && { backgroundColor: palette.background, borderColor: palette.outline }]}>
         {onBack && <IconAction icon="chevron-left" label="Back" isOnArt={!isPastArt} onPress={onBack} />}
-        <AppText variant="title" numberOfLines={1} aria-hidden style={styles.barTitle}>
+        <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} aria-hidden style={styles.barTitle}>
           {isPastArt ? spell.name : ''}
         </AppText>
         <IconAction

@@ -4,9 +4,12 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { IconAction } from '@/components/ui/icon-action';
 import { FONTS, RADIUS, SPACING } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 
 const MAX_QUERY_LENGTH = 100;
+/** A longer placeholder is clipped in a 320-point window with large text. */
+const MAX_LARGE_PLACEHOLDER_LENGTH = 20;
 
 interface SearchFieldProps {
   placeholder: string;
@@ -16,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ placeholder, query, onChange }: SearchFieldProps): ReactElement {
   const palette = usePalette();
+  const isLargeText = useIsLargeText();
   return (
     <View
       style={[styles.field, { backgroundColor: palette.surface, borderColor: query ? palette.gold : palette.outline }]}
@@ -24,7 +28,7 @@ export function SearchField({ placeholder, query, onChange }: SearchFieldProps):
       <TextInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={isLargeText && placeholder.length > MAX_LARGE_PLACEHOLDER_LENGTH ? 'Search' : placeholder}
         placeholderTextColor={palette.secondaryText}
         selectionColor={palette.gold}
         value={query}

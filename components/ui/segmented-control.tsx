@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
-import { FONTS, RADIUS } from '@/constants/theme';
+import { FONTS, RADIUS, WIDE_WINDOW_WIDTH } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
 const NARROW_SEGMENT_WIDTH = 110;
@@ -19,7 +19,10 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
-  const hasNarrowSegments = useWindowDimensions().width / options.length < NARROW_SEGMENT_WIDTH;
+  const { width } = useWindowDimensions();
+  // In a wide window the control can be in one of two panes.
+  const paneWidth = width >= WIDE_WINDOW_WIDTH ? width / 2 : width;
+  const hasNarrowSegments = paneWidth / options.length < NARROW_SEGMENT_WIDTH;
   return (
     <SegmentedButtons
       value={value}
@@ -52,5 +55,5 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: SEGMENT_RADIUS,
     borderBottomRightRadius: SEGMENT_RADIUS,
   },
-  label: { fontSize: 14, marginVertical: 2, marginHorizontal: -12, maxWidth: 'auto' },
+  label: { fontSize: 14, marginVertical: 2, marginHorizontal: -15, maxWidth: 'auto' },
 });
