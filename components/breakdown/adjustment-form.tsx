@@ -43,7 +43,7 @@ export function AdjustmentForm({ step, onSave, onCancel }: AdjustmentFormProps):
         control={control}
         name="label"
         label="Where it comes from"
-        placeholder="Blessing of the shrine"
+        placeholder="Shrine blessing"
         maxLength={MAX_LABEL_LENGTH}
         returnKeyType="done"
       />
