@@ -7,8 +7,8 @@ import { Column, Row } from '@/components/ui/stack';
 import { type ColorName, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 
-/** Leaves room for four 44-point controls beside the text in a 320-point window. */
-const DEFAULT_MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 110;
+const MIN_SHORT_TEXT_WIDTH = 70;
 
 export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'> {
   title: string;
@@ -22,8 +22,8 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-label'
   trailing?: ReactNode;
   /** A control of its own at the end, outside the pressable area. It moves to its own line rather than squeeze the text. */
   accessory?: ReactNode;
-  /** The width that the text keeps beside `accessory`, at a font scale of 1. Lower it for a title known to be short. */
-  minTextWidth?: number;
+  /** The title has about seven letters, so a wide `accessory` can stay beside it. */
+  hasShortTitle?: boolean;
   hasChevron?: boolean;
   color?: ColorName;
   isDisabled?: boolean;
@@ -38,7 +38,7 @@ export function ListRow({
   badge,
   trailing,
   accessory,
-  minTextWidth = DEFAULT_MIN_TEXT_WIDTH,
+  hasShortTitle,
   hasChevron,
   color,
   isDisabled,
@@ -47,6 +47,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
+  const minTextWidth = hasShortTitle ? MIN_SHORT_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const contentStyle = [styles.content, { flexBasis: minTextWidth * fontScale }];
   const titleText = (
     <AppText

@@ -27,7 +27,6 @@ import {
 import type { Sheet, SheetResource } from '@/types/sheet';
 
 const MIN_WIDTH_FOR_FULL_TITLE = 360;
-const SLOT_LEVEL_TITLE_WIDTH = 70;
 
 function SlotRow({ sheet, slot }: { sheet: Sheet; slot: SlotRef }): ReactElement {
   const executeCommand = usePlayCommand(sheet.characterId);
@@ -38,7 +37,7 @@ function SlotRow({ sheet, slot }: { sheet: Sheet; slot: SlotRef }): ReactElement
     <ListRow
       title={isPact ? 'Pact slots' : `Level ${pool.level}`}
       subtitle={isPact ? `Level ${pool.level} · Short Rest` : undefined}
-      minTextWidth={isPact ? undefined : SLOT_LEVEL_TITLE_WIDTH}
+      hasShortTitle={!isPact}
       onPress={() => openOverlay({ kind: 'breakdown', valueKey: isPact ? 'slots.pact' : 'slots.casterLevel' })}
       accessory={
         <CountControl

@@ -62,6 +62,7 @@ export function HitDicePicker({ sheet, playState, rolls, isComplete, onChange }:
         <ListRow
           key={index}
           title={`Heals ${getHitDieHealing(sheet, hitDie)}`}
+          hasShortTitle
           subtitle={`Your d${hitDie.size} roll`}
           accessory={
             <Row gap="xs">

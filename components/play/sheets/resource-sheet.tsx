@@ -41,6 +41,7 @@ export function ResourceSheet({
       <RowGroup>
         <ListRow
           title="Left"
+          hasShortTitle
           accessory={
             <CountControl
               name={name}
