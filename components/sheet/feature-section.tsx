@@ -22,9 +22,7 @@ export function FeatureSection({ title, features = [], otherNames = [] }: Featur
         {features.map((feature) => (
           <FeatureRow key={feature.id} feature={feature} subtitle={feature.sourceLabel} />
         ))}
-        {otherNames.length > 0 && (
-          <ListRow title={otherNames.join(', ')} subtitle="Other benefits" />
-        )}
+        {otherNames.length > 0 && <ListRow title={otherNames.join(', ')} subtitle="Other benefits" />}
       </RowGroup>
     </Section>
   );
