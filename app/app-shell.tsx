@@ -2,17 +2,14 @@ import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Portal, useTheme } from 'react-native-paper';
 
+import { AppHosts } from '@/app/app-hosts';
 import { ErrorBoundary } from '@/app/error-boundary';
 import { createLinkingOptions } from '@/app/navigation/linking';
 import { RootNavigator } from '@/app/navigation/root-navigator';
 import { ThemeProvider } from '@/app/theme-provider';
 import { THEMES } from '@/app/themes';
-import { usePreload } from '@/app/use-preload';
-import { AccountHost } from '@/components/account/account-host';
-import { TextDiceRollSheet } from '@/components/dice/text-dice-roll-sheet';
-import { RuleSheet } from '@/components/glossary/rule-sheet';
-import { SystemSearchIndexer } from '@/components/spells/system-search-indexer';
 import { StorageAlerts } from '@/components/storage/storage-alerts';
+import { Deferred } from '@/components/ui/deferred';
 import { Toast } from '@/components/ui/toast';
 import { useServices } from '@/hooks/use-services';
 import { useAppSelector } from '@/hooks/use-store';
@@ -25,10 +22,9 @@ function ThemedNavigation(): ReactElement {
       {/* A host inside the container lets sheets and dialogs navigate. */}
       <Portal.Host>
         <RootNavigator />
-        <RuleSheet />
-        <TextDiceRollSheet />
-        <AccountHost />
-        <SystemSearchIndexer />
+        <Deferred>
+          <AppHosts />
+        </Deferred>
       </Portal.Host>
     </NavigationContainer>
   );
@@ -37,7 +33,6 @@ function ThemedNavigation(): ReactElement {
 export function AppShell(): ReactElement {
   const { crashReporter } = useServices();
   const themePreference = useAppSelector((state) => state.preferences.theme);
-  usePreload();
   return (
     <ThemeProvider preference={themePreference}>
       <StorageAlerts>
