@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { PinnedAlert } from '@/components/storage/pinned-alert';
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { ProblemText } from '@/store/backup/problems';
@@ -12,6 +11,13 @@ interface FailureNoticeProps extends ProblemText {
 
 export function FailureNotice({ title, message, isPinned }: FailureNoticeProps): ReactElement {
   useAnnouncement(`${title}. ${message}`);
-  const props = { icon: 'alert-circle-outline', title, message: `${message} Nothing was imported.` } as const;
-  return isPinned ? <PinnedAlert {...props} /> : <Notice {...props} tone="danger" />;
+  return (
+    <Notice
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title}
+      message={`${message} Nothing was imported.`}
+      isPinned={isPinned}
+    />
+  );
 }

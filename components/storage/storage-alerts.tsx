@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PinnedAlert } from '@/components/storage/pinned-alert';
+import { Notice } from '@/components/ui/notice';
 import { MAX_COLUMN_WIDTH, SPACING } from '@/constants/theme';
 import { usePalette } from '@/hooks/use-palette';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -36,14 +36,18 @@ export function StorageAlerts({ children }: StorageAlertsProps): ReactElement {
       {hasAlert && (
         <View style={[styles.alert, { marginTop: insets.top }]}>
           {hasWriteFailed ? (
-            <PinnedAlert
+            <Notice
+              isPinned
+              tone="danger"
               icon="content-save-alert-outline"
               title="Your latest changes aren't saved"
               message="Free up space before you close Castquill."
               action={{ label: 'Retry', onPress: () => void dispatch(flushStorage()) }}
             />
           ) : (
-            <PinnedAlert
+            <Notice
+              isPinned
+              tone="danger"
               icon="database-alert-outline"
               title={`${formatCount(reportedValues.length, 'saved item')} couldn't be opened`}
               message={describeUnreadableValues(reportedValues)}

@@ -11,6 +11,7 @@ import { useIsLargeText } from '@/hooks/use-large-text';
 import { usePalette } from '@/hooks/use-palette';
 
 const MIN_WIDTH_FOR_INLINE_ACTION = 360;
+const MAX_PINNED_FONT_SCALE = 1.3;
 
 interface NoticeProps {
   icon: IconName;
@@ -19,25 +20,34 @@ interface NoticeProps {
   tone?: Tone;
   /** A button at the end, or under the text in a narrow window. */
   action?: ButtonAction;
+  /** For a notice outside any scroll view: it limits its text size and keeps `action` inline, so that it stays low. */
+  isPinned?: boolean;
   /** Makes the whole notice a button. Use it instead of `action`. */
   onPress?: () => void;
 }
 
-export function Notice({ icon, title, message, tone = 'gold', action, onPress }: NoticeProps): ReactElement {
+export function Notice({ icon, title, message, tone = 'gold', action, isPinned, onPress }: NoticeProps): ReactElement {
   const palette = usePalette();
   const { foreground, background } = TONE_COLORS[tone];
   const borderColor = tone === 'gold' ? palette.gold : palette[foreground];
   const { width, fontScale } = useWindowDimensions();
   const isLargeText = useIsLargeText();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_ACTION;
+  const isNarrow = !isPinned && width / fontScale < MIN_WIDTH_FOR_INLINE_ACTION;
+  const textProps = isPinned && { maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE };
   const button = action && <AppButton {...action} variant="text" isCompact style={isNarrow && styles.buttonBelow} />;
   return (
     <Card onPress={onPress} aria-live="polite" style={{ backgroundColor: palette[background], borderColor }}>
       <Row gap="md">
         {!isLargeText && <Icon name={icon} color={foreground} />}
         <Column isFlexible>
-          <AppText variant="strong">{title}</AppText>
-          {message ? <AppText variant="caption">{message}</AppText> : null}
+          <AppText variant="strong" {...textProps}>
+            {title}
+          </AppText>
+          {message ? (
+            <AppText variant="caption" {...textProps}>
+              {message}
+            </AppText>
+          ) : null}
         </Column>
         {!isNarrow && button}
         {onPress && <Icon name="chevron-right" color="text" />}
