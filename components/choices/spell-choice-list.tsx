@@ -37,7 +37,7 @@ export function SpellChoiceList(props: ChoiceEditorProps): ReactElement {
   const [openSpell, setOpenSpell] = useState<Spell>();
   const optionsById = keyBy(options, 'id');
   const spells = (isChosenOnly ? selectedIds : options.map(({ id }) => id)).flatMap((id) => index.spells.get(id) ?? []);
-  const { sections, suggestion } = useSpellResults(spells, query, EMPTY_SPELL_FILTERS);
+  const { sections, suggestion, searchKey } = useSpellResults(spells, query, EMPTY_SPELL_FILTERS);
   const hasPane = isWide && !isShort;
   const paneSpell = openSpell ?? sections.at(0)?.spells[0];
   const openOption = openSpell && optionsById[openSpell.id];
@@ -89,7 +89,7 @@ export function SpellChoiceList(props: ChoiceEditorProps): ReactElement {
         <SpellSectionList
           sections={sections}
           columnCount={isWide && !hasPane ? 2 : 1}
-          scrollKey={`${isChosenOnly}/${query}`}
+          scrollKey={`${isChosenOnly}/${searchKey}`}
           renderSpell={renderSpell}
           footer={<CreateHomebrewButton kind="spell" classId={classId} />}
         />

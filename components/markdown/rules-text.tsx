@@ -78,8 +78,8 @@ const renderList: RenderFunction = (node, children) => (
     {children}
   </Column>
 );
-const renderCell: RenderFunction = (node, children, [, , table]) => (
-  <MarkdownTableCell key={node.key} table={table} columnIndex={node.index}>
+const renderCell: RenderFunction = (node, children) => (
+  <MarkdownTableCell key={node.key} columnIndex={node.index}>
     {children}
   </MarkdownTableCell>
 );

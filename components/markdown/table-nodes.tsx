@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ASTNode } from 'react-native-markdown-display';
 
@@ -18,6 +18,8 @@ interface ColumnSize {
   flex: number;
   minWidth: number;
 }
+
+const ColumnSizesContext = createContext<ColumnSize[]>([]);
 
 function getNodeText(node: ASTNode): string {
   return node.type === 'text' ? node.content : node.children.map(getNodeText).join('');
@@ -49,7 +51,7 @@ export function MarkdownTable({ table, children }: { table: ASTNode; children: R
   return (
     <TableFrame>
       <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={[styles.rows, { minWidth }]}>
-        {children}
+        <ColumnSizesContext value={columnSizes}>{children}</ColumnSizesContext>
       </ScrollView>
     </TableFrame>
   );
@@ -70,14 +72,12 @@ export function TableRow({ isHeader, children }: { isHeader: boolean; children: 
 }
 
 interface MarkdownTableCellProps {
-  table: ASTNode;
   columnIndex: number;
   children: ReactNode;
 }
 
-export function MarkdownTableCell({ table, columnIndex, children }: MarkdownTableCellProps): ReactElement {
-  const { fontScale } = useLayout();
-  return <View style={[styles.cell, calculateColumnSize(table, columnIndex, fontScale)]}>{children}</View>;
+export function MarkdownTableCell({ columnIndex, children }: MarkdownTableCellProps): ReactElement {
+  return <View style={[styles.cell, use(ColumnSizesContext)[columnIndex]]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
