@@ -2,6 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { officialContent } from '@/data/content';
 import { applySuggestedPicks, deriveSheet, listChoiceOptions, type ChoiceOption } from '@/rules';
+import { collectBuild } from '@/rules/progression/collect-build';
+import { findFeatProblem } from '@/rules/progression/prerequisites';
 import { buildSheet, getChoice, getTotal } from '@/tests/rules/fixtures/sheets';
 import { buildCharacter, type CharacterOptions } from '@/tests/support/build-character';
 
@@ -86,6 +88,13 @@ describe('unavailable options', () => {
 });
 
 describe('prerequisites', () => {
+  it('names every unmet requirement of a feat', () => {
+    const [grappler] = officialContent.feats.filter(({ id }) => id === 'grappler');
+    const build = collectBuild(buildCharacter({ classLevels: { fighter: 1 } }), officialContent);
+    const position = { index: build.choices.length, characterLevel: 1 };
+    expect(findFeatProblem(build, position, grappler)).toBe('Requires level 4 and Strength or Dexterity 13.');
+  });
+
   it.each([
     [2, undefined],
     [1, 'Requires Warlock level 2.'],
