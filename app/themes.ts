@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
 import { DefaultTheme as basePaperTheme, type MD3Theme } from 'react-native-paper';
 
-import { FONTS, type Palette, PALETTES } from '@/constants/theme';
+import { BACKDROP_COLOR, FONTS, type Palette, PALETTES } from '@/constants/theme';
 
 function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
   const { surface } = palette;
@@ -41,7 +41,7 @@ function createPaperTheme(palette: Palette, isDark: boolean): MD3Theme {
       inverseSurface: palette.text,
       inverseOnSurface: palette.background,
       inversePrimary: palette.background,
-      backdrop: 'rgba(0, 0, 0, 0.6)',
+      backdrop: BACKDROP_COLOR,
       elevation: {
         level0: 'transparent',
         level1: surface,

@@ -55,6 +55,9 @@ export const ART_COLORS = {
   hitPointGradient: ['#5C1414', '#A82424'],
 } as const;
 
+/** Dims the screen behind a sheet or a dialog, in both themes. */
+export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.6)';
+
 /** Each weight is a family of its own, because Android does not pick a loaded font by `fontWeight`. */
 export const FONTS = {
   display: 'Cinzel_700Bold',

@@ -66,7 +66,7 @@ export function RosterCard({
           >
             {!isLargeText && <CharacterPortrait character={character} size={isCompact ? 60 : 72} />}
             <Column isFlexible style={styles.details}>
-              <AppText variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+              <AppText variant="heading" numberOfLines={2}>
                 {title}
               </AppText>
               <AppText variant="caption" color="secondaryText" numberOfLines={2} maxFontSizeMultiplier={1.5}>

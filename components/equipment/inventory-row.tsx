@@ -46,11 +46,10 @@ export function InventoryRow({ view: { character, isReadOnly }, line, onOpen }: 
       onPress={() => dispatch(equipItem(character.id, entry.id, !entry.isEquipped))}
     />
   );
-  const ItemRow = canEquip ? ListRow : ListRow;
 
   return (
     <Column>
-      <ItemRow
+      <ListRow
         title={formatQuantity(name, entry.quantity)}
         subtitle={describeLine(line)}
         leading={<ItemIcon item={item} isActive={entry.isEquipped} />}

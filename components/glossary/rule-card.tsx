@@ -27,7 +27,7 @@ export function RuleCard({ entryId, hidesCategory }: RuleCardProps): ReactElemen
               Rule · {entry.category}
             </AppText>
           )}
-          <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
+          <AppText variant="heading" role="heading" style={styles.title}>
             {entry.title}
           </AppText>
         </Column>

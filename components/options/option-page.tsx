@@ -5,7 +5,6 @@ import { HomebrewEntryButton } from '@/components/homebrew/homebrew-entry-button
 import type { TaggedOption } from '@/components/options/option-entries';
 import { OptionOverview } from '@/components/options/option-overview';
 import { OptionRules } from '@/components/options/option-rules';
-import { Deferred } from '@/components/ui/deferred';
 
 interface OptionPageProps {
   option: TaggedOption;
@@ -20,10 +19,10 @@ export function OptionPage({ option, isSingleColumn }: OptionPageProps): ReactEl
       isSingleColumn={isSingleColumn}
       primary={<OptionOverview option={option} />}
       secondary={
-        <Deferred>
+        <>
           <OptionRules option={option} />
           {kind !== 'class' && kind !== 'invocation' && <HomebrewEntryButton kind={kind} entry={entry} />}
-        </Deferred>
+        </>
       }
     />
   );

@@ -15,11 +15,11 @@ export interface CardProps extends ViewProps {
 }
 
 export function Card({ isHighlighted, isFlush, onPress, style, ...viewProps }: CardProps): ReactElement {
-  const colorStyles = getColorStyles(usePalette());
+  const paletteStyles = getPaletteStyles(usePalette());
   const cardStyle = [
     styles.card,
     !isFlush && styles.padded,
-    isHighlighted ? colorStyles.highlighted : colorStyles.idle,
+    isHighlighted ? paletteStyles.highlighted : paletteStyles.idle,
     style,
   ];
   if (!onPress) return <View style={cardStyle} {...viewProps} />;
@@ -27,13 +27,13 @@ export function Card({ isHighlighted, isFlush, onPress, style, ...viewProps }: C
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [cardStyle, pressed && colorStyles.pressed]}
+      style={({ pressed }) => [cardStyle, pressed && paletteStyles.pressed]}
       {...viewProps}
     />
   );
 }
 
-const getColorStyles = memoize((palette: Palette) =>
+const getPaletteStyles = memoize((palette: Palette) =>
   StyleSheet.create({
     idle: { backgroundColor: palette.surface, borderColor: palette.outline },
     highlighted: { backgroundColor: palette.surface, borderColor: palette.gold },

@@ -8,7 +8,7 @@ import { Deferred } from '@/components/ui/deferred';
 import { IconAction } from '@/components/ui/icon-action';
 import { SheetPanel } from '@/components/ui/sheet-panel';
 import { Column, Row } from '@/components/ui/stack';
-import { SPACING } from '@/constants/theme';
+import { BACKDROP_COLOR, SPACING } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useModalPresence } from '@/hooks/use-modal-presence';
 import { usePalette } from '@/hooks/use-palette';
@@ -82,7 +82,7 @@ export function ModalSheet({
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: 'rgba(0, 0, 0, 0.6)' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: BACKDROP_COLOR },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm, paddingBottom: SPACING.sm },
   handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: 2, marginVertical: SPACING.sm },
 });

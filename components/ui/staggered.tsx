@@ -5,8 +5,8 @@ interface StaggeredProps {
 }
 
 /**
- * Mounts `children` from the top, twice as many with each interruptible render, so that a long page neither delays its first part
- * nor holds up a tap. Once all are mounted, later changes to `children` render at once.
+ * Mounts `children` from the top, twice as many with each interruptible render, so that a long page neither delays
+ * its first part nor holds up a tap. Once all are mounted, later changes to `children` render at once.
  */
 export function Staggered({ children }: StaggeredProps): ReactNode {
   const [shownCount, setShownCount] = useState(1);
